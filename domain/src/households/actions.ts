@@ -1,0 +1,41 @@
+import { ActionsOn, mustBeAdmin, noInput, type RuleContext } from '../core/action';
+import { notFound, refusal } from '../core/refusal';
+import { accessFields, currentMembers, householdFields, households, members, startingModules, type Member } from './household';
+
+const lastAdmin = refusal(409, 'last_admin', 'A household needs an administrator. Make someone else one first.');
+
+function mustLeaveAnAdmin(without: Member, context: RuleContext): void {
+  const others = currentMembers(context.members).filter((member) => member.id !== without.id);
+  if (!others.some((member) => member.role === 'admin')) throw lastAdmin();
+}
+
+function mustBeHere(member: Member): void {
+  if (member.leftAt !== null) throw notFound(`${member.displayName} has already left this household.`);
+}
+
+export const householdActions = {
+  edit: new ActionsOn(households).edit(householdFields.partial(), (edited, _before, context) => {
+    mustBeAdmin(context);
+    return edited;
+  }),
+};
+
+const onMember = new ActionsOn(members);
+
+/** These touch the member's own space too, so the server's household service runs them and no device does. */
+export const memberActions = {
+  edit: onMember.record('edit', accessFields.partial(), (member, { role = member.role, allowedModules }, context) => {
+    mustBeAdmin(context);
+    mustBeHere(member);
+    if (role !== 'admin') mustLeaveAnAdmin(member, context);
+    const unchanged = role === member.role ? member.allowedModules : startingModules(role);
+    return { ...member, role, allowedModules: role === 'child' ? (allowedModules ?? unchanged) : [] };
+  }),
+
+  delete: onMember.record('delete', noInput, (member, _input, context) => {
+    if (member.id !== context.actor.userId) mustBeAdmin(context);
+    mustBeHere(member);
+    mustLeaveAnAdmin(member, context);
+    return { ...member, leftAt: context.now };
+  }),
+};

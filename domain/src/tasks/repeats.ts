@@ -1,0 +1,23 @@
+import { derivedId } from '../core/ids';
+import { isDay, momentAt, wallOf, type Moment } from '../time/moments';
+import { nextInSeries } from '../time/recurrence';
+import { parseRule } from '../time/rule';
+import { zoneNamed } from '../time/zones';
+import { tasks, type Task } from './task';
+
+/** The first date of the repeat that is after both the due date and `after`, or null when this is the last time. */
+export function nextDue(task: Task, after: Moment | null = task.dueAt): Moment | null {
+  const rule = task.rrule === null ? null : parseRule(task.rrule);
+  if (!rule || task.dueAt === null || after === null || task.turn >= (rule.COUNT ?? Infinity)) return null;
+  const zone = zoneNamed(task.timeZone);
+  const start = wallOf(task.repeatsFrom ?? task.dueAt, zone);
+  // Turns are counted as they are done, so that ticking late uses up none.
+  const series = { rule: { ...rule, COUNT: undefined }, start, zone, keepsShortMonths: true };
+  const next = nextInSeries(series, Math.max(wallOf(task.dueAt, zone), wallOf(after, zone)));
+  return next === undefined ? null : momentAt(next, isDay(task.dueAt), zone);
+}
+
+/** Two people who tick the same task offline both make this one record. */
+export function nextInstanceId(task: Task): string {
+  return derivedId(task.householdId, tasks.name, task.id);
+}
