@@ -10,7 +10,7 @@ const MOST_IN_A_BURST = 1500;
 const MOST_POSITIONS = 31;
 const MOST_STEPS_TO_COUNT = 40_000;
 
-const NEVER = 'That repeat never falls on a real date.';
+export const NEVER = 'That repeat never falls on a real date.';
 const TOO_OFTEN = 'That repeats more often than every 15 minutes.';
 const TOO_MANY = 'That repeats too many times. Give it an end date instead.';
 export const UNREADABLE_RULE = 'That repeat rule can’t be read.';

@@ -1,0 +1,21 @@
+import type { Logger } from 'pino';
+import type { Settings } from './config/settings';
+import type { Storage } from './models/storage';
+import type { FeedFetcher } from './services/calendarImport/fetchFeed';
+import type { Ledger } from './services/ledger';
+
+/** All that the server takes from the world. Production, development and tests each hand in their own. */
+export interface Surroundings {
+  settings: Settings;
+  storage: Storage;
+  clock: { now(): number };
+  log: Logger;
+  fetchFeed: FeedFetcher;
+  /** The folder of the browser build, if this server is to serve it. */
+  webBuild?: string;
+}
+
+/** What routes, services and jobs are given. */
+export interface Backend extends Surroundings {
+  ledger: Ledger;
+}

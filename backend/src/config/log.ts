@@ -1,0 +1,13 @@
+import pino, { type DestinationStream, type Logger } from 'pino';
+
+/** Where a fault happened, without its message or fields, which can quote what someone wrote. */
+function traceOf(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const { code, constraint, table, column } = error as Error & Record<string, unknown>;
+  const frames = error.stack?.replace(error.message, '').match(/^\s+at .*/gm) ?? [];
+  return { type: error.constructor.name, code, constraint, table, column, stack: frames.map((frame) => frame.trim()) };
+}
+
+export function openLog(destination?: DestinationStream): Logger {
+  return pino({ base: null, serializers: { fault: traceOf } }, destination);
+}

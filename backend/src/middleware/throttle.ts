@@ -1,0 +1,31 @@
+import { refusal } from '@porchlight/domain/core/refusal';
+import { MINUTE } from '@porchlight/domain/time/zones';
+import type { Request, RequestHandler } from 'express';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
+import type { Backend } from '../backend';
+import { sessionOf } from './signedIn';
+
+const tooFast = refusal(429, 'too_fast', 'Too many tries. Wait a few minutes, then try again.');
+
+export const byAddress = (request: Request): string => ipKeyGenerator(request.ip ?? '');
+export const byPerson = (request: Request): string => sessionOf(request).userId;
+
+interface Rate {
+  limit: number;
+  minutes: number;
+  by(request: Request): string;
+  /** For guessing: what succeeds isn't counted. */
+  failuresOnly?: boolean;
+}
+
+export function throttle({ settings }: Backend, rate: Rate): RequestHandler {
+  return rateLimit({
+    limit: Math.ceil(rate.limit * settings.RATE_LIMIT_FACTOR),
+    windowMs: rate.minutes * MINUTE,
+    keyGenerator: (request) => rate.by(request),
+    skipSuccessfulRequests: rate.failuresOnly,
+    standardHeaders: 'draft-7',
+    legacyHeaders: false,
+    handler: (_request, _response, next) => next(tooFast()),
+  });
+}

@@ -1,0 +1,33 @@
+import { LIMITS } from '@porchlight/domain/core/limits';
+import { raw, type RequestHandler, type Router } from 'express';
+import type { Backend } from '../backend';
+import { byPerson, throttle } from '../middleware/throttle';
+import { addFeed, importFile, refreshFeed } from '../services/calendarImport/feeds';
+import { tooLarge } from '../services/calendarImport/problems';
+import { listOccurrences } from '../services/occurrences';
+import { askerOf, HOUSEHOLD, recordIdOf } from './requests';
+
+const readBytes = raw({ type: () => true, limit: LIMITS.calendarBytes });
+
+const calendarFile: RequestHandler = (request, response, next) =>
+  readBytes(request, response, (error?: { status?: number }) => next(error?.status === 413 ? tooLarge() : error));
+
+export function routeCalendar(router: Router, backend: Backend): void {
+  const feeds = `${HOUSEHOLD}/calendar-feeds`;
+  const importing = throttle(backend, { limit: 120, minutes: 15, by: byPerson });
+
+  router.get(`${HOUSEHOLD}/occurrences`, async (request, response) => {
+    const { userId, space } = askerOf(request);
+    response.json({ occurrences: await listOccurrences(backend, userId, space, request.query) });
+  });
+  router.post(feeds, importing, async (request, response) => {
+    response.status(201).json(await addFeed(backend, askerOf(request), request.body));
+  });
+  router.post(`${feeds}/file`, importing, calendarFile, async (request, response) => {
+    const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+    response.status(201).json(await importFile(backend, askerOf(request), bytes, request.query));
+  });
+  router.post(`${feeds}/:id/refresh`, importing, async (request, response) => {
+    response.json(await refreshFeed(backend, askerOf(request), recordIdOf(request), request.body));
+  });
+}

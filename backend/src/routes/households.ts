@@ -1,0 +1,51 @@
+import { householdActions, memberActions } from '@porchlight/domain/households/actions';
+import { currentMembers, households, members } from '@porchlight/domain/households/household';
+import type { Router } from 'express';
+import type { Backend } from '../backend';
+import { sessionOf } from '../middleware/signedIn';
+import { byAddress, byPerson, throttle } from '../middleware/throttle';
+import { runCommand } from '../services/commands';
+import { createHousehold, createInvite, householdsOf, joinHousehold } from '../services/households';
+import { changeMember } from '../services/members';
+import { readAll, visiting } from '../services/reading';
+import { askerOf, commandFrom, HOUSEHOLD } from './requests';
+
+export function routeHouseholds(router: Router, backend: Backend): void {
+  router.get('/households', async (request, response) => {
+    response.json({ households: await householdsOf(backend, sessionOf(request).userId) });
+  });
+  router.post('/households', async (request, response) => {
+    response.status(201).json({ household: await createHousehold(backend, sessionOf(request).userId, request.body) });
+  });
+  router.post(
+    '/households/join',
+    throttle(backend, { limit: 50, minutes: 15, by: byAddress, failuresOnly: true }),
+    throttle(backend, { limit: 10, minutes: 15, by: byPerson, failuresOnly: true }),
+    async (request, response) => {
+      response.json({ household: await joinHousehold(backend, sessionOf(request).userId, request.body) });
+    },
+  );
+
+  router.get(HOUSEHOLD, async (request, response) => {
+    const [household] = await visiting(backend, askerOf(request), (visit) => readAll(visit, households));
+    response.json({ household });
+  });
+  router.patch(HOUSEHOLD, async (request, response) => {
+    response.json({ household: await runCommand(backend, commandFrom(request, householdActions.edit)) });
+  });
+  router.post(`${HOUSEHOLD}/invites`, async (request, response) => {
+    const { userId, space } = askerOf(request);
+    response.status(201).json({ invite: await createInvite(backend, userId, space, request.body) });
+  });
+
+  router.get(`${HOUSEHOLD}/members`, async (request, response) => {
+    const everyone = await visiting(backend, askerOf(request), (visit) => readAll(visit, members));
+    response.json({ members: currentMembers(everyone) });
+  });
+  router.patch(`${HOUSEHOLD}/members/:id`, async (request, response) => {
+    response.json({ member: await changeMember(backend, commandFrom(request, memberActions.edit)) });
+  });
+  router.delete(`${HOUSEHOLD}/members/:id`, async (request, response) => {
+    response.json({ member: await changeMember(backend, commandFrom(request, memberActions.delete)) });
+  });
+}

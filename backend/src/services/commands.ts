@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import type { RuleContext } from '@porchlight/domain/core/action';
+import { mayRead, type Collection, type Row } from '@porchlight/domain/core/collection';
+import { resolveRecord } from '@porchlight/domain/core/draft';
+import { Refusal, refusal, refusalFromCode } from '@porchlight/domain/core/refusal';
+import { execute, type Command } from '@porchlight/domain/execute';
+import { endpointOf } from '@porchlight/domain/protocol';
+import type { Backend } from '../backend';
+import { put } from '../models/storage';
+import { receipts, type Receipt, type Session } from '../models/tables';
+import type { SpacesToLock } from './ledger';
+import type { SpaceRef } from './spaces';
+import type { Write } from './write';
+
+const keyReused = refusal(409, 'key_reused', 'That Idempotency-Key was already used for another request.');
+
+export interface CommandRequest<R extends Row> extends Omit<Command<R>, 'key'> {
+  session: Session;
+  space: SpaceRef;
+  key: string | undefined;
+}
+
+/** For the few commands that reach beyond their own space. */
+export interface Reach<R extends Row> {
+  spaces: SpacesToLock;
+  /** Runs after the rule, in the same transaction, and may still refuse. */
+  follow(write: Write, record: R | null): Promise<void> | void;
+}
+
+async function answerAgain<R extends Row>(
+  receipt: Receipt,
+  collection: Collection<R>,
+  { actor, draft }: Pick<RuleContext, 'actor' | 'draft'>,
+): Promise<R | null> {
+  if (receipt.code !== null) throw refusalFromCode(receipt.status, receipt.code);
+  const record = receipt.recordId === null ? undefined : await resolveRecord(draft, collection, receipt.recordId);
+  return record && mayRead(actor, collection, record) ? record : null;
+}
+
+/** Runs a command once. Sent again under the same key, it gets the same answer, refusals included. */
+export async function runCommand<R extends Row>({ ledger }: Backend, request: CommandRequest<R>, reach?: Reach<R>): Promise<R | null> {
+  const { session, space, action, recordId, key } = request;
+  const { userId } = session;
+  const route = Object.values(endpointOf(action, space.id, recordId)).join(' ');
+
+  const outcome = await ledger.write(reach?.spaces ?? [space], async (write) => {
+    const context = write.contextFor(space, userId);
+    const [earlier] = key === undefined ? [] : await write.reader.find(receipts, { userId, key });
+    if (earlier && earlier.route !== route) throw keyReused();
+    if (earlier) return answerAgain(earlier, action.collection, context);
+
+    const keepReceipt = (answer: Pick<Receipt, 'status' | 'code' | 'recordId'>): void => {
+      if (key === undefined) return;
+      write.edits.push(put(receipts, [{ userId, key, sessionId: session.id, route, createdAt: write.now, ...answer }]));
+    };
+    try {
+      const record = await execute({ ...request, key: key ?? randomUUID() }, context);
+      await reach?.follow(write, record);
+      keepReceipt({ status: 200, code: null, recordId: record?.id ?? null });
+      return record;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      write.discard();
+      keepReceipt({ status: error.status, code: error.code, recordId: null });
+      return error;
+    }
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

@@ -1,0 +1,28 @@
+const node = {
+  testEnvironment: 'node',
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: ['/node_modules/(?!request-filtering-agent/)'],
+};
+
+const phone = (platform) => ({
+  displayName: platform,
+  rootDir: '<rootDir>/mobile',
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|uuid|bwip-js))',
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...node, displayName: 'domain', testMatch: ['<rootDir>/domain/tests/**/*.test.ts'] },
+    { ...node, displayName: 'backend', testMatch: ['<rootDir>/backend/tests/**/*.test.ts'] },
+    { ...node, displayName: 'client', testMatch: ['<rootDir>/{mobile/tests,test}/**/*.test.ts'] },
+    phone('ios'),
+    phone('android'),
+  ],
+};
