@@ -11,6 +11,7 @@ export class ApiUser {
   id = '';
   token = '';
   email = '';
+  password = '';
   /** The household that paths without a leading slash are under. */
   householdId = '';
 
@@ -51,7 +52,7 @@ export class ApiUser {
 
   async signUp(displayName: string, email: string, password: string): Promise<this> {
     const { token, user } = await this.ok<{ token: string; user: Row }>('POST', '/auth/signup', { displayName, email, password });
-    return Object.assign(this, { token, email, id: user.id });
+    return Object.assign(this, { token, email, password, id: user.id });
   }
 
   async found(name: string, timeZone: string): Promise<this> {

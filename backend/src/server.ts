@@ -5,21 +5,16 @@ import { readSettings } from './config/settings';
 import { migrate } from './models/migrate';
 import { openPostgres } from './models/postgres';
 import { exitWithReason, serve } from './serve';
-import { feedFetcher } from './services/calendarImport/fetchFeed';
+import { realSurroundings } from './surroundings';
 
 async function main(): Promise<void> {
   dotenv.config({ quiet: true });
   const settings = readSettings(process.env);
   const log = openLog();
   await migrate(settings.DATABASE_URL, path.join(__dirname, '../migrations'));
-  const { port } = await serve({
-    settings,
-    log,
-    clock: Date,
-    storage: await openPostgres(settings.DATABASE_URL),
-    fetchFeed: feedFetcher(settings.FEED_ALLOWED_ADDRESSES),
-    webBuild: path.join(__dirname, '../../mobile/dist'),
-  });
+  const storage = await openPostgres(settings.DATABASE_URL);
+  const webBuild = path.join(__dirname, '../../mobile/dist');
+  const { port } = await serve({ ...realSurroundings({ settings, storage, clock: Date, log }), webBuild });
   log.info({ port }, `Porchlight is listening on port ${port}`);
 }
 

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { buildApi } from '../../backend/src/app';
 import type { Surroundings } from '../../backend/src/backend';
 import { openLog } from '../../backend/src/config/log';
 import { readSettings } from '../../backend/src/config/settings';
 import { openPostgres } from '../../backend/src/models/postgres';
-import { feedFetcher } from '../../backend/src/services/calendarImport/fetchFeed';
+import { realSurroundings } from '../../backend/src/surroundings';
 import { ApiUser } from '../../dev/apiUser';
 import { throwawayDatabase } from '../../dev/database';
+import { withStandIns } from '../../dev/standIns';
 import { TestClock } from './clock';
 
+export const WEB_BUILD = path.join(__dirname, '../../mobile/dist');
 export const PASSWORD = 'correct horse battery';
 
 export type ServerOptions = Partial<Omit<Surroundings, 'settings' | 'clock'>> & {
@@ -28,14 +31,9 @@ export async function startServer({ settings: given, clock = new TestClock(), ..
     ...given,
   });
   const logged: string[] = [];
-  const surroundings: Surroundings = {
-    settings,
-    clock,
-    log: openLog({ write: (line) => logged.push(line) }),
-    storage: standIns.storage ?? (await openPostgres(settings.DATABASE_URL)),
-    fetchFeed: feedFetcher(settings.FEED_ALLOWED_ADDRESSES),
-    ...standIns,
-  };
+  const log = openLog({ write: (line) => logged.push(line) });
+  const storage = standIns.storage ?? (await openPostgres(settings.DATABASE_URL));
+  const surroundings = { ...withStandIns(realSurroundings({ settings, storage, clock, log })), ...standIns };
   let api = buildApi(surroundings);
   settings.PORT = await api.listen();
   const origin = `http://127.0.0.1:${settings.PORT}`;

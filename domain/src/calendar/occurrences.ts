@@ -1,6 +1,6 @@
 import { entryOf } from '../core/lists';
 import { compareText } from '../core/text';
-import { addDays, dayOf, dayOfWall, instantOf, isoInstant, momentAt, wallOf, type Day, type Moment } from '../time/moments';
+import { addDays, dayOf, dayOfWall, instantOf, isDay, isoInstant, momentAt, wallOf, type Day, type Moment } from '../time/moments';
 import { expandSeries, type Series } from '../time/recurrence';
 import { parseRule } from '../time/rule';
 import { DAY, type Wall, type Zone } from '../time/zones';
@@ -87,6 +87,14 @@ export function occurrencesOf(event: CalendarEvent, window: TimeWindow, limit = 
     if (overlaps) found.push({ event, start, end, startsAt, endsAt });
   }
   return found;
+}
+
+/** The occurrence that a link names by its start. A single event has just the one, wherever it has moved to. */
+export function occurrenceStarting(event: CalendarEvent, named: Moment | undefined, zone: Zone): Occurrence {
+  const repeats = event.rrule !== null || event.extraDates.length > 0;
+  const start = repeats && named !== undefined && isDay(named) === event.allDay ? named : event.startAt;
+  const end = event.extraDates.find((extra) => extra.start === start)?.end ?? endFrom(start, event);
+  return { event, start, end, startsAt: instantOf(start, zone), endsAt: instantOf(end, zone) };
 }
 
 /** Drops, by comparing text alone, the single events that are nowhere near a window. */

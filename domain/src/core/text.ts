@@ -1,3 +1,5 @@
+import { entryOf } from './lists';
+
 /** For comparing what people type: no case, accents or stray spaces. */
 export function fold(text: string): string {
   return text
@@ -42,4 +44,14 @@ export function capitalised(text: string): string {
 /** Orders by code unit: right for ISO dates and ids, and the same on every device. */
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
+}
+
+const foldedNames = new WeakMap<object, string>();
+
+export function foldedName(named: { name: string }): string {
+  return entryOf(foldedNames, named, () => fold(named.name));
+}
+
+export function byName(a: { name: string }, b: { name: string }): number {
+  return compareText(foldedName(a), foldedName(b));
 }

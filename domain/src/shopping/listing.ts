@@ -1,16 +1,6 @@
-import { entryOf, groupBy } from '../core/lists';
-import { compareText, fold } from '../core/text';
+import { groupBy } from '../core/lists';
+import { byName, compareText, fold, foldedName } from '../core/text';
 import type { Grouping, ItemFavourite, ShoppingItem } from './item';
-
-const foldedNames = new WeakMap<object, string>();
-
-export function foldedName(named: { name: string }): string {
-  return entryOf(foldedNames, named, () => fold(named.name));
-}
-
-export function byName(a: { name: string }, b: { name: string }): number {
-  return compareText(foldedName(a), foldedName(b));
-}
 
 export interface ItemGroup {
   /** Null for the items that have no store, category or room. */

@@ -1,7 +1,7 @@
 import { derivedId } from '../core/ids';
 import { isDay, momentAt, wallOf, type Moment } from '../time/moments';
 import { nextInSeries } from '../time/recurrence';
-import { parseRule } from '../time/rule';
+import { parseRule, ruleText } from '../time/rule';
 import { zoneNamed } from '../time/zones';
 import { tasks, type Task } from './task';
 
@@ -20,4 +20,10 @@ export function nextDue(task: Task, after: Moment | null = task.dueAt): Moment |
 /** Two people who tick the same task offline both make this one record. */
 export function nextInstanceId(task: Task): string {
   return derivedId(task.householdId, tasks.name, task.id);
+}
+
+/** The repeat for a fresh copy of a task, which has only the turns that this one has left. */
+export function remainingRepeat({ rrule, turn }: Task): string | null {
+  const rule = rrule === null ? null : parseRule(rrule);
+  return rule?.COUNT ? ruleText({ ...rule, COUNT: rule.COUNT - turn + 1 }) : rrule;
 }

@@ -1,0 +1,32 @@
+import type { Day } from '../time/moments';
+import type { Occurrence } from './occurrences';
+
+export interface DayLanes {
+  /** From the top. A bar is listed on its first day alone; null keeps a lane's place. */
+  bars: ({ occurrence: Occurrence; days: number } | null)[];
+  /** How many found no lane. */
+  hidden: number;
+}
+
+/** Lays a week's occurrences out in lanes, so that one that lasts several days is one unbroken bar. */
+export function laneWeek(week: readonly Day[], byDay: Map<Day, Occurrence[]>, laneCount: number): Map<Day, DayLanes> {
+  const freeFrom = Array.from({ length: laneCount }, () => 0);
+  const lastColumn = new Map(week.flatMap((day, column) => (byDay.get(day) ?? []).map((each): [Occurrence, number] => [each, column])));
+  const placed = new Set<Occurrence>();
+  const lanes = new Map<Day, DayLanes>();
+  week.forEach((day, column) => {
+    const waiting = (byDay.get(day) ?? [])
+      .filter((occurrence) => !placed.has(occurrence))
+      .map((occurrence) => ({ occurrence, days: (lastColumn.get(occurrence) ?? column) - column + 1 }))
+      .sort((a, b) => b.days - a.days);
+    const bars = freeFrom.map((from, lane) => {
+      const bar = from <= column ? waiting.shift() : undefined;
+      if (!bar) return null;
+      placed.add(bar.occurrence);
+      freeFrom[lane] = column + bar.days;
+      return bar;
+    });
+    lanes.set(day, { bars: bars.slice(0, freeFrom.findLastIndex((from) => from > column) + 1), hidden: waiting.length });
+  });
+  return lanes;
+}

@@ -1,0 +1,102 @@
+import { signedInReply } from '@porchlight/domain/account/credentials';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Device } from '../device/device';
+import { OUTBOX_KEYS, SyncEngine, type EngineOptions } from '../offline/engine';
+import type { KeyValue } from '../offline/ports';
+import { openRemembered, type Remembered } from '../offline/remembered';
+import { erase, readJson, within } from '../offline/stored';
+
+const PEOPLE_KEYS = 'people/';
+
+const accountSchema = signedInReply.extend({ server: z.string() });
+export type Account = z.output<typeof accountSchema>;
+
+/** All that belongs to the person who is signed in. */
+export interface Visit {
+  account: Account;
+  engine: SyncEngine;
+  remembered: Remembered;
+  /** Their part of the device's storage, which signing out erases. */
+  store: KeyValue;
+}
+
+type GateState =
+  | { phase: 'opening' }
+  /** `lapsed` is whoever's session the server ended. Their unsent changes are still here. */
+  | { phase: 'outside'; lapsed?: Account }
+  | { phase: 'inside'; visit: Visit };
+
+/** Who is signed in on this device. */
+export class Gate {
+  readonly state = createStore<GateState>(() => ({ phase: 'opening' }));
+  private endVisit: (() => void) | undefined;
+
+  constructor(
+    private readonly device: Device,
+    private readonly onRefused: EngineOptions['onRefused'],
+  ) {}
+
+  /** Takes up the stored session, without the network. */
+  async open(): Promise<void> {
+    const account = readJson(accountSchema, await this.device.secret.read());
+    if (account) await this.begin(account);
+    else this.leave();
+  }
+
+  /** Keeps a session that the server has just granted. */
+  async admit(account: Account): Promise<void> {
+    const { store, secret } = this.device;
+    // Anyone else who was here keeps only their unsent changes.
+    const others = (await store.keys(PEOPLE_KEYS)).filter((key) => !key.startsWith(PEOPLE_KEYS + account.user.id));
+    await store.removeMany(others.filter((key) => !key.includes(`/${OUTBOX_KEYS}`)));
+    await secret.write(JSON.stringify(account));
+    await this.begin(account);
+  }
+
+  /** Clears the device, whether or not the server can be told. */
+  async signOut({ account, engine }: Visit): Promise<void> {
+    this.endVisit?.();
+    engine.call({ method: 'post', path: '/auth/logout' }).catch(() => undefined);
+    await erase(this.device.store, `${PEOPLE_KEYS}${account.user.id}/`);
+    await this.device.secret.write(null);
+    this.leave();
+  }
+
+  close(): void {
+    this.endVisit?.();
+  }
+
+  private leave(lapsed?: Account): void {
+    this.endVisit?.();
+    this.state.setState({ phase: 'outside', lapsed }, true);
+  }
+
+  private async begin(account: Account): Promise<void> {
+    this.endVisit?.();
+    const { device, onRefused } = this;
+    const userId = account.user.id;
+    const own = within(device.store, `${PEOPLE_KEYS}${userId}/`);
+    let isOver = false;
+    // Work still in flight at sign-out must not put anything back.
+    const store: KeyValue = { ...own, set: (key, value) => (isOver ? Promise.reject(new Error('Signed out.')) : own.set(key, value)) };
+    const claim = await device.claimCache(userId);
+    const transport = device.connect(account.server, account.token);
+    const engine = new SyncEngine({ userId, store, claim, transport, clock: device.clock, newKey: device.newKey, onRefused });
+    const [remembered] = await Promise.all([openRemembered(within(store, 'remembered/')), engine.open()]);
+
+    this.endVisit?.();
+    const stops = [
+      device.watchPresence({ onReturn: () => void engine.wake(), onNetworkLost: () => engine.noteNetworkLost() }),
+      engine.health.subscribe(({ isSignedOut }) => isSignedOut && void engine.outbox.stored().then(() => this.leave(account))),
+      () => engine.stop(),
+      () => claim.release(),
+    ];
+    this.endVisit = () => {
+      isOver = true;
+      stops.splice(0).forEach((stop) => stop());
+    };
+    this.state.setState({ phase: 'inside', visit: { account, engine, remembered, store } }, true);
+    void engine.wake();
+  }
+}

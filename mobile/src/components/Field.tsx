@@ -1,0 +1,74 @@
+import { createContext, use, useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import type { FieldBinding } from '../state/useForm';
+import { themed, useLook } from '../theme/look';
+import { space } from '../theme/scale';
+import { IconButton } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Labelled, useFieldStyles } from './Labelled';
+
+/** What Enter does in the fields beneath it. */
+export const EnterContext = createContext<(() => unknown) | undefined>(undefined);
+
+export interface FieldProps extends Omit<TextInputProps, 'value' | 'onChange'>, FieldBinding<string> {
+  label: string;
+  /** The label is then only spoken, and stands in as the placeholder. */
+  hidesLabel?: boolean;
+  hint?: string;
+  icon?: IconName;
+  after?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+const useStyles = themed(({ colours, type }) => ({
+  // iOS sets one line of text off centre when it has a line height.
+  input: { ...type.body, lineHeight: undefined, flex: 1, minWidth: 0, alignSelf: 'stretch', color: colours.ink, paddingVertical: space.md, paddingLeft: 0, paddingRight: space.md },
+  tall: { lineHeight: type.body.lineHeight, minHeight: 104, textAlignVertical: 'top' },
+}));
+
+export function Field({ label, hidesLabel, hint, error, icon, after, onChange, onFocus, onBlur, style, ...input }: FieldProps): ReactNode {
+  const [frame, styles] = [useFieldStyles(), useStyles()];
+  const { colours, scheme } = useLook();
+  const [isFocused, setFocused] = useState(false);
+  const onEnter = use(EnterContext);
+  return (
+    <Labelled label={hidesLabel ? undefined : label} hint={hint} error={error}>
+      <View style={[frame.box, isFocused && frame.focused, Boolean(error) && frame.wrong]}>
+        {icon && <Icon name={icon} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholder={hidesLabel ? label : undefined}
+          placeholderTextColor={colours.faint}
+          cursorColor={colours.accent}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={1.6}
+          onChangeText={onChange}
+          onSubmitEditing={input.multiline ? undefined : () => onEnter?.()}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.tall, style]}
+          {...input}
+        />
+        {after}
+      </View>
+    </Labelled>
+  );
+}
+
+export function SearchField(props: FieldProps): ReactNode {
+  const clear = props.value !== '' && <IconButton icon="close-circle" label="Clear search" onPress={() => props.onChange('')} />;
+  return <Field hidesLabel icon="search-outline" role="searchbox" enterKeyHint="search" autoCorrect={false} after={clear} {...props} />;
+}
+
+export function PasswordField(props: FieldProps): ReactNode {
+  const [isShown, setShown] = useState(false);
+  const reveal = <IconButton icon={isShown ? 'eye-off-outline' : 'eye-outline'} label={isShown ? 'Hide what I type' : 'Show what I type'} onPress={() => setShown(!isShown)} />;
+  return <Field secureTextEntry={!isShown} autoCapitalize="none" autoCorrect={false} after={reveal} {...props} />;
+}

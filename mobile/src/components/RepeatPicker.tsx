@@ -1,0 +1,117 @@
+import { counted } from '@porchlight/domain/core/text';
+import { addDays, weekdayOf, type Day } from '@porchlight/domain/time/moments';
+import { ordinal, positionsOf, positionWords, repeatInFull, unitOf, weekdayName } from '@porchlight/domain/time/repeatWords';
+import { parseRule, ruleText, untilAsIso, withoutEnd, type Frequency, type Rule } from '@porchlight/domain/time/rule';
+import { useState, type ReactNode } from 'react';
+import { useDates } from '../state/dates';
+import type { FieldBinding } from '../state/useForm';
+import { Button } from './Button';
+import { Rows } from './Card';
+import { Chip } from './Chip';
+import { ChipPicker } from './ChipPicker';
+import { DateField } from './DateField';
+import { Facts } from './Facts';
+import { Labelled } from './Labelled';
+import { Inline } from './layout';
+import { ChoiceRow, Row } from './Row';
+import { Segments, type Option } from './Segments';
+import { Sheet } from './Sheet';
+import { Stepper } from './Stepper';
+
+const FREQUENCIES: Option<Frequency | null>[] = [
+  { value: null, label: 'Never' },
+  { value: 'DAILY', label: 'Daily' },
+  { value: 'WEEKLY', label: 'Weekly' },
+  { value: 'MONTHLY', label: 'Monthly' },
+  { value: 'YEARLY', label: 'Yearly' },
+];
+
+const ENDINGS = [
+  { value: 'never', label: 'No end' },
+  { value: 'date', label: 'On a date' },
+  { value: 'count', label: 'After…' },
+] as const;
+
+interface PartProps {
+  rule: Rule;
+  start: Day;
+  onChange(rule: Rule): void;
+}
+
+function Weekdays({ rule, start, onChange }: PartProps): ReactNode {
+  const { firstWeekday } = useDates().region;
+  const chosen = rule.BYDAY?.map((day) => day.weekday) ?? [weekdayOf(Date.parse(start))];
+  function toggle(weekday: number): void {
+    const days = chosen.includes(weekday) ? chosen.filter((other) => other !== weekday) : [...chosen, weekday];
+    if (days.length > 0) onChange({ ...rule, BYDAY: days.sort().map((day) => ({ weekday: day })) });
+  }
+  return (
+    <Inline wraps gap="xs" role="group" aria-label="On these days">
+      {Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7).map((weekday) => (
+        <Chip key={weekday} label={weekdayName(weekday, 'short')} spokenLabel={weekdayName(weekday)} isChosen={chosen.includes(weekday)} onPress={() => toggle(weekday)} />
+      ))}
+    </Inline>
+  );
+}
+
+function DayOfMonth({ rule, start, onChange }: PartProps): ReactNode {
+  const choose = (BYDAY: Rule['BYDAY']): void => onChange({ ...rule, BYDAY, BYMONTHDAY: undefined, BYSETPOS: undefined });
+  return (
+    <Rows>
+      <ChoiceRow title={`On the ${ordinal(Number(start.slice(8)))}`} isChosen={!rule.BYDAY} onPress={() => choose(undefined)} />
+      {positionsOf(start).map((position) => (
+        <ChoiceRow key={position.nth} title={`On the ${positionWords(position)}`} isChosen={rule.BYDAY?.[0]?.nth === position.nth} onPress={() => choose([position])} />
+      ))}
+    </Rows>
+  );
+}
+
+function Ending({ rule, start, onChange }: PartProps): ReactNode {
+  const until = (day: Day): Partial<Rule> => ({ UNTIL: day.replaceAll('-', '') });
+  const defaults = { never: {}, date: until(addDays(start, 90)), count: { COUNT: 5 } };
+  const lastDay = rule.UNTIL && untilAsIso(rule.UNTIL).slice(0, 10);
+  return (
+    <>
+      <Labelled label="Ends">
+        <Segments<keyof typeof defaults> label="Ends" options={ENDINGS} value={rule.COUNT ? 'count' : lastDay ? 'date' : 'never'} onChange={(ending) => onChange({ ...withoutEnd(rule), ...defaults[ending] })} />
+      </Labelled>
+      {lastDay !== undefined && (
+        <DateField label="Last day" value={lastDay} error={lastDay < start ? 'That is before the start, so it won’t repeat.' : undefined} onChange={(day) => onChange({ ...rule, ...until(day) })} />
+      )}
+      {rule.COUNT !== undefined && <Stepper text={`After ${counted(rule.COUNT, 'time')}`} noun="times" value={rule.COUNT} most={999} onChange={(COUNT) => onChange({ ...rule, COUNT })} />}
+    </>
+  );
+}
+
+/** A row that opens the choice of a repeat, in plain words. The value is an RRULE. */
+export function RepeatPicker({ value, onChange, error, start }: FieldBinding<string | null> & { start: Day }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const rule = value === null ? null : parseRule(value);
+  const part = rule && { rule, start, onChange: (changed: Rule) => onChange(ruleText(changed)) };
+  const interval = rule?.INTERVAL ?? 1;
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Row icon="repeat" title="Repeat" detail={<Facts facts={[error && { text: error, tone: 'danger' }]} />} value={value === null ? 'Never' : repeatInFull(value, start)} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title="Repeat" onClose={close} footer={<Button label="Done" onPress={close} />}>
+          <ChipPicker label="How often" options={FREQUENCIES} value={rule?.FREQ ?? null} onChange={(FREQ) => onChange(FREQ && ruleText({ FREQ, COUNT: rule?.COUNT, UNTIL: rule?.UNTIL }))} />
+          {part && (
+            <>
+              <Stepper
+                text={`Every ${interval === 1 ? unitOf(rule.FREQ) : counted(interval, unitOf(rule.FREQ))}`}
+                noun={`${unitOf(rule.FREQ)}s between`}
+                value={interval}
+                most={99}
+                onChange={(INTERVAL) => part.onChange({ ...rule, INTERVAL })}
+              />
+              {rule.FREQ === 'WEEKLY' && <Weekdays {...part} />}
+              {rule.FREQ === 'MONTHLY' && <DayOfMonth {...part} />}
+              <Ending {...part} />
+            </>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { Refusal } from '@porchlight/domain/core/refusal';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { Unreachable } from '../api/transport';
+import { themed } from '../theme/look';
+import { pageWidth, radius, reach, shadow, space } from '../theme/scale';
+import type { ButtonAction } from './Button';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+/** Clear of the tabs and the add button. */
+const ABOVE_CONTROLS = 148;
+
+export function toast(message: string, action?: ButtonAction): void {
+  Toast.show({ type: 'done', text1: message, props: { action }, position: 'bottom', visibilityTime: action ? 6000 : 3000 });
+}
+
+/** At the top, where an open sheet doesn't hide it. */
+export function warn(message: string, action?: ButtonAction): void {
+  Toast.show({ type: 'problem', text1: message, props: { action }, position: 'top', visibilityTime: 7000 });
+}
+
+export function wordsFor(error: unknown): string {
+  if (error instanceof Refusal || error instanceof Unreachable) return error.message;
+  console.error(error);
+  return 'Something went wrong. Please try again.';
+}
+
+export function toastProblem(error: unknown): undefined {
+  warn(wordsFor(error));
+}
+
+const useStyles = themed(({ colours }) => ({
+  toast: { ...layout.inline, gap: space.sm, width: '92%', maxWidth: pageWidth.form, minHeight: reach.usual, paddingLeft: space.lg, borderRadius: radius.lg, backgroundColor: colours.ink, boxShadow: shadow.floating },
+  words: { flex: 1, paddingVertical: space.md },
+  action: { ...layout.centred, alignSelf: 'stretch', paddingHorizontal: space.lg },
+}));
+
+function ToastView({ type, text1, isVisible, hide, props: { action } }: ToastConfigParams<{ action?: ButtonAction }>): ReactNode {
+  const styles = useStyles();
+  if (!isVisible) return null;
+  const press = (): void => {
+    hide();
+    action?.onPress();
+  };
+  return (
+    <View role={type === 'problem' ? 'alert' : 'status'} aria-live="polite" style={styles.toast}>
+      <Icon name={type === 'problem' ? 'alert-circle' : 'checkmark-circle'} tone="page" />
+      <Text type="small" tone="page" style={styles.words}>{text1}</Text>
+      <Tap label={action?.label ?? 'Dismiss'} onPress={press} style={styles.action}>
+        {action ? <Text type="strong" tone="page">{action.label}</Text> : <Icon name="close" tone="page" />}
+      </Tap>
+    </View>
+  );
+}
+
+const draw = (params: ToastConfigParams<{ action?: ButtonAction }>): ReactNode => <ToastView {...params} />;
+const KINDS = { done: draw, problem: draw };
+
+export function ToastHost(): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={KINDS} type="done" topOffset={top + space.md} bottomOffset={bottom + ABOVE_CONTROLS} />;
+}

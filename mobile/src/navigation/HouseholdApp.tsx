@@ -1,0 +1,79 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { useDevice } from '../state/contexts';
+import { useHousehold } from '../state/household';
+import { useProfile } from '../state/spaceRecords';
+import { useLook } from '../theme/look';
+import { useIsWide } from '../theme/useIsWide';
+import { appNavigation, learnPages, TABS, tabOf } from './go';
+import { linkingFor } from './linking';
+import { arrangeMenu, MenuContext } from './menu';
+import { PageHost } from './PageHost';
+import type { Section } from './section';
+import { SECTIONS } from './sections';
+import { TabBar } from './TabBar';
+
+// In a browser this takes the tabs that aren't showing out of the keyboard's way.
+enableScreens();
+learnPages(SECTIONS);
+
+const Pages = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+const LINKING = linkingFor(SECTIONS);
+const NO_HEADER = { headerShown: false };
+const DOCUMENT_TITLE = { formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · Porchlight` : 'Porchlight') };
+const PRELOAD_AFTER_MS = 250;
+
+function screensOf(section: Section, coversTabs: boolean): ReactNode {
+  return section.pages
+    .filter((entry) => Boolean(entry.coversTabs) === coversTabs)
+    .map((entry) => (
+      <Pages.Screen key={entry.name} name={entry.name} options={{ title: section.title }}>
+        {({ route }) => <PageHost section={section} entry={entry} params={route.params} />}
+      </Pages.Screen>
+    ));
+}
+
+function SectionTabs(): ReactNode {
+  const tabBarPosition = useIsWide() ? 'left' : 'bottom';
+  return (
+    <Tabs.Navigator backBehavior="fullHistory" tabBar={(props) => <TabBar {...props} />} screenOptions={{ ...NO_HEADER, tabBarPosition }}>
+      {SECTIONS.map((section) => (
+        <Tabs.Screen key={tabOf(section)} name={tabOf(section)}>
+          {() => <Pages.Navigator screenOptions={NO_HEADER}>{screensOf(section, false)}</Pages.Navigator>}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+/** Every page of the open household: a tab with a stack for each section, and the editors above them all. */
+export function HouseholdApp(): ReactNode {
+  const { scheme, colours } = useLook();
+  const { clock } = useDevice();
+  const { me } = useHousehold();
+  const { menuOrder } = useProfile().prefs;
+  const menu = useMemo(() => arrangeMenu(SECTIONS, menuOrder, me), [menuOrder, me]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: colours.page, card: colours.card } }),
+    [scheme, colours],
+  );
+  useEffect(() => {
+    const preloadAll = (): unknown => Promise.allSettled(SECTIONS.flatMap((section) => section.preloads?.() ?? []).map((part) => part.preload()));
+    return clock.after(PRELOAD_AFTER_MS, preloadAll);
+  }, [clock]);
+
+  return (
+    <MenuContext value={menu}>
+      <NavigationContainer ref={appNavigation} linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE}>
+        <Pages.Navigator screenOptions={NO_HEADER}>
+          <Pages.Screen name={TABS} component={SectionTabs} />
+          {SECTIONS.map((section) => screensOf(section, true))}
+        </Pages.Navigator>
+      </NavigationContainer>
+    </MenuContext>
+  );
+}

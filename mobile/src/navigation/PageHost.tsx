@@ -1,0 +1,37 @@
+import { mayOpen } from '@porchlight/domain/core/modules';
+import { useNavigation } from '@react-navigation/native';
+import { createElement, useCallback, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyView } from '../components/EmptyView';
+import { layout } from '../components/layout';
+import { BackContext, Page } from '../components/Page';
+import { PageBoundary } from '../components/PageBoundary';
+import { useHousehold } from '../state/household';
+import { go } from './go';
+import { useMenu } from './menu';
+import type { PageEntry, Section } from './section';
+
+/** What every page gets: a way back, the check on a child's access, and an error boundary. */
+export function PageHost({ section, entry, params }: { section: Section; entry: PageEntry; params?: object }): ReactNode {
+  const navigation = useNavigation();
+  const { me, household } = useHousehold();
+  const { bottom } = useSafeAreaInsets();
+  const isOnATab = useMenu().tabs.includes(section) && entry === section.pages[0];
+  const goBack = useCallback(() => (navigation.canGoBack() ? navigation.goBack() : go('More')), [navigation]);
+  return (
+    <BackContext value={isOnATab ? undefined : goBack}>
+      <View style={[layout.fill, entry.coversTabs && { paddingBottom: bottom }]}>
+        <PageBoundary key={household.id + (entry.path.includes(':') ? JSON.stringify(params) : '')}>
+          {mayOpen(me, section.module) ? (
+            createElement(entry.page() as ComponentType<object>, params)
+          ) : (
+            <Page title={section.title}>
+              <EmptyView icon="lock-closed" title="Not available" hint="An administrator can switch this on for you." />
+            </Page>
+          )}
+        </PageBoundary>
+      </View>
+    </BackContext>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { AppFrame } from '../components/AppFrame';
+import { ConnectionBanner } from '../screens/changes/ConnectionBanner';
+import { HouseholdsPage } from '../screens/households/HouseholdsPage';
+import { DatesProvider } from '../state/DatesProvider';
+import { HouseholdContext, useChosenHouseholdId, useHouseholdById } from '../state/household';
+import { useProfile } from '../state/spaceRecords';
+import { LookProvider } from '../theme/LookProvider';
+import { HouseholdApp } from './HouseholdApp';
+
+/** The last household opened or, if there is none or it has gone, the picker. */
+export function SignedInApp(): ReactNode {
+  const { id, prefs } = useProfile();
+  const [householdId] = useChosenHouseholdId();
+  const open = useHouseholdById(householdId, id);
+  return (
+    <LookProvider prefs={prefs}>
+      <DatesProvider>
+        <AppFrame>
+          <ConnectionBanner canOpenChanges={open !== null} />
+          <HouseholdContext value={open}>{open ? <HouseholdApp /> : <HouseholdsPage />}</HouseholdContext>
+        </AppFrame>
+      </DatesProvider>
+    </LookProvider>
+  );
+}

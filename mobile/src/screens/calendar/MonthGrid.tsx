@@ -1,0 +1,104 @@
+import { laneWeek, type DayLanes } from '@porchlight/domain/calendar/lanes';
+import type { Occurrence } from '@porchlight/domain/calendar/occurrences';
+import { counted } from '@porchlight/domain/core/text';
+import type { Day } from '@porchlight/domain/time/moments';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
+import { layout } from '../../components/layout';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { useDates } from '../../state/dates';
+import { requiredContext } from '../../state/requiredContext';
+import { themed, useLook } from '../../theme/look';
+import { radius, space } from '../../theme/scale';
+import { useIsWide } from '../../theme/useIsWide';
+import { DayNumber } from './DayNumber';
+import { daysFrom } from './useOccurrences';
+
+interface Props {
+  chosen: Day;
+  /** The whole weeks that the month touches. */
+  days: Day[];
+  byDay: Map<Day, Occurrence[]>;
+  onChoose(day: Day): void;
+}
+
+// The library redraws a day only when its own props change, so the cells read from a context.
+const [GridContext, useGrid] = requiredContext<Props & { lanes: Map<Day, DayLanes>; isWide: boolean }>('month');
+
+const SEE_THROUGH: CalendarProps['theme'] = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+const useStyles = themed(({ colours }) => ({
+  grid: { paddingLeft: 0, paddingRight: 0, marginHorizontal: -space.sm },
+  weekday: { flex: 1, paddingVertical: space.xs },
+  cell: { alignSelf: 'stretch', flexGrow: 1, minHeight: 68, gap: 2, paddingVertical: 3, borderTopWidth: 1, borderColor: colours.line },
+  roomy: { minHeight: 108 },
+  chosen: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, borderRadius: radius.sm, borderWidth: 1.5, borderColor: colours.accent },
+  lane: { paddingHorizontal: 2, pointerEvents: 'none' },
+  bar: { flexDirection: 'row', paddingLeft: 3, paddingVertical: 1, borderRadius: 4, overflow: 'hidden' },
+}));
+
+function Weekdays(): ReactNode {
+  const styles = useStyles();
+  const dates = useDates();
+  const { days, isWide } = useGrid();
+  return (
+    <View aria-hidden style={layout.across}>
+      {days.slice(0, 7).map((day) => (
+        <Text key={day} type="tag" tone="soft" isCentred style={styles.weekday}>{dates.weekday(day, 'short').slice(0, isWide ? 3 : 1)}</Text>
+      ))}
+    </View>
+  );
+}
+
+function DayCell({ date }: { date?: DateData }): ReactNode {
+  const styles = useStyles();
+  const dates = useDates();
+  const { hueOf, type } = useLook();
+  const { chosen, byDay, lanes, isWide, onChoose } = useGrid();
+  const day = date?.dateString ?? chosen;
+  const { bars = [], hidden = 0 } = lanes.get(day) ?? {};
+  const size = isWide ? 'tag' : 'micro';
+  return (
+    <Tap label={`${dates.fullDate(day, 'long')}, ${counted(byDay.get(day)?.length ?? 0, 'event')}`} onPress={() => onChoose(day)} style={[styles.cell, isWide && styles.roomy]}>
+      {day === chosen && <View style={styles.chosen} />}
+      <DayNumber day={day} isFaint={day.slice(0, 7) !== chosen.slice(0, 7)} />
+      {bars.map((bar, lane) => {
+        if (!bar) return <View key={lane} style={{ height: type[size].lineHeight + 2 }} />;
+        const { title, colour } = bar.occurrence.event;
+        const { strong, tint } = hueOf(colour);
+        return (
+          <View key={lane} style={[styles.lane, { width: `${bar.days * 100}%` }]}>
+            <View style={[styles.bar, { backgroundColor: tint }]}>
+              <Text type={size} colour={strong} isClipped allowFontScaling={false}>{title}</Text>
+            </View>
+          </View>
+        );
+      })}
+      {hidden > 0 && <Text type="micro" tone="soft" isCentred>+{hidden}</Text>}
+    </Tap>
+  );
+}
+
+export function MonthGrid(props: Props): ReactNode {
+  const { chosen, days, byDay } = props;
+  const isWide = useIsWide();
+  const lanes = useMemo(() => {
+    const weekStarts = days.filter((_, index) => index % 7 === 0);
+    return new Map(weekStarts.flatMap((first) => [...laneWeek(daysFrom(first, 7), byDay, isWide ? 4 : 3)]));
+  }, [days, byDay, isWide]);
+  return (
+    <GridContext value={{ ...props, lanes, isWide }}>
+      <Calendar
+        key={chosen.slice(0, 7)}
+        current={chosen}
+        firstDay={(useDates().region.firstWeekday + 1) % 7}
+        customHeader={Weekdays}
+        dayComponent={DayCell}
+        theme={SEE_THROUGH}
+        style={useStyles().grid}
+      />
+    </GridContext>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Day } from '@porchlight/domain/time/moments';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Rows } from '../../components/Card';
+import { Heading } from '../../components/Heading';
+import { layout, Stack } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useDates } from '../../state/dates';
+import { EventRow } from './EventRow';
+import { timesOn } from './eventWords';
+import { LazyMonthGrid } from './lazyParts';
+import { daysFrom, keyOf, useOccurrencesByDay } from './useOccurrences';
+
+const SIX_WEEKS = 42;
+const SIDE_BY_SIDE_FROM = 1040;
+
+const styles = StyleSheet.create({ grid: { minHeight: 360 }, aside: { width: 320 } });
+
+/** The month, and the chosen day's events. */
+export function MonthView({ day, onChoose }: { day: Day; onChoose(day: Day): void }): ReactNode {
+  const dates = useDates();
+  const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  const first = dates.startOfWeek(`${day.slice(0, 7)}-01`);
+  const days = useMemo(() => daysFrom(first, SIX_WEEKS), [first]);
+  const byDay = useOccurrencesByDay(first, SIX_WEEKS);
+  const chosen = byDay.get(day) ?? [];
+  return (
+    <Stack gap={isSideBySide ? 'xl' : 'sm'} style={isSideBySide && layout.across}>
+      <View style={[styles.grid, isSideBySide && layout.fill]}>
+        <LazyMonthGrid chosen={day} days={days} byDay={byDay} onChoose={onChoose} />
+      </View>
+      <Stack style={isSideBySide && styles.aside}>
+        <Heading title={`${dates.weekday(day)} ${Number(day.slice(8))}`} />
+        <Rows>
+          {chosen.map((occurrence) => <EventRow key={keyOf(occurrence)} occurrence={occurrence} when={timesOn(day, occurrence, dates)} />)}
+          {chosen.length === 0 && <Row title={<Text tone="soft">Nothing planned</Text>} />}
+        </Rows>
+      </Stack>
+    </Stack>
+  );
+}

@@ -1,0 +1,70 @@
+import type { CalendarFeed } from '@porchlight/domain/calendar/feed';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Facts } from '../../components/Facts';
+import { Icon, IconTile } from '../../components/Icon';
+import { Columns, Inline, layout } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { toastProblem } from '../../components/toast';
+import { go } from '../../navigation/go';
+import { useDevice } from '../../state/contexts';
+import { useDates } from '../../state/dates';
+import { useHousehold } from '../../state/household';
+import { useLook } from '../../theme/look';
+import { ImportResult } from './ImportResult';
+import { NewAddressSheet } from './NewAddressSheet';
+import { bytesToImport, useImports } from './useImports';
+import { useRemoveFeed } from './useRemoveFeed';
+
+/** Failures that waiting won't mend. */
+const NEEDS_NEW_ADDRESS = ['feed_address_refused', 'feed_sign_in_page', 'feed_redirect_loop', 'feed_not_a_calendar', 'feed_private_address'];
+
+function OwnerButtons({ feed }: { feed: CalendarFeed }): ReactNode {
+  const imports = useImports();
+  const { chooseFile } = useDevice();
+  const [isBusy, setBusy] = useState(false);
+  const [isReplacing, setReplacing] = useState(false);
+  const { id, kind, problem } = feed;
+
+  async function update(): Promise<unknown> {
+    const file = kind === 'file' ? await chooseFile() : undefined;
+    if (file === null) return;
+    setBusy(true);
+    return file ? imports.upload(await bytesToImport(file), { id }) : imports.refresh(id);
+  }
+
+  return (
+    <>
+      {NEEDS_NEW_ADDRESS.includes(problem?.code ?? '') && <Button label="Paste a new address" onPress={() => setReplacing(true)} />}
+      <Columns>
+        <Button kind="quiet" label={kind === 'file' ? 'Import again' : 'Refresh'} isBusy={isBusy} onPress={() => update().catch(toastProblem).finally(() => setBusy(false))} />
+        <Button kind="quiet" label="Options" onPress={() => go('CalendarOptions', { id })} />
+      </Columns>
+      {isReplacing && <NewAddressSheet feedId={id} onClose={() => setReplacing(false)} />}
+    </>
+  );
+}
+
+export function FeedCard({ feed }: { feed: CalendarFeed }): ReactNode {
+  const { me, person } = useHousehold();
+  const dates = useDates();
+  const remove = useRemoveFeed(feed);
+  const isMine = feed.ownerId === me.id;
+  const audience = isMine ? (feed.visibility === 'shared' ? 'Shared' : 'Only me') : `Shared by ${person(feed.ownerId)?.displayName}`;
+  return (
+    <Card>
+      <Inline gap="md">
+        <IconTile name={feed.kind === 'file' ? 'document-text' : 'logo-google'} hue={useLook().hueOf(feed.colour)} />
+        <View style={layout.fill}>
+          <Text role="heading" aria-level={2} type="strong" lines={2}>{feed.name}</Text>
+          <Facts facts={[audience, `${feed.kind === 'file' ? 'imported' : 'updated'} ${dates.ago(feed.refreshedAt)}`]} />
+        </View>
+        {feed.problem ? <Icon name="warning" tone="warning" size={22} label="Not refreshing" /> : <Icon name="checkmark-circle" tone="good" size={24} label="Working" />}
+      </Inline>
+      <ImportResult feed={feed} />
+      {isMine ? <OwnerButtons feed={feed} /> : me.role === 'admin' && <Button kind="quiet" label="Remove calendar" onPress={remove} />}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { spacedCode, type Invite } from '@porchlight/domain/households/invites';
+import { dayOf } from '@porchlight/domain/time/moments';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { createInvite } from '../../api/households';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { Columns, Stack } from '../../components/layout';
+import { Segments, type Option } from '../../components/Segments';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { useDevice, useEngine } from '../../state/contexts';
+import { useDates } from '../../state/dates';
+import { useHousehold } from '../../state/household';
+import { useForm } from '../../state/useForm';
+
+const ROLES: Option<Invite['role']>[] = [
+  { value: 'member', label: 'As a member' },
+  { value: 'child', label: 'As a child' },
+];
+
+const styles = StyleSheet.create({ code: { letterSpacing: 4 } });
+
+function InviteCode({ invite }: { invite: Invite }): ReactNode {
+  const { copy, shareText } = useDevice();
+  const { household } = useHousehold();
+  const dates = useDates();
+  const code = spacedCode(invite.code);
+  return (
+    <>
+      <Stack gap="xs">
+        <Text type="title" isCentred selectable style={styles.code}>{code}</Text>
+        <Text type="small" tone="soft" isCentred>Works until {dates.fullDate(dayOf(invite.expiresAt, dates.zone), 'long')}</Text>
+      </Stack>
+      <Columns>
+        <Button kind={shareText ? 'quiet' : 'primary'} label="Copy" onPress={() => copy(code).then(() => toast('Code copied'))} />
+        {shareText && <Button label="Share" onPress={() => shareText(`Join ${household.name} on Porchlight with the code ${code}`)} />}
+      </Columns>
+    </>
+  );
+}
+
+export function InviteCard(): ReactNode {
+  const engine = useEngine();
+  const { household } = useHousehold();
+  const [invites, setInvites] = useState<Invite[]>([]);
+  const form = useForm<Pick<Invite, 'role'>>({ role: 'member' }, async ({ role }) => setInvites([await createInvite(engine, household.id, role), ...invites]));
+  const invite = invites.find(({ role }) => role === form.values.role);
+  return (
+    <Card>
+      <Segments label="Invite" options={ROLES} {...form.bind('role')} />
+      <Callout kind="danger" text={form.problem} />
+      {invite ? <InviteCode invite={invite} /> : <Button label="Make an invite code" isBusy={form.isSaving} onPress={form.submit} />}
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { favouriteActions, shoppingActions } from '@porchlight/domain/shopping/actions';
+import type { ShoppingItem } from '@porchlight/domain/shopping/item';
+import { memo, type ReactNode } from 'react';
+import { IconButton } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Tick } from '../../components/Tick';
+import { useAct } from '../../state/actions';
+
+export function StarButton({ name, isStarred }: { name: string; isStarred: boolean }): ReactNode {
+  const act = useAct();
+  return (
+    <IconButton
+      icon={isStarred ? 'star' : 'star-outline'}
+      tone={isStarred ? 'star' : 'soft'}
+      label={isStarred ? `Unstar ${name}` : `Star ${name}`}
+      onPress={() => act(favouriteActions.create, { name, starred: !isStarred })}
+    />
+  );
+}
+
+interface Props {
+  item: ShoppingItem;
+  isStarred: boolean;
+  /** False under a store's own heading. */
+  showsStore: boolean;
+  onOpen(item: ShoppingItem): void;
+}
+
+export const ItemRow = memo(function ItemRow({ item, isStarred, showsStore, onOpen }: Props): ReactNode {
+  const act = useAct();
+  const { id, name, qty, bought, store } = item;
+  return (
+    <Row
+      before={<Tick label={name} value={bought} onChange={(value) => act(shoppingActions.edit, id, { bought: value })} />}
+      title={
+        <Text lines={3}>
+          <Text type={bought ? 'body' : 'strong'} tone={bought ? 'faint' : 'ink'} isStruck={bought}>{name}</Text>
+          {qty !== null && <Text type="small" tone="soft">{`  ${qty}`}</Text>}
+        </Text>
+      }
+      detail={showsStore && !bought && store}
+      trailing={null}
+      after={!bought && <StarButton name={name} isStarred={isStarred} />}
+      onPress={() => onOpen(item)}
+    />
+  );
+});

@@ -1,0 +1,3 @@
+import { lazyPart } from '../../components/lazyPart';
+
+export const LazyFavouritesSheet = lazyPart(async () => (await import('./FavouritesSheet')).FavouritesSheet);

@@ -1,0 +1,31 @@
+import { tasks } from '@porchlight/domain/tasks/task';
+import type { Section } from '../../navigation/section';
+import { useHousehold } from '../../state/household';
+import { useRecords } from '../../state/records';
+import { NewTaskPage, TaskPage } from './TaskPage';
+import { TasksPage } from './TasksPage';
+import { useTaskSummary } from './useTaskSummary';
+
+declare module '../../navigation/section' {
+  interface RouteParams {
+    Tasks: { show?: 'pending' } | undefined;
+    NewTask: undefined;
+    Task: { id: string };
+  }
+}
+
+export const tasksSection: Section = {
+  module: 'tasks',
+  title: 'Tasks',
+  icon: 'checkbox',
+  pages: [
+    { name: 'Tasks', path: 'tasks', page: () => TasksPage },
+    { name: 'NewTask', path: 'tasks/new', page: () => NewTaskPage, coversTabs: true },
+    { name: 'Task', path: 'tasks/:id', page: () => TaskPage, coversTabs: true },
+  ],
+  useSummary: useTaskSummary,
+  useBadge() {
+    const all = useRecords(tasks);
+    return useHousehold().me.role === 'admin' ? all.filter((task) => task.status === 'pending_approval').length : 0;
+  },
+};

@@ -1,0 +1,33 @@
+import { compareText } from '@porchlight/domain/core/text';
+import { currentMembers, households, members, type Household, type Member } from '@porchlight/domain/households/household';
+import { useMemo } from 'react';
+import { requiredContext } from './requiredContext';
+import { useRecordsIn } from './spaceRecords';
+import { useRemembered } from './useRemembered';
+
+export interface OpenHousehold {
+  household: Household;
+  me: Member;
+  /** Those who are in it now, in the order that they joined. */
+  members: Member[];
+  /** Anyone who is or was in it. */
+  person(userId: string | null): Member | undefined;
+}
+
+export const [HouseholdContext, useHousehold] = requiredContext<OpenHousehold>('open household');
+
+export function useChosenHouseholdId(): [string, (id: string) => void] {
+  return useRemembered('household', '');
+}
+
+/** Null while the device doesn't have the household. */
+export function useHouseholdById(id: string, userId: string): OpenHousehold | null {
+  const household = useRecordsIn(id, households)?.[0];
+  const everyone = useRecordsIn(id, members);
+  return useMemo(() => {
+    const person = (wanted: string | null): Member | undefined => everyone?.find((member) => member.id === wanted);
+    const me = person(userId);
+    const present = currentMembers(everyone ?? []).sort((a, b) => compareText(a.joinedAt, b.joinedAt) || a.colourIndex - b.colourIndex);
+    return household && me ? { household, me, members: present, person } : null;
+  }, [household, everyone, userId]);
+}

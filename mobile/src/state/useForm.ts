@@ -1,0 +1,80 @@
+import { changedFields, sameValue } from '@porchlight/domain/core/lists';
+import { Refusal } from '@porchlight/domain/core/refusal';
+import { useRef, useState } from 'react';
+import { wordsFor } from '../components/toast';
+
+export interface FieldBinding<Value> {
+  value: Value;
+  onChange(value: Value): void;
+  error?: string;
+}
+
+export interface FormStatus {
+  isDirty: boolean;
+  isSaving: boolean;
+  /** What went wrong, when it isn't the fault of one field. */
+  problem: string | undefined;
+  /** Resolves to whether it was saved. Called again while saving, or once saved, it does nothing. */
+  submit(): Promise<boolean>;
+}
+
+export interface Form<Values> extends FormStatus {
+  values: Values;
+  errors: Partial<Record<keyof Values, string>>;
+  set(changes: Partial<Values>): void;
+  bind<Name extends keyof Values>(name: Name): FieldBinding<Values[Name]>;
+}
+
+/**
+ * `save` is also given just the fields that changed, which is all that an edit should send. The rules that check
+ * the values are the domain's: a refusal's complaints land on the fields of the same name.
+ */
+export function useForm<Values extends object>(
+  start: Values | (() => Values),
+  save: (values: Values, changes: Partial<Values>, initial: Values) => Promise<unknown>,
+): Form<Values> {
+  const [initial] = useState(start);
+  const [values, setValues] = useState(initial);
+  const [errors, setErrors] = useState<Form<Values>['errors']>({});
+  const [problem, setProblem] = useState<string>();
+  const [isSaving, setSaving] = useState(false);
+  const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
+
+  function set(changes: Partial<Values>): void {
+    if (stage.current === 'saved') stage.current = 'editing';
+    setValues((before) => ({ ...before, ...changes }));
+    setErrors((before) => ({ ...before, ...Object.fromEntries(Object.keys(changes).map((name) => [name, undefined])) }));
+    setProblem(undefined);
+  }
+
+  async function submit(): Promise<boolean> {
+    if (stage.current !== 'editing') return false;
+    stage.current = 'saving';
+    setSaving(true);
+    setErrors({});
+    setProblem(undefined);
+    let isSaved = false;
+    try {
+      // `save` resolves to false when the person backed out of a question that it asked.
+      isSaved = (await save(values, changedFields(initial, values), initial)) !== false;
+    } catch (error) {
+      const complaints = Object.entries((error instanceof Refusal && error.details) || {}).filter(([name]) => name in values);
+      setErrors(Object.fromEntries(complaints) as Form<Values>['errors']);
+      if (complaints.length === 0) setProblem(wordsFor(error));
+    }
+    stage.current = isSaved ? 'saved' : 'editing';
+    setSaving(false);
+    return isSaved;
+  }
+
+  return {
+    values,
+    errors,
+    problem,
+    isSaving,
+    isDirty: !sameValue(initial, values),
+    set,
+    submit,
+    bind: (name) => ({ value: values[name], error: errors[name], onChange: (value) => set({ [name]: value } as unknown as Partial<Values>) }),
+  };
+}

@@ -1,0 +1,80 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { chromium, type Page } from '@playwright/test';
+import sharp from 'sharp';
+import { chromiumOptions, openFirstHousehold, PHONE_IN_LONDON, signInOn } from '../dev/chromium';
+import { addSampleHousehold } from '../dev/sample';
+import { TOUR } from './browser/tour';
+import { visit } from './browser/tour/stop';
+import { startServer, WEB_BUILD } from './support/server';
+
+const GAP = 12;
+const STRIP_WIDTH = 2300;
+
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    dark: { type: 'boolean' },
+    empty: { type: 'boolean' },
+    as: { type: 'string', default: 'priya' },
+    width: { type: 'string', default: '390' },
+    font: { type: 'string', default: 'rounded' },
+    scale: { type: 'string', default: '1' },
+    out: { type: 'string', default: '.data/screenshots' },
+  },
+});
+const viewport = { width: Number(options.width), height: 844 };
+
+/** Once two pictures in a row are the same, nothing is still moving. */
+async function settledPicture(page: Page, before?: Buffer, triesLeft = 8): Promise<Buffer> {
+  await page.waitForTimeout(150);
+  const picture = await page.screenshot();
+  return before?.equals(picture) || triesLeft === 0 ? picture : settledPicture(page, picture, triesLeft - 1);
+}
+
+async function writeStrips(pictures: Buffer[]) {
+  const perStrip = Math.max(1, Math.floor(STRIP_WIDTH / (viewport.width + GAP)));
+  for (let first = 0; first < pictures.length; first += perStrip) {
+    const some = pictures.slice(first, first + perStrip);
+    const file = path.join(options.out, `strip-${first / perStrip + 1}.png`);
+    const size = { width: some.length * (viewport.width + GAP) + GAP, height: viewport.height + 2 * GAP };
+    await sharp({ create: { ...size, channels: 3, background: '#CFC8BB' } })
+      .composite(some.map((input, index) => ({ input, top: GAP, left: GAP + index * (viewport.width + GAP) })))
+      .toFile(file);
+    console.log(file);
+  }
+}
+
+/** Photographs the stops of the tour whose names match a pattern, singly and side by side. */
+async function main(pattern = '') {
+  const server = await startServer({ webBuild: WEB_BUILD });
+  const browser = await chromium.launch(chromiumOptions());
+  try {
+    const user = options.empty ? await (await server.person()).found('Our house', 'Europe/London') : (await addSampleHousehold(server.origin, server.clock.now(), 'Europe/London'))[options.as];
+    await user.ok('PATCH', '/me', { prefs: { font: options.font, fontScale: Number(options.scale) } });
+    const page = await browser.newPage({ ...PHONE_IN_LONDON, viewport, baseURL: server.origin, colorScheme: options.dark ? 'dark' : 'light' });
+    page.on('pageerror', console.error).on('console', (message) => message.type() === 'error' && console.error(message.text()));
+    await page.clock.install({ time: server.clock.now() });
+    mkdirSync(options.out, { recursive: true });
+    const pictures: Buffer[] = [];
+    async function photograph(stop: Parameters<typeof visit>[1]) {
+      if (!new RegExp(pattern).test(stop[0])) return;
+      if (await visit(page, stop).catch(() => true)) return console.log(`Could not reach ${stop[0]}`);
+      pictures.push(await settledPicture(page));
+      await sharp(pictures.at(-1)).toFile(path.join(options.out, `${stop[0]}.png`));
+    }
+    await photograph(['sign-in', '/']);
+    await page.goto('/');
+    await signInOn(page, user.email, user.password);
+    await openFirstHousehold(page);
+    page.setDefaultTimeout(options.empty ? 3000 : 15_000);
+    for (const stop of Object.values(TOUR).flat()) await photograph(stop);
+    await writeStrips(pictures);
+  } finally {
+    await browser.close();
+    await server.stop();
+  }
+}
+
+void main(positionals[0]);
