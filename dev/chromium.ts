@@ -5,13 +5,29 @@ import type { BrowserContextOptions, LaunchOptions, Page } from '@playwright/tes
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 export function chromiumOptions(): LaunchOptions & { args: string[] } {
-  const onPath = (process.env.PATH ?? '').split(path.delimiter).flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
+  const onPath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
   if (!executablePath) throw new Error('Chromium isn’t on the PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic', '--no-first-run', '--disable-background-networking', '--disable-component-update', '--disable-sync'] };
+  return {
+    executablePath,
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--no-first-run',
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+    ],
+  };
 }
 
-export const PHONE_IN_LONDON: BrowserContextOptions = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'Europe/London' };
+export const PHONE_IN_LONDON: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+};
 
 /** Signs in through the screen, and stops at the household picker. */
 export async function signInOn(page: Page, email: string, password: string): Promise<void> {
@@ -21,6 +37,9 @@ export async function signInOn(page: Page, email: string, password: string): Pro
 }
 
 export async function openFirstHousehold(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /· \d+ (person|people)/ }).first().click();
+  await page
+    .getByRole('button', { name: /· \d+ (person|people)/ })
+    .first()
+    .click();
   await page.getByRole('tab', { name: 'Home' }).waitFor();
 }

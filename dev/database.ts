@@ -21,7 +21,8 @@ export function databaseNamed(name: string): string {
   return url.href;
 }
 
-const nameIn = (databaseUrl: string): string => pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+const nameIn = (databaseUrl: string): string =>
+  pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 
 export async function runSql<Row extends object>(databaseUrl: string, sql: string): Promise<Row[]> {
   const client = new pg.Client(connectionTo(databaseUrl));
@@ -42,7 +43,9 @@ function explain(error: NodeJS.ErrnoException): never {
 
 export async function createIfMissing(databaseUrl: string): Promise<void> {
   await runSql(databaseUrl, 'SELECT').catch((error: NodeJS.ErrnoException) =>
-    error.code === '3D000' ? runSql(databaseNamed('postgres'), `CREATE DATABASE ${nameIn(databaseUrl)}`).catch(explain) : explain(error),
+    error.code === '3D000'
+      ? runSql(databaseNamed('postgres'), `CREATE DATABASE ${nameIn(databaseUrl)}`).catch(explain)
+      : explain(error),
   );
 }
 

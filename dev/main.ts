@@ -17,16 +17,22 @@ import { withStandIns } from './standIns';
 
 /** Every name by which a browser on this network may reach the app. */
 function originsOn(port: number): string {
-  const addresses = Object.values(networkInterfaces()).flatMap((each) => each?.filter(({ family }) => family === 'IPv4') ?? []);
+  const addresses = Object.values(networkInterfaces()).flatMap(
+    (each) => each?.filter(({ family }) => family === 'IPv4') ?? [],
+  );
   return ['localhost', ...addresses.map(({ address }) => address)].map((host) => `http://${host}:${port}`).join();
 }
 
 function startExpo(appPort: number, apiPort: number): void {
-  const expo = spawn(process.execPath, [path.join(__dirname, '../mobile/expo.mjs'), 'start', '--port', String(appPort)], {
-    // In one bundle, so that every page still opens when the browser goes offline.
-    env: { ...process.env, EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}`, EXPO_NO_METRO_LAZY: '1' },
-    stdio: ['ignore', 'inherit', 'inherit'],
-  });
+  const expo = spawn(
+    process.execPath,
+    [path.join(__dirname, '../mobile/expo.mjs'), 'start', '--port', String(appPort)],
+    {
+      // In one bundle, so that every page still opens when the browser goes offline.
+      env: { ...process.env, EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}`, EXPO_NO_METRO_LAZY: '1' },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
   process.on('exit', () => expo.kill());
   expo.on('exit', (code) => process.exit(code ?? 0));
 }
@@ -47,7 +53,8 @@ async function main(): Promise<void> {
   const isNew = (await storage.find(credentials, {}, { orderBy: ['email'], limit: 1 })).length === 0;
   const { port } = await serve(withStandIns(realSurroundings({ settings, storage, clock: Date, log: openLog() })));
   const host = settings.HOST === '0.0.0.0' ? '127.0.0.1' : settings.HOST;
-  if (isNew) await addSampleHousehold(`http://${host}:${port}`, Date.now(), Intl.DateTimeFormat().resolvedOptions().timeZone);
+  if (isNew)
+    await addSampleHousehold(`http://${host}:${port}`, Date.now(), Intl.DateTimeFormat().resolvedOptions().timeZone);
 
   console.log(`
 Porchlight is starting.
@@ -56,7 +63,9 @@ Porchlight is starting.
   API   http://localhost:${port}
 
 Sign in to the sample household with the password ${SAMPLE_PASSWORD}
-${Object.values(SAMPLE_LOGINS).map(({ email, role }) => `  ${email.padEnd(24)}${role}`).join('\n')}
+${Object.values(SAMPLE_LOGINS)
+  .map(({ email, role }) => `  ${email.padEnd(24)}${role}`)
+  .join('\n')}
 
 A calendar to import: ${SAMPLE_CALENDAR_ADDRESS}
 `);

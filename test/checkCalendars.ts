@@ -15,11 +15,19 @@ function agrees(wanted, found) {
 }
 
 async function differences(server: TestServer, file: string) {
-  const { from, to, viewerZone, occurrences: expected } = JSON.parse(readFileSync(file.replace(/\.ics$/, '.expected.json'), 'utf8'));
+  const {
+    from,
+    to,
+    viewerZone,
+    occurrences: expected,
+  } = JSON.parse(readFileSync(file.replace(/\.ics$/, '.expected.json'), 'utf8'));
   const user = await (await server.person()).found('Check', viewerZone);
   const { record } = await user.ok<any>('POST', 'calendar-feeds/file', readFileSync(file));
   const { summary } = await user.ok<any>('POST', 'calendar-feeds/file', readFileSync(file));
-  const { occurrences } = await user.ok<any>('GET', `occurrences?${new URLSearchParams({ from, to, zone: viewerZone })}`);
+  const { occurrences } = await user.ok<any>(
+    'GET',
+    `occurrences?${new URLSearchParams({ from, to, zone: viewerZone })}`,
+  );
   const missing = expected.filter((wanted) => {
     const index = occurrences.findIndex((found) => agrees(wanted, found));
     return index < 0 || !occurrences.splice(index, 1);
@@ -27,7 +35,9 @@ async function differences(server: TestServer, file: string) {
   const found = [
     ...missing.slice(0, 3).map((each) => `missing ${JSON.stringify(each)}`),
     ...occurrences.slice(0, 3).map((each) => `extra ${JSON.stringify(each)}`),
-    ...(summary.added + summary.updated + summary.removed > 0 ? [`a second import gave ${JSON.stringify(summary)}`] : []),
+    ...(summary.added + summary.updated + summary.removed > 0
+      ? [`a second import gave ${JSON.stringify(summary)}`]
+      : []),
   ];
   return found.length > 0 ? [...found, ...record.skips.slice(0, 3).map((skip) => `skipped: ${skip.reason}`)] : [];
 }

@@ -51,10 +51,19 @@ async function main(pattern = '') {
   const server = await startServer({ webBuild: WEB_BUILD });
   const browser = await chromium.launch(chromiumOptions());
   try {
-    const user = options.empty ? await (await server.person()).found('Our house', 'Europe/London') : (await addSampleHousehold(server.origin, server.clock.now(), 'Europe/London'))[options.as];
+    const user = options.empty
+      ? await (await server.person()).found('Our house', 'Europe/London')
+      : (await addSampleHousehold(server.origin, server.clock.now(), 'Europe/London'))[options.as];
     await user.ok('PATCH', '/me', { prefs: { font: options.font, fontScale: Number(options.scale) } });
-    const page = await browser.newPage({ ...PHONE_IN_LONDON, viewport, baseURL: server.origin, colorScheme: options.dark ? 'dark' : 'light' });
-    page.on('pageerror', console.error).on('console', (message) => message.type() === 'error' && console.error(message.text()));
+    const page = await browser.newPage({
+      ...PHONE_IN_LONDON,
+      viewport,
+      baseURL: server.origin,
+      colorScheme: options.dark ? 'dark' : 'light',
+    });
+    page
+      .on('pageerror', console.error)
+      .on('console', (message) => message.type() === 'error' && console.error(message.text()));
     await page.clock.install({ time: server.clock.now() });
     mkdirSync(options.out, { recursive: true });
     const pictures: Buffer[] = [];

@@ -35,7 +35,13 @@ function buildRoutes(backend: Backend): Express {
     response.json({ status: 'ok' });
   });
   app.use('/auth', neverCached, entranceRouter(backend), noSuchRoute);
-  app.use(PRIVATE_PATHS, neverCached, signedInOnly(backend), throttle(backend, { limit: 12_000, minutes: 1, by: byPerson }), express.json({ limit: '1mb' }));
+  app.use(
+    PRIVATE_PATHS,
+    neverCached,
+    signedInOnly(backend),
+    throttle(backend, { limit: 12_000, minutes: 1, by: byPerson }),
+    express.json({ limit: '1mb' }),
+  );
   for (const addRoutes of ROUTES) addRoutes(app, backend);
   app.use(PRIVATE_PATHS, noSuchRoute);
   if (backend.webBuild) app.use(webBuildRouter(backend.webBuild));

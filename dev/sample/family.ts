@@ -20,7 +20,8 @@ export interface SampleFamily extends Record<keyof typeof SAMPLE_LOGINS, ApiUser
 }
 
 export async function gatherFamily(origin: string, now: number, timeZone: string): Promise<SampleFamily> {
-  const signUp = ({ name, email }: { name: string; email: string }): Promise<ApiUser> => new ApiUser(origin).signUp(name, email, SAMPLE_PASSWORD);
+  const signUp = ({ name, email }: { name: string; email: string }): Promise<ApiUser> =>
+    new ApiUser(origin).signUp(name, email, SAMPLE_PASSWORD);
   const priya = await (await signUp(SAMPLE_LOGINS.priya)).found('Lantern Lane', timeZone);
   const zone = zoneNamed(timeZone);
   const today = dayOf(now, zone);

@@ -14,6 +14,9 @@ export async function addShopping({ priya, dan }: SampleFamily): Promise<void> {
   await dan.post('shopping-items', { name: 'Chickpeas', qty: '2 tins', ...GROCER });
   await priya.post('shopping-items', { name: 'Shampoo', ...CHEMIST });
   await priya.post('shopping-items', { name: 'Tissues', ...CHEMIST });
-  await dan.patch(`shopping-items/${(await dan.post('shopping-items', { name: 'Coffee', ...GROCER })).id}`, { bought: true });
-  for (const name of ['Milk', 'Bread', 'Butter', 'Apples', 'Greek yoghurt']) await priya.post('item-favourites', { name });
+  await dan.patch(`shopping-items/${(await dan.post('shopping-items', { name: 'Coffee', ...GROCER })).id}`, {
+    bought: true,
+  });
+  for (const name of ['Milk', 'Bread', 'Butter', 'Apples', 'Greek yoghurt'])
+    await priya.post('item-favourites', { name });
 }

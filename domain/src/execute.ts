@@ -19,12 +19,16 @@ export async function removeWithChildren(draft: Draft, collection: Collection, r
   draft.remove(collection, row);
   for (const child of COLLECTIONS) {
     if (child.parent?.collection !== collection) continue;
-    for (const each of await draft.where(child, { [child.parent.field]: row.id })) await removeWithChildren(draft, child, each);
+    for (const each of await draft.where(child, { [child.parent.field]: row.id }))
+      await removeWithChildren(draft, child, each);
   }
 }
 
 /** Runs a command's rule into the context's draft. A device does it for the instant result, the server for the true one. */
-export async function execute<R extends Row>(command: Command<R>, given: Omit<RuleContext, 'newId'>): Promise<R | null> {
+export async function execute<R extends Row>(
+  command: Command<R>,
+  given: Omit<RuleContext, 'newId'>,
+): Promise<R | null> {
   const { action, recordId, input, key } = command;
   if (!mayOpen(given.actor, action.collection.module)) throw moduleOff();
   const context: RuleContext = { ...given, newId: (purpose) => derivedId(given.actor.userId, key, purpose) };

@@ -3,7 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 type Scope = Page | Locator;
 type Name = string | RegExp;
 
-const byRole = (role: Parameters<Page['getByRole']>[0]) => (scope: Scope, name: Name) => scope.getByRole(role, { name, exact: true });
+const byRole = (role: Parameters<Page['getByRole']>[0]) => (scope: Scope, name: Name) =>
+  scope.getByRole(role, { name, exact: true });
 
 export const button = byRole('button');
 export const checkbox = byRole('checkbox');
@@ -12,7 +13,8 @@ export const toggle = byRole('switch');
 export const heading = byRole('heading');
 /** A row or card, by any part of its text. */
 export const row = (scope: Scope, text: Name) => scope.getByRole('button', { name: text });
-export const field = (scope: Scope, label: string) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
+export const field = (scope: Scope, label: string) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
 export const words = (scope: Scope, text: Name) => scope.getByText(text).filter({ visible: true });
 export const sheet = (page: Page) => page.getByRole('dialog').last();
 

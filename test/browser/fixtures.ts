@@ -29,7 +29,10 @@ export const test = base.extend<Fixtures>({
     await provide(async (user, options) => {
       const context = await browser.newContext({ ...PHONE_IN_LONDON, baseURL: server.origin, ...options });
       context.on('weberror', (error) => errors.push(String(error.error().stack)));
-      context.on('console', (message) => message.type() === 'error' && !NETWORK_NOISE.test(message.text()) && errors.push(message.text()));
+      context.on(
+        'console',
+        (message) => message.type() === 'error' && !NETWORK_NOISE.test(message.text()) && errors.push(message.text()),
+      );
       await context.clock.install({ time: server.clock.now() });
       const page = await context.newPage();
       pages.push(page);

@@ -3,7 +3,10 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-const block = (name: string) => (...lines: string[]) => [`BEGIN:${name}`, ...lines, `END:${name}`].join('\r\n');
+const block =
+  (name: string) =>
+  (...lines: string[]) =>
+    [`BEGIN:${name}`, ...lines, `END:${name}`].join('\r\n');
 
 export const vevent = block('VEVENT');
 export const valarm = block('VALARM');
@@ -15,7 +18,7 @@ export const appointment = (title: string, ...lines: string[]) =>
   vevent(...lines, `UID:${title}`, `SUMMARY:${title}`, 'DTSTART:20270112T150000Z', 'DTEND:20270112T160000Z');
 
 /** A calendar host on loopback. Each address serves what its `answer` is at the time. */
-export async function startCalendarHost() {
+export async function startCalendarHost(address = '127.0.0.1') {
   const feeds = new Map<string, { answer: string | Buffer | RequestListener; requests: number }>();
   const server = createServer((request, response) => {
     const feed = feeds.get(request.url!)!;
@@ -23,12 +26,17 @@ export async function startCalendarHost() {
     if (typeof feed.answer === 'function') feed.answer(request, response);
     else response.setHeader('Content-Type', 'text/calendar').end(feed.answer);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(0, address), 'listening');
   return {
     publish(answer: string | Buffer | RequestListener, calendarId = 'family') {
       const secret = `private-${randomUUID()}`;
       const path = `/calendar/ical/${encodeURIComponent(calendarId)}/${secret}/basic.ics`;
-      const feed = { answer, secret, requests: 0, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}${path}` };
+      const feed = {
+        answer,
+        secret,
+        requests: 0,
+        url: `http://${address}:${(server.address() as AddressInfo).port}${path}`,
+      };
       feeds.set(path, feed);
       return feed;
     },

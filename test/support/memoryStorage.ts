@@ -56,7 +56,9 @@ export function memoryStorage(): Storage & { backUp(): () => void } {
     find,
     apply,
     async update(table, where, set, limit) {
-      const rows = select(tables, table, where).slice(0, limit).map((row) => ({ ...row, ...set }));
+      const rows = select(tables, table, where)
+        .slice(0, limit)
+        .map((row) => ({ ...row, ...set }));
       await apply([{ kind: 'put', table, rows }]);
       return rows;
     },

@@ -21,7 +21,8 @@ export type ServerOptions = Partial<Omit<Surroundings, 'settings' | 'clock'>> & 
 
 /** The real API on a loopback port. Unless it is handed a storage or a DATABASE_URL, it gets a database of its own. */
 export async function startServer({ settings: given, clock = new TestClock(), ...standIns }: ServerOptions = {}) {
-  const database = standIns.storage || given?.DATABASE_URL ? null : await throwawayDatabase(process.env.TEMPLATE_DATABASE_URL);
+  const database =
+    standIns.storage || given?.DATABASE_URL ? null : await throwawayDatabase(process.env.TEMPLATE_DATABASE_URL);
   const settings = readSettings({
     DATABASE_URL: database?.url ?? 'postgres://unused',
     HOST: '127.0.0.1',

@@ -17,10 +17,13 @@ export async function refreshDueFeeds(backend: Backend, stopping?: AbortSignal):
       const isDue = { nextRefreshAt: new UpTo(isoInstant(clock.now())) };
       const [due] = await storage.update(feedAddresses, isDue, { nextRefreshAt: isoInstant(clock.now() + HOUR) }, 1);
       if (!due) return;
-      await refreshFeed(backend, { userId: due.ownerId, space: householdSpace(due.householdId) }, due.feedId).catch((fault: unknown) => {
-        // A refusal is already on the calendar's record, where its owner will see it.
-        if (!(fault instanceof Refusal)) backend.log.error({ fault, feedId: due.feedId }, 'A calendar refresh failed');
-      });
+      await refreshFeed(backend, { userId: due.ownerId, space: householdSpace(due.householdId) }, due.feedId).catch(
+        (fault: unknown) => {
+          // A refusal is already on the calendar's record, where its owner will see it.
+          if (!(fault instanceof Refusal))
+            backend.log.error({ fault, feedId: due.feedId }, 'A calendar refresh failed');
+        },
+      );
     }
   }
   await Promise.all(Array.from({ length: AT_ONCE }, work));

@@ -12,7 +12,11 @@ async function pruneReceipts(storage: Storage, cutoff: string): Promise<void> {
   const crowded = new Set<string>();
   let after: string[] | undefined;
   do {
-    const page = await storage.find(receipts, { createdAt: new UpTo(cutoff) }, { orderBy: ['userId', 'key'], after, limit: 5000 });
+    const page = await storage.find(
+      receipts,
+      { createdAt: new UpTo(cutoff) },
+      { orderBy: ['userId', 'key'], after, limit: 5000 },
+    );
     for (const receipt of page) {
       const other = lastOfDevice.get(receipt.sessionId);
       if (other) crowded.add(receipt.sessionId);
@@ -23,7 +27,9 @@ async function pruneReceipts(storage: Storage, cutoff: string): Promise<void> {
   } while (after);
   for (const { userId, sessionId, createdAt } of lastOfDevice.values()) {
     if (!crowded.has(sessionId)) continue;
-    await storage.apply([remove(receipts, { userId, sessionId, createdAt: new UpTo(isoInstant(Date.parse(createdAt) - 1)) })]);
+    await storage.apply([
+      remove(receipts, { userId, sessionId, createdAt: new UpTo(isoInstant(Date.parse(createdAt) - 1)) }),
+    ]);
   }
 }
 

@@ -7,10 +7,20 @@ export async function migrate(databaseUrl: string, folder: string): Promise<void
   const { runner } = await import('node-pg-migrate');
   const dbClient = new pg.Client(connectionTo(databaseUrl));
   await dbClient.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new CannotStart(`PostgreSQL did not accept a connection (${error.message || error.code}). Check DATABASE_URL.`);
+    throw new CannotStart(
+      `PostgreSQL did not accept a connection (${error.message || error.code}). Check DATABASE_URL.`,
+    );
   });
   try {
-    await runner({ dbClient, dir: folder, direction: 'up', migrationsTable: 'migrations', advisoryLockMode: 'wait', singleTransaction: true, log: () => undefined });
+    await runner({
+      dbClient,
+      dir: folder,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      advisoryLockMode: 'wait',
+      singleTransaction: true,
+      log: () => undefined,
+    });
   } finally {
     await dbClient.end();
   }

@@ -2,7 +2,8 @@ import { entryOf } from '@porchlight/domain/core/lists';
 import { OneOf, UpTo, type Edit, type Table } from './storage';
 
 const columnNames = new Map<string, string>();
-const snakeCase = (name: string): string => entryOf(columnNames, name, () => name.replace(/[A-Z]/g, '_$&').toLowerCase());
+const snakeCase = (name: string): string =>
+  entryOf(columnNames, name, () => name.replace(/[A-Z]/g, '_$&').toLowerCase());
 const column = (name: string): string => `"${snakeCase(name)}"`;
 const columnList = (names: readonly string[]): string => names.map(column).join();
 
@@ -14,11 +15,16 @@ const selection = (table: Table<object>): string =>
 export class Statement {
   readonly values: unknown[] = [];
 
-  select(table: Table<object>, where: object, slice?: { orderBy: readonly string[]; after?: readonly unknown[]; limit: number }): string {
+  select(
+    table: Table<object>,
+    where: object,
+    slice?: { orderBy: readonly string[]; after?: readonly unknown[]; limit: number },
+  ): string {
     const text = `SELECT ${selection(table)} FROM ${table.name} WHERE ${this.conditions(where)}`;
     if (!slice) return text;
     const { orderBy, after, limit } = slice;
-    const later = after && `AND (${columnList(orderBy.slice(0, after.length))}) > (${after.map(this.parameter).join()})`;
+    const later =
+      after && `AND (${columnList(orderBy.slice(0, after.length))}) > (${after.map(this.parameter).join()})`;
     return `${text} ${later ?? ''} ORDER BY ${columnList(orderBy)} LIMIT ${this.parameter(limit)}`;
   }
 
@@ -50,12 +56,16 @@ export class Statement {
     const source = `json_populate_recordset(NULL::${name}, ${this.parameter(`[${rows.join()}]`)})`;
     const insert = `INSERT INTO ${name} SELECT * FROM ${source}`;
     if (edit.kind === 'add') return insert;
-    const assignments = columns.filter((each) => !key.includes(each)).map((each) => `${column(each)} = excluded.${column(each)}`);
+    const assignments = columns
+      .filter((each) => !key.includes(each))
+      .map((each) => `${column(each)} = excluded.${column(each)}`);
     return `${insert} ON CONFLICT (${columnList(key)}) DO UPDATE SET ${assignments.join()}`;
   }
 
   private conditions(where: object): string {
-    const tests = Object.entries(where).map(([name, value]: [string, unknown]) => `${column(name)} ${this.test(value)}`);
+    const tests = Object.entries(where).map(
+      ([name, value]: [string, unknown]) => `${column(name)} ${this.test(value)}`,
+    );
     return tests.join(' AND ') || 'TRUE';
   }
 

@@ -38,12 +38,24 @@ export type Edit =
   | { kind: 'remove'; table: Table<object>; where: object };
 
 /** Inserts rows, or replaces those with the same key. */
-export const put = <T extends object>(into: Table<T>, rows: readonly NoInfer<T>[]): Edit => ({ kind: 'put', table: into, rows });
+export const put = <T extends object>(into: Table<T>, rows: readonly NoInfer<T>[]): Edit => ({
+  kind: 'put',
+  table: into,
+  rows,
+});
 
 /** Inserts a row, or fails the whole write with `KeyTaken`. */
-export const add = <T extends object>(into: Table<T>, row: NoInfer<T>): Edit => ({ kind: 'add', table: into, rows: [row] });
+export const add = <T extends object>(into: Table<T>, row: NoInfer<T>): Edit => ({
+  kind: 'add',
+  table: into,
+  rows: [row],
+});
 
-export const remove = <T extends object>(from: Table<T>, where: Where<NoInfer<T>>): Edit => ({ kind: 'remove', table: from, where });
+export const remove = <T extends object>(from: Table<T>, where: Where<NoInfer<T>>): Edit => ({
+  kind: 'remove',
+  table: from,
+  where,
+});
 
 export class KeyTaken extends Error {}
 
@@ -63,7 +75,12 @@ export interface Storage extends Reader {
   /** All or nothing. No two of the edits may touch one row. */
   apply(edits: readonly Edit[]): Promise<void>;
   /** Changes up to `limit` matching rows in one step and returns them, so that two servers never claim the same one. */
-  update<T extends object>(from: Table<T>, where: Where<NoInfer<T>>, set: Partial<NoInfer<T>>, limit?: number): Promise<T[]>;
+  update<T extends object>(
+    from: Table<T>,
+    where: Where<NoInfer<T>>,
+    set: Partial<NoInfer<T>>,
+    limit?: number,
+  ): Promise<T[]>;
   /** Commits the edits that `work` returns. */
   transaction(work: (transaction: Transaction) => Promise<readonly Edit[]>): Promise<void>;
   /** Every read in `work` sees the same moment. */

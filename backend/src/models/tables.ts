@@ -31,7 +31,11 @@ export interface ChangeMark {
   version: number;
   removedAt: string | null;
 }
-export const changeMarks = table<ChangeMark>('changes', ['spaceId', 'collection', 'recordId', 'audience'], ['version', 'removedAt']);
+export const changeMarks = table<ChangeMark>(
+  'changes',
+  ['spaceId', 'collection', 'recordId', 'audience'],
+  ['version', 'removedAt'],
+);
 
 export interface Receipt {
   userId: string;
@@ -43,7 +47,11 @@ export interface Receipt {
   recordId: string | null;
   createdAt: string;
 }
-export const receipts = table<Receipt>('receipts', ['userId', 'key'], ['sessionId', 'route', 'status', 'code', 'recordId', 'createdAt']);
+export const receipts = table<Receipt>(
+  'receipts',
+  ['userId', 'key'],
+  ['sessionId', 'route', 'status', 'code', 'recordId', 'createdAt'],
+);
 
 export interface Credential {
   email: string;
@@ -60,7 +68,11 @@ export interface Session {
 }
 export const sessions = table<Session>('sessions', ['tokenHash'], ['id', 'userId', 'expiresAt']);
 
-export const invites = table<Invite & { householdId: string }>('invites', ['code'], ['householdId', 'role', 'expiresAt']);
+export const invites = table<Invite & { householdId: string }>(
+  'invites',
+  ['code'],
+  ['householdId', 'role', 'expiresAt'],
+);
 
 export interface FeedAddress {
   feedId: string;
@@ -70,7 +82,11 @@ export interface FeedAddress {
   failures: number;
   nextRefreshAt: string;
 }
-export const feedAddresses = table<FeedAddress>('feed_addresses', ['feedId'], ['householdId', 'ownerId', 'url', 'failures', 'nextRefreshAt']);
+export const feedAddresses = table<FeedAddress>(
+  'feed_addresses',
+  ['feedId'],
+  ['householdId', 'ownerId', 'url', 'failures', 'nextRefreshAt'],
+);
 
 function spaceColumn({ isRoot, space }: Collection): string {
   return isRoot ? 'id' : space === 'household' ? 'householdId' : 'userId';
@@ -87,7 +103,11 @@ export function tableOf<R extends Row>(collection: Collection<R>): Table<R> {
 }
 
 /** Narrows a look-up to one space, which is what keeps households apart. */
-export function inSpace<R extends Row>(collection: Collection<R>, spaceId: string, where: Where<NoInfer<R>> = {}): Where<R> {
+export function inSpace<R extends Row>(
+  collection: Collection<R>,
+  spaceId: string,
+  where: Where<NoInfer<R>> = {},
+): Where<R> {
   return { ...where, [spaceColumn(collection)]: spaceId };
 }
 

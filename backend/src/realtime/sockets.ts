@@ -38,7 +38,12 @@ export function serveSockets(server: Server, backend: Backend): () => void {
   }, HEARTBEAT_MS).unref();
 
   function welcome(socket: WebSocket, session: Session, token: string | undefined): void {
-    const peer: Peer = { session, households: new Set(), send: (text) => socket.send(text), close: (code) => socket.close(code) };
+    const peer: Peer = {
+      session,
+      households: new Set(),
+      send: (text) => socket.send(text),
+      close: (code) => socket.close(code),
+    };
     rooms.enter(peer);
     // A sign-out during the handshake found no peer to close.
     sessionFor(backend, token).catch(() => peer.close(CLOSE_CODES.tryAgain));
@@ -61,7 +66,9 @@ export function serveSockets(server: Server, backend: Backend): () => void {
       (session) => sockets.handleUpgrade(request, connection, head, (socket) => welcome(socket, session, token)),
       (error: unknown) => {
         const status = error instanceof Refusal ? error.status : 503;
-        connection.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () => connection.destroy());
+        connection.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () =>
+          connection.destroy(),
+        );
       },
     );
   });

@@ -45,7 +45,9 @@ function routeCollection(router: Router, backend: Backend, collection: Collectio
 /** Pulls, and the routes that follow from each collection's declaration. */
 export function routeRecords(router: Router, backend: Backend): void {
   router.get([`${HOUSEHOLD}/changes`, '/me/changes'], async (request, response) => {
-    response.json(await visiting(backend, askerOf(request), (visit) => pull(visit, parseInput(pullQuery, request.query).since)));
+    response.json(
+      await visiting(backend, askerOf(request), (visit) => pull(visit, parseInput(pullQuery, request.query).since)),
+    );
   });
   for (const collection of COLLECTIONS) if (!collection.isRoot) routeCollection(router, backend, collection);
 }

@@ -29,5 +29,12 @@ export function commandFrom<R extends Row>(request: Request, action: Action<R>):
     throw invalid('Idempotency-Key', 'An Idempotency-Key has 1 to 200 plain characters.');
   }
   const { space } = askerOf(request);
-  return { session: sessionOf(request), space, action, recordId: action.collection.isRoot ? space.id : recordIdOf(request), input: request.body, key };
+  return {
+    session: sessionOf(request),
+    space,
+    action,
+    recordId: action.collection.isRoot ? space.id : recordIdOf(request),
+    input: request.body,
+    key,
+  };
 }

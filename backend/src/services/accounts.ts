@@ -12,7 +12,11 @@ import { runCommand, type CommandRequest } from './commands';
 import { closeSessions, openSession } from './sessions';
 import { householdSpace, ownSpace, type SpaceRef } from './spaces';
 
-const badCredentials = refusal(401, 'bad_credentials', 'That email and password don’t match. Check them and try again.');
+const badCredentials = refusal(
+  401,
+  'bad_credentials',
+  'That email and password don’t match. Check them and try again.',
+);
 const EMAIL_TAKEN = 'That address already has an account. Sign in instead.';
 
 interface SignedIn {
@@ -50,7 +54,10 @@ export async function signIn({ ledger, storage }: Backend, body: unknown): Promi
   return ledger.write([ownSpace(known.userId)], async (write) => {
     const [unchanged] = await write.reader.find(credentials, { email, passwordHash: known.passwordHash });
     if (!unchanged) throw badCredentials();
-    return { token: openSession(write, known.userId), user: await profileIn(write.space(ownSpace(known.userId)).draft) };
+    return {
+      token: openSession(write, known.userId),
+      user: await profileIn(write.space(ownSpace(known.userId)).draft),
+    };
   });
 }
 

@@ -38,7 +38,11 @@ async function answerAgain<R extends Row>(
 }
 
 /** Runs a command once. Sent again under the same key, it gets the same answer, refusals included. */
-export async function runCommand<R extends Row>({ ledger }: Backend, request: CommandRequest<R>, reach?: Reach<R>): Promise<R | null> {
+export async function runCommand<R extends Row>(
+  { ledger }: Backend,
+  request: CommandRequest<R>,
+  reach?: Reach<R>,
+): Promise<R | null> {
   const { session, space, action, recordId, key } = request;
   const { userId } = session;
   const route = Object.values(endpointOf(action, space.id, recordId)).join(' ');

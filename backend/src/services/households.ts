@@ -4,8 +4,24 @@ import { LIMITS } from '@porchlight/domain/core/limits';
 import type { Role } from '@porchlight/domain/core/modules';
 import { limitReached, parseInput, refusal } from '@porchlight/domain/core/refusal';
 import { compareText } from '@porchlight/domain/core/text';
-import { currentMembers, freeColourIndex, households, members, memberships, newHousehold, startingModules, type Household } from '@porchlight/domain/households/household';
-import { INVITE_ALPHABET, INVITE_LENGTH, INVITE_LIFETIME, inviteRequest, joinRequest, type Invite } from '@porchlight/domain/households/invites';
+import {
+  currentMembers,
+  freeColourIndex,
+  households,
+  members,
+  memberships,
+  newHousehold,
+  startingModules,
+  type Household,
+} from '@porchlight/domain/households/household';
+import {
+  INVITE_ALPHABET,
+  INVITE_LENGTH,
+  INVITE_LIFETIME,
+  inviteRequest,
+  joinRequest,
+  type Invite,
+} from '@porchlight/domain/households/invites';
 import { isoInstant } from '@porchlight/domain/time/moments';
 import type { Backend } from '../backend';
 import { add, OneOf, type Reader } from '../models/storage';
@@ -15,7 +31,11 @@ import { mirrorMembership } from './members';
 import { householdSpace, ownSpace, type SpaceRef } from './spaces';
 import type { OpenSpace, Write } from './write';
 
-const unknownInvite = refusal(404, 'unknown_invite', 'That code isn’t right, or has expired. Check it, or ask for a new one.');
+const unknownInvite = refusal(
+  404,
+  'unknown_invite',
+  'That code isn’t right, or has expired. Check it, or ask for a new one.',
+);
 
 type HouseholdWithRole = Household & { role: Role };
 
@@ -45,7 +65,12 @@ async function admit(write: Write, space: OpenSpace, userId: string, role: Role)
 }
 
 export function createHousehold({ ledger }: Backend, userId: string, body: unknown): Promise<HouseholdWithRole> {
-  const household: Household = { ...parseInput(newHousehold, body), id: randomUUID(), createdBy: userId, childTaskApproval: false };
+  const household: Household = {
+    ...parseInput(newHousehold, body),
+    id: randomUUID(),
+    createdBy: userId,
+    childTaskApproval: false,
+  };
   return ledger.write([ownSpace(userId)], async (write) => {
     const space = write.open(householdSpace(household.id));
     space.draft.put(households, household);

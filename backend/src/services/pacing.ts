@@ -7,7 +7,10 @@ export class Pacer {
   private sliceEnds = performance.now() + SLICE_MS;
   private readonly deadline: number;
 
-  constructor(seconds: number, private readonly tooLong: () => Error) {
+  constructor(
+    seconds: number,
+    private readonly tooLong: () => Error,
+  ) {
     this.deadline = performance.now() + seconds * 1000;
   }
 

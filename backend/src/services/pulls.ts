@@ -52,8 +52,16 @@ async function changesPage(visit: Visit, since: Cursor, latest: Cursor): Promise
   const collections = openCollections(visit);
   const marks = await reader.find(
     changeMarks,
-    { spaceId: space.id, audience: new OneOf([EVERYONE, actor.userId]), collection: new OneOf(collections.map(({ name }) => name)) },
-    { orderBy: ['version', 'collection', 'recordId'], after: [since.version, ...(since.within ?? [])], limit: PAGE_SIZE },
+    {
+      spaceId: space.id,
+      audience: new OneOf([EVERYONE, actor.userId]),
+      collection: new OneOf(collections.map(({ name }) => name)),
+    },
+    {
+      orderBy: ['version', 'collection', 'recordId'],
+      after: [since.version, ...(since.within ?? [])],
+      limit: PAGE_SIZE,
+    },
   );
   const marksByName = groupBy(marks, (mark) => mark.collection);
   for (const collection of collections) {
@@ -68,7 +76,11 @@ async function changesPage(visit: Visit, since: Cursor, latest: Cursor): Promise
   const last = marks[PAGE_SIZE - 1];
   if (!last) return page;
   const stamp = (await stampOf(visit, last.version, latest)) ?? '';
-  return { ...page, more: true, cursor: { ...latest, version: last.version, stamp, within: [last.collection, last.recordId] } };
+  return {
+    ...page,
+    more: true,
+    cursor: { ...latest, version: last.version, stamp, within: [last.collection, last.recordId] },
+  };
 }
 
 /** What has changed since a cursor or, when the cursor can't be trusted, the start of everything. */
@@ -77,9 +89,15 @@ export async function pull(visit: Visit, since: string): Promise<ChangesPage> {
   const [head] = await reader.find(spaces, { id: space.id });
   if (!head) throw notSignedIn();
   const sight = [actor.userId, actor.role, actor.joinedAt, actor.allowedModules].join();
-  const latest: Cursor = { version: head.version, stamp: head.stamp, access: hash('sha256', sight, 'base64url').slice(0, 12) };
+  const latest: Cursor = {
+    version: head.version,
+    stamp: head.stamp,
+    access: hash('sha256', sight, 'base64url').slice(0, 12),
+  };
   const given = readCursor(since);
   const isTrusted = given?.access === latest.access && given.stamp === (await stampOf(visit, given.version, latest));
-  const page = await (isTrusted && !given.copying ? changesPage(visit, given, latest) : copyPage(visit, isTrusted ? given : latest, latest));
+  const page = await (isTrusted && !given.copying
+    ? changesPage(visit, given, latest)
+    : copyPage(visit, isTrusted ? given : latest, latest));
   return { ...page, cursor: writeCursor(page.cursor), reset: !isTrusted };
 }

@@ -41,7 +41,7 @@ export async function readPage(
 ): Promise<{ records: Row[]; next?: string }> {
   const records: Row[] = [];
   const limit = Math.max(size + 1, SMALLEST_READ);
-  for (let last = after; ; ) {
+  for (let last = after; ;) {
     const slice = { orderBy: ['id'] as const, after: last === undefined ? undefined : [last], limit };
     const rows = await reader.find(tableOf(collection), inSpace(collection, space.id), slice);
     records.push(...rows.filter((row) => mayRead(actor, collection, row)));

@@ -20,7 +20,11 @@ export const householdSpace = (id: string): SpaceRef => ({ kind: 'household', id
 export const ownSpace = (userId: string): SpaceRef => ({ kind: 'user', id: userId });
 
 /** Who someone is in a space that they want to read. A household that doesn't exist refuses like any other. */
-export async function enterSpace(reader: Reader, space: SpaceRef, userId: string): Promise<Actor & { joinedAt?: string }> {
+export async function enterSpace(
+  reader: Reader,
+  space: SpaceRef,
+  userId: string,
+): Promise<Actor & { joinedAt?: string }> {
   if (space.kind === 'user' && space.id === userId) return actorInOwnSpace(userId);
   const [member] = await recordsOf(reader, space.id).where(members, { id: userId, leftAt: null });
   if (!member) throw notAMember();

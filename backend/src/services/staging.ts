@@ -6,7 +6,16 @@ import { groupBy, unique } from '@porchlight/domain/core/lists';
 import { actorInOwnSpace } from '@porchlight/domain/core/modules';
 import { currentMembers, members, type Member } from '@porchlight/domain/households/household';
 import { add, OneOf, put, remove, type Edit } from '../models/storage';
-import { changeMarks, EVERYONE, feedAddresses, inSpace, pastVersions, spaces, tableOf, type ChangeMark } from '../models/tables';
+import {
+  changeMarks,
+  EVERYONE,
+  feedAddresses,
+  inSpace,
+  pastVersions,
+  spaces,
+  tableOf,
+  type ChangeMark,
+} from '../models/tables';
 import type { Signal } from '../realtime/signals';
 import type { OpenSpace, Write } from './write';
 
@@ -26,10 +35,24 @@ function recordEdits(spaceId: string, changes: readonly Change[]): Edit[] {
   return edits;
 }
 
-function marksFor({ collection, id, before, after }: Change, spaceId: string, version: number, now: string): ChangeMark[] {
+function marksFor(
+  { collection, id, before, after }: Change,
+  spaceId: string,
+  version: number,
+  now: string,
+): ChangeMark[] {
   const [was, is] = [before, after].map((row) => row && (collection.privateTo?.(row) ?? EVERYONE));
   return unique([was, is]).flatMap((audience) =>
-    audience ? { spaceId, collection: collection.name, recordId: id, audience, version, removedAt: audience === is ? null : now } : [],
+    audience
+      ? {
+          spaceId,
+          collection: collection.name,
+          recordId: id,
+          audience,
+          version,
+          removedAt: audience === is ? null : now,
+        }
+      : [],
   );
 }
 
@@ -57,7 +80,10 @@ export function stageChanges({ edits, signals, now }: Write, space: OpenSpace): 
   const version = (head?.version ?? 0) + 1;
   edits.push(
     put(spaces, [{ id, version, stamp: randomUUID().slice(-12) }]),
-    put(changeMarks, changes.flatMap((change) => marksFor(change, id, version, now))),
+    put(
+      changeMarks,
+      changes.flatMap((change) => marksFor(change, id, version, now)),
+    ),
     ...recordEdits(id, changes),
   );
   if (head) edits.push(add(pastVersions, { spaceId: id, version: head.version, stamp: head.stamp, endedAt: now }));

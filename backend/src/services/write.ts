@@ -2,7 +2,13 @@ import type { RuleContext } from '@porchlight/domain/core/action';
 import { Draft } from '@porchlight/domain/core/draft';
 import { actorInOwnSpace } from '@porchlight/domain/core/modules';
 import { notAMember, notSignedIn } from '@porchlight/domain/core/refusal';
-import { currentMembers, households, members, type Household, type Member } from '@porchlight/domain/households/household';
+import {
+  currentMembers,
+  households,
+  members,
+  type Household,
+  type Member,
+} from '@porchlight/domain/households/household';
 import type { Edit, Reader } from '../models/storage';
 import { recordsOf, type SpaceHead } from '../models/tables';
 import type { Signal } from '../realtime/signals';
@@ -31,7 +37,12 @@ export class Write {
   ) {}
 
   /** With only a reference, this makes a new space. */
-  open(space: SpaceRef, head: SpaceHead | null = null, household: Household | null = null, people: Member[] = []): OpenSpace {
+  open(
+    space: SpaceRef,
+    head: SpaceHead | null = null,
+    household: Household | null = null,
+    people: Member[] = [],
+  ): OpenSpace {
     const draft = new Draft(recordsOf(this.reader, space.id));
     draft.noteRead(households, household ? [household] : []);
     draft.noteRead(members, people);

@@ -44,9 +44,13 @@ export const profiles: Collection<Profile> = {
 const profileEdit = z.object({ displayName: profileSchema.shape.displayName, prefs: prefsSchema.partial() }).partial();
 
 export const profileActions = {
-  edit: new ActionsOn(profiles).record('edit', profileEdit, (profile, { displayName = profile.displayName, prefs }) => ({
-    ...profile,
-    displayName,
-    prefs: { ...profile.prefs, ...prefs },
-  })),
+  edit: new ActionsOn(profiles).record(
+    'edit',
+    profileEdit,
+    (profile, { displayName = profile.displayName, prefs }) => ({
+      ...profile,
+      displayName,
+      prefs: { ...profile.prefs, ...prefs },
+    }),
+  ),
 };

@@ -36,7 +36,11 @@ export const PLAIN_EVENT = {
 } satisfies Partial<CalendarEvent>;
 
 /** Only the reminders and the birthday flag are ours to change, and they hold for the whole series. */
-async function annotated(edited: CalendarEvent, before: CalendarEvent, { actor, draft }: RuleContext): Promise<CalendarEvent> {
+async function annotated(
+  edited: CalendarEvent,
+  before: CalendarEvent,
+  { actor, draft }: RuleContext,
+): Promise<CalendarEvent> {
   const { reminders, isBirthday, ...others } = changedFields(before, edited);
   const feed = await draft.get(calendarFeeds, before.feedId ?? '');
   if (!feed || Object.keys(others).length > 0) throw importedReadOnly();
@@ -52,7 +56,9 @@ async function annotated(edited: CalendarEvent, before: CalendarEvent, { actor, 
   return annotate(before);
 }
 
-const newEvent = eventFields.partial().extend({ id: field.id.optional(), ...eventFields.pick({ title: true, startAt: true }).shape });
+const newEvent = eventFields
+  .partial()
+  .extend({ id: field.id.optional(), ...eventFields.pick({ title: true, startAt: true }).shape });
 const occurrence = z.object({ start: field.moment, scope: z.enum(SCOPES, 'The scope is this, following or all.') });
 const on = new ActionsOn(events);
 

@@ -20,7 +20,10 @@ export function mustBeOurs(event: CalendarEvent): void {
 export function settled(event: CalendarEvent): CalendarEvent {
   for (const key of ['startAt', 'endAt'] as const) {
     if (isDay(event[key]) === event.allDay) continue;
-    throw invalid(key, event.allDay ? 'An all-day event takes dates without times.' : 'Give a time, or make it all day.');
+    throw invalid(
+      key,
+      event.allDay ? 'An all-day event takes dates without times.' : 'Give a time, or make it all day.',
+    );
   }
   if (event.endAt < event.startAt) throw invalid('endAt', 'The end can’t be before the start.');
   const result = { ...event };
@@ -39,7 +42,11 @@ export function settled(event: CalendarEvent): CalendarEvent {
 }
 
 /** Anyone else would make the event vanish, even from themselves. */
-export function mustOwnToHide(visibility: CalendarEvent['visibility'], before: CalendarEvent, { actor }: RuleContext): void {
+export function mustOwnToHide(
+  visibility: CalendarEvent['visibility'],
+  before: CalendarEvent,
+  { actor }: RuleContext,
+): void {
   if (visibility !== before.visibility && before.ownerId !== actor.userId) {
     throw notAllowed('Only the person who added an event can make it personal.');
   }

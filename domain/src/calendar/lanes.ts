@@ -11,7 +11,9 @@ export interface DayLanes {
 /** Lays a week's occurrences out in lanes, so that one that lasts several days is one unbroken bar. */
 export function laneWeek(week: readonly Day[], byDay: Map<Day, Occurrence[]>, laneCount: number): Map<Day, DayLanes> {
   const freeFrom = Array.from({ length: laneCount }, () => 0);
-  const lastColumn = new Map(week.flatMap((day, column) => (byDay.get(day) ?? []).map((each): [Occurrence, number] => [each, column])));
+  const lastColumn = new Map(
+    week.flatMap((day, column) => (byDay.get(day) ?? []).map((each): [Occurrence, number] => [each, column])),
+  );
   const placed = new Set<Occurrence>();
   const lanes = new Map<Day, DayLanes>();
   week.forEach((day, column) => {
@@ -26,7 +28,10 @@ export function laneWeek(week: readonly Day[], byDay: Map<Day, Occurrence[]>, la
       freeFrom[lane] = column + bar.days;
       return bar;
     });
-    lanes.set(day, { bars: bars.slice(0, freeFrom.findLastIndex((from) => from > column) + 1), hidden: waiting.length });
+    lanes.set(day, {
+      bars: bars.slice(0, freeFrom.findLastIndex((from) => from > column) + 1),
+      hidden: waiting.length,
+    });
   });
   return lanes;
 }

@@ -1,6 +1,17 @@
 import { entryOf } from '../core/lists';
 import { compareText } from '../core/text';
-import { addDays, dayOf, dayOfWall, instantOf, isDay, isoInstant, momentAt, wallOf, type Day, type Moment } from '../time/moments';
+import {
+  addDays,
+  dayOf,
+  dayOfWall,
+  instantOf,
+  isDay,
+  isoInstant,
+  momentAt,
+  wallOf,
+  type Day,
+  type Moment,
+} from '../time/moments';
 import { expandSeries, type Series } from '../time/recurrence';
 import { parseRule } from '../time/rule';
 import { DAY, type Wall, type Zone } from '../time/zones';
@@ -101,7 +112,8 @@ export function occurrenceStarting(event: CalendarEvent, named: Moment | undefin
 export function eventsNear(all: readonly CalendarEvent[], window: TimeWindow): CalendarEvent[] {
   const [earliest, latest] = [dayOfWall(window.from - 2 * DAY), dayOfWall(window.to + 2 * DAY)];
   return all.filter(
-    (event) => event.extraDates.length > 0 || (event.startAt <= latest && (event.rrule !== null || event.endAt >= earliest)),
+    (event) =>
+      event.extraDates.length > 0 || (event.startAt <= latest && (event.rrule !== null || event.endAt >= earliest)),
   );
 }
 

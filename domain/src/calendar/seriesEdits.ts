@@ -29,7 +29,11 @@ function movedWithSeries(start: Moment, before: CalendarEvent, after: CalendarEv
 }
 
 /** Settles an edit to a whole event. A series takes its exceptions along, and they inherit what they hadn't changed. */
-export async function revised(edited: CalendarEvent, before: CalendarEvent, { draft }: RuleContext): Promise<CalendarEvent> {
+export async function revised(
+  edited: CalendarEvent,
+  before: CalendarEvent,
+  { draft }: RuleContext,
+): Promise<CalendarEvent> {
   const after = settled(edited);
   if (before.rrule === null) return after;
   const hasMoved = after.startAt !== before.startAt || after.timeZone !== before.timeZone;
@@ -101,7 +105,11 @@ async function splitAt({ series: event, start }: Chosen, context: RuleContext): 
 }
 
 /** The occurrence as a single event with the changes made. A new start alone keeps its length. */
-function asSingle({ series, start, changed }: Chosen, changes: Partial<EventFields>, context: RuleContext): CalendarEvent {
+function asSingle(
+  { series, start, changed }: Chosen,
+  changes: Partial<EventFields>,
+  context: RuleContext,
+): CalendarEvent {
   const single = changed ?? {
     ...series,
     id: context.newId('occurrence'),
@@ -123,7 +131,11 @@ function movedLike(single: CalendarEvent, start: Moment, series: CalendarEvent):
   // The first date must be one that the rule gives, or it would show as an occurrence too many.
   const probe = seriesOf({ ...single, rrule });
   const ruleDates = probe?.rule.BYDAY
-    ? expandSeries({ ...probe, rule: { ...withoutEnd(probe.rule), INTERVAL: 1 }, start: shifted - 2 * WEEK }, shifted - WEEK, shifted + WEEK)
+    ? expandSeries(
+        { ...probe, rule: { ...withoutEnd(probe.rule), INTERVAL: 1 }, start: shifted - 2 * WEEK },
+        shifted - WEEK,
+        shifted + WEEK,
+      )
     : [];
   const sameDay = ruleDates.find((wall) => dayOfWall(wall) === dayOf(series.startAt, oldZone));
   const nearest = ruleDates.sort((a, b) => Math.abs(a - shifted) - Math.abs(b - shifted))[0];
@@ -139,7 +151,8 @@ export async function editOccurrence(
   const chosen = await choose(event, start, context);
   mustOwnToHide(changes.visibility ?? event.visibility, event, context);
   if (chosen.series.rrule === null) return settled({ ...chosen.series, ...changes });
-  if (!chosen.changed && chosen.series.excludedDates.includes(chosen.start)) throw notFound('That occurrence was deleted.');
+  if (!chosen.changed && chosen.series.excludedDates.includes(chosen.start))
+    throw notFound('That occurrence was deleted.');
   const single = asSingle(chosen, changes, context);
   if (scope === 'this') {
     context.draft.put(events, excluding(chosen.series, chosen.start));

@@ -1,6 +1,14 @@
 import { ActionsOn, mustBeAdmin, noInput, type RuleContext } from '../core/action';
 import { notFound, refusal } from '../core/refusal';
-import { accessFields, currentMembers, householdFields, households, members, startingModules, type Member } from './household';
+import {
+  accessFields,
+  currentMembers,
+  householdFields,
+  households,
+  members,
+  startingModules,
+  type Member,
+} from './household';
 
 const lastAdmin = refusal(409, 'last_admin', 'A household needs an administrator. Make someone else one first.');
 

@@ -6,7 +6,15 @@ import { changedFields, entryOf } from '../core/lists';
 import { notAllowed } from '../core/refusal';
 import { fitsIn, fold } from '../core/text';
 import { guessCategory } from './categories';
-import { favouriteId, itemFavourites, itemFields, placeFields, shoppingItems, type ItemFavourite, type ShoppingItem } from './item';
+import {
+  favouriteId,
+  itemFavourites,
+  itemFields,
+  placeFields,
+  shoppingItems,
+  type ItemFavourite,
+  type ShoppingItem,
+} from './item';
 import { combineQuantities } from './quantities';
 
 const MOST_ALIASES = 200;
@@ -23,7 +31,8 @@ async function memoryOf(name: string, { draft, spaceId }: RuleContext): Promise<
 }
 
 const lineKeys = new WeakMap<ShoppingItem, string>();
-const lineKey = (item: ShoppingItem): string => entryOf(lineKeys, item, () => `${fold(item.name)}\n${fold(item.store ?? '')}`);
+const lineKey = (item: ShoppingItem): string =>
+  entryOf(lineKeys, item, () => `${fold(item.name)}\n${fold(item.store ?? '')}`);
 
 /** The item, or the open line for the same thing and store that it has become part of. */
 async function merged(item: ShoppingItem, { draft }: RuleContext): Promise<ShoppingItem> {

@@ -9,7 +9,8 @@ const GROCERIES: Record<string, string> = {
     'strawberry,sweetcorn,tomato,veg,vegetable,butternut squash',
   'Dairy and eggs':
     'brie,butter,cheddar,cheese,cream,creme fraiche,custard,egg,feta,halloumi,margarine,milk,mozzarella,parmesan,yoghurt,yogurt',
-  Bakery: 'bagel,baguette,bread,brioche,bun,cake,croissant,crumpet,loaf,muffin,naan,pitta,roll,scone,sourdough,tortilla,wrap',
+  Bakery:
+    'bagel,baguette,bread,brioche,bun,cake,croissant,crumpet,loaf,muffin,naan,pitta,roll,scone,sourdough,tortilla,wrap',
   'Meat and fish':
     'bacon,beef,burger,chicken,chorizo,cod,fish,haddock,ham,lamb,mince,pork,prawn,salami,salmon,sausage,steak,turkey',
   Cupboard:
@@ -18,7 +19,8 @@ const GROCERIES: Record<string, string> = {
     'pesto,puree,raisin,rice,salt,sauce,soup,spaghetti,spice,stock,sugar,tuna,vinegar,yeast',
   Frozen: 'chip,fish finger,ice,ice cream,lolly,pizza,sorbet',
   Snacks: 'biscuit,chocolate,cookie,cracker,crisp,flapjack,nut,peanut,popcorn,sweet',
-  Drinks: 'beer,cider,coffee,cola,cordial,hot chocolate,juice,lemonade,smoothie,squash,tea,tea bag,tonic,water,wine,7up',
+  Drinks:
+    'beer,cider,coffee,cola,cordial,hot chocolate,juice,lemonade,smoothie,squash,tea,tea bag,tonic,water,wine,7up',
   Household:
     'battery,bin bag,bin liner,bleach,bulb,cleaner,cling film,detergent,dishwasher tablet,fabric conditioner,foil,' +
     'kitchen roll,loo roll,sponge,tissue,toilet paper,toilet roll,washing powder,washing up liquid',
@@ -31,7 +33,8 @@ const GROCERIES: Record<string, string> = {
 export const CATEGORIES = Object.keys(GROCERIES);
 
 /** Rough, but the same for the table and for what is typed: "berries" and "berry" both give "berr". */
-const stems = (text: string): string[] => text.split(/[\s,()-]+/).map((word) => word.replace(/(ies|ie|es|[seyi])$/, ''));
+const stems = (text: string): string[] =>
+  text.split(/[\s,()-]+/).map((word) => word.replace(/(ies|ie|es|[seyi])$/, ''));
 
 const CATEGORY_OF = new Map(
   Object.entries(GROCERIES).flatMap(([category, names]) =>

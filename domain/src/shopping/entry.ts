@@ -7,7 +7,8 @@ export interface TypedItem {
 }
 
 const MEASURES = 'mg|g|grams?|kgs?|kilos?|ml|cl|l|litres?|liters?|pints?|pts?|oz|lbs?|tsp|tbsp|cups?';
-const PACKAGES = 'packs?|packets?|tins?|cans?|jars?|bottles?|bags?|box(?:es)?|bunch(?:es)?|cartons?|tubs?|rolls?|loaf|loaves|punnets?|slices?|cloves?|dozen';
+const PACKAGES =
+  'packs?|packets?|tins?|cans?|jars?|bottles?|bags?|box(?:es)?|bunch(?:es)?|cartons?|tubs?|rolls?|loaf|loaves|punnets?|slices?|cloves?|dozen';
 const UNIT = `(?:${MEASURES}|${PACKAGES})`;
 const RANGE = `${AMOUNT}(?: ?[-–] ?${AMOUNT})?`;
 

@@ -15,7 +15,11 @@ export function amountValue(text: string): number {
 const MEASURED = new RegExp(`^(${AMOUNT})( ?[^\\d\\s.,/–-][^\\d]*)?$`);
 
 /** "tins" and "Tin" are one unit. */
-const unitKey = (unit = ''): string => unit.trim().toLowerCase().replace(/(..)s$/, '$1');
+const unitKey = (unit = ''): string =>
+  unit
+    .trim()
+    .toLowerCase()
+    .replace(/(..)s$/, '$1');
 
 function sumOf(a: string, b: string): string | null {
   const [, amountA, unitA] = MEASURED.exec(a) ?? [];

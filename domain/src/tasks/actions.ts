@@ -38,26 +38,29 @@ const NOT_DONE = { completedBy: null, completedAt: null };
 const on = new ActionsOn(tasks);
 
 export const taskActions = {
-  create: on.create(taskFields.partial().extend({ id: field.id.optional(), title: taskFields.shape.title }), (input, context) => {
-    const task: Task = {
-      notes: null,
-      assignees: [],
-      dueAt: null,
-      timeZone: householdOf(context).timeZone,
-      reminderMinutes: null,
-      rrule: null,
-      ...input,
-      ...NOT_DONE,
-      householdId: context.spaceId,
-      status: needsApproval(context) ? 'pending_approval' : 'active',
-      createdBy: context.actor.userId,
-      createdAt: context.now,
-      repeatsFrom: null,
-      turn: 1,
-      untouched: false,
-    };
-    return checked(task, context);
-  }),
+  create: on.create(
+    taskFields.partial().extend({ id: field.id.optional(), title: taskFields.shape.title }),
+    (input, context) => {
+      const task: Task = {
+        notes: null,
+        assignees: [],
+        dueAt: null,
+        timeZone: householdOf(context).timeZone,
+        reminderMinutes: null,
+        rrule: null,
+        ...input,
+        ...NOT_DONE,
+        householdId: context.spaceId,
+        status: needsApproval(context) ? 'pending_approval' : 'active',
+        createdBy: context.actor.userId,
+        createdAt: context.now,
+        repeatsFrom: null,
+        turn: 1,
+        untouched: false,
+      };
+      return checked(task, context);
+    },
+  ),
 
   edit: on.edit(taskFields.partial(), (edited, before, context) => {
     if (sameValue(edited, before)) return before;

@@ -42,7 +42,8 @@ export function filterTasks(all: readonly Task[], filter: TaskFilter, view: View
   return all.filter((task) => {
     if (status && (status === 'done') !== (task.status === 'done')) return false;
     if (status === 'overdue' && !isOverdue(task, view)) return false;
-    if (assignee && !(assignee === 'nobody' ? task.assignees.length === 0 : task.assignees.includes(assignee))) return false;
+    if (assignee && !(assignee === 'nobody' ? task.assignees.length === 0 : task.assignees.includes(assignee)))
+      return false;
     if (dueFrom ?? dueTo) {
       const due = deadline(task, view.zone);
       if (due < earliest || due >= tooLate) return false;

@@ -38,7 +38,13 @@ export function explicitRule({ rule, start, keepsShortMonths }: Series): Rule {
   }
   const [monthDay = 0, ...otherDays] = full.BYMONTHDAY ?? [];
   const oneMonthAtATime = rule.FREQ === 'MONTHLY' || (byMonths && full.BYMONTH?.length === 1);
-  if (keepsShortMonths && monthDay > 28 && otherDays.length === 0 && oneMonthAtATime && !(full.BYDAY ?? full.BYSETPOS)) {
+  if (
+    keepsShortMonths &&
+    monthDay > 28 &&
+    otherDays.length === 0 &&
+    oneMonthAtATime &&
+    !(full.BYDAY ?? full.BYSETPOS)
+  ) {
     return { ...full, BYMONTHDAY: [28, 29, 30, 31].filter((day) => day <= monthDay), BYSETPOS: [-1] };
   }
   return full;
@@ -104,7 +110,8 @@ const LONGEST_SHARED_WALK = 400 * DAY;
 
 /** Most series differ only in their time of day, so they share one walk over the dates. */
 function sharedWalk(rule: Rule, start: Wall, last: Wall, limit: number): Wall[] {
-  if (repeatsWithinADay(rule) || (last - start > LONGEST_SHARED_WALK && limit > 400)) return walk(rule, start, last, limit);
+  if (repeatsWithinADay(rule) || (last - start > LONGEST_SHARED_WALK && limit > 400))
+    return walk(rule, start, last, limit);
   const [firstDay, lastDay] = [midnightOf(start), midnightOf(last)];
   const days = walks(JSON.stringify([rule, firstDay, lastDay, limit]), () => walk(rule, firstDay, lastDay, limit));
   return days.map((day) => day + start - firstDay);

@@ -13,7 +13,14 @@ const WORDS: Record<Frequency, [every: string, unit: string]> = {
   MINUTELY: ['Every minute', 'minute'],
   SECONDLY: ['Every second', 'second'],
 };
-const POSITIONS: Record<number, string> = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', 5: 'fifth', [-1]: 'last' };
+const POSITIONS: Record<number, string> = {
+  1: 'first',
+  2: 'second',
+  3: 'third',
+  4: 'fourth',
+  5: 'fifth',
+  [-1]: 'last',
+};
 
 export function unitOf(frequency: Frequency): string {
   return WORDS[frequency][1];

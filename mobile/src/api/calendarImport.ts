@@ -23,7 +23,10 @@ export class CalendarImports {
   }
 
   /** With an `id`, the file updates that calendar. */
-  upload(bytes: ArrayBuffer, choices: Pick<FeedChoices, 'colour' | 'visibility'> | { id: string }): Promise<ImportReply> {
+  upload(
+    bytes: ArrayBuffer,
+    choices: Pick<FeedChoices, 'colour' | 'visibility'> | { id: string },
+  ): Promise<ImportReply> {
     return this.run(`/file?${new URLSearchParams(choices).toString()}`, { body: bytes, contentType: 'text/calendar' });
   }
 

@@ -3,7 +3,11 @@ import { openWebSocket } from '../device/webSocket';
 import { bodyOfReply, Unreachable, type Transport } from './transport';
 
 export function connectTo(address: string, token: string | null): Transport {
-  const client = axios.create({ baseURL: address, validateStatus: null, headers: token ? { Authorization: `Bearer ${token}` } : {} });
+  const client = axios.create({
+    baseURL: address,
+    validateStatus: null,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
   return {
     async call({ method, path, body, contentType = 'application/json', idempotencyKey, timeoutMs = 30_000 }) {
       const headers = { 'Content-Type': contentType, 'Idempotency-Key': idempotencyKey };

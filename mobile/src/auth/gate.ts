@@ -79,16 +79,29 @@ export class Gate {
     const own = within(device.store, `${PEOPLE_KEYS}${userId}/`);
     let isOver = false;
     // Work still in flight at sign-out must not put anything back.
-    const store: KeyValue = { ...own, set: (key, value) => (isOver ? Promise.reject(new Error('Signed out.')) : own.set(key, value)) };
+    const store: KeyValue = {
+      ...own,
+      set: (key, value) => (isOver ? Promise.reject(new Error('Signed out.')) : own.set(key, value)),
+    };
     const claim = await device.claimCache(userId);
     const transport = device.connect(account.server, account.token);
-    const engine = new SyncEngine({ userId, store, claim, transport, clock: device.clock, newKey: device.newKey, onRefused });
+    const engine = new SyncEngine({
+      userId,
+      store,
+      claim,
+      transport,
+      clock: device.clock,
+      newKey: device.newKey,
+      onRefused,
+    });
     const [remembered] = await Promise.all([openRemembered(within(store, 'remembered/')), engine.open()]);
 
     this.endVisit?.();
     const stops = [
       device.watchPresence({ onReturn: () => void engine.wake(), onNetworkLost: () => engine.noteNetworkLost() }),
-      engine.health.subscribe(({ isSignedOut }) => isSignedOut && void engine.outbox.stored().then(() => this.leave(account))),
+      engine.health.subscribe(
+        ({ isSignedOut }) => isSignedOut && void engine.outbox.stored().then(() => this.leave(account)),
+      ),
       () => engine.stop(),
       () => claim.release(),
     ];

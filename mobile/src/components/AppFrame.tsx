@@ -12,7 +12,10 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[layout.fill, { backgroundColor: useLook().colours.page, overflow: 'hidden' }]}>
-      <KeyboardAvoidingView behavior="padding" style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
         <PageBoundary>{children}</PageBoundary>
       </KeyboardAvoidingView>
       <QuestionHost />

@@ -12,8 +12,28 @@ type Person = Pick<Member, 'id' | 'displayName' | 'colourIndex'>;
 function Disc({ text, hue, size }: { text: string; hue: Hue; size: number }): ReactNode {
   const { colours } = useLook();
   return (
-    <View aria-hidden style={[layout.centred, { width: size, height: size, borderRadius: size, borderWidth: 2, borderColor: colours.card, backgroundColor: hue.tint }]}>
-      <Text type="heading" colour={hue.strong} allowFontScaling={false} style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}>{text}</Text>
+    <View
+      aria-hidden
+      style={[
+        layout.centred,
+        {
+          width: size,
+          height: size,
+          borderRadius: size,
+          borderWidth: 2,
+          borderColor: colours.card,
+          backgroundColor: hue.tint,
+        },
+      ]}
+    >
+      <Text
+        type="heading"
+        colour={hue.strong}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+      >
+        {text}
+      </Text>
     </View>
   );
 }
@@ -24,15 +44,35 @@ export function Avatar({ person, size = 30 }: { person: Person; size?: number })
 }
 
 /** Several people, overlapping. Past `most`, the last disc counts the rest. */
-export function Avatars({ people, size = 30, most = 3 }: { people: readonly Person[]; size?: number; most?: number }): ReactNode {
+export function Avatars({
+  people,
+  size = 30,
+  most = 3,
+}: {
+  people: readonly Person[];
+  size?: number;
+  most?: number;
+}): ReactNode {
   const { hues } = useLook();
   if (people.length === 0) return null;
   const shown = people.length > most ? people.slice(0, most - 1) : people;
   const overlap = { marginLeft: -size / 4 };
   return (
-    <View role="img" aria-label={listed(people.map((person) => person.displayName))} style={[layout.inline, { paddingLeft: size / 4 }]}>
-      {shown.map((person) => <View key={person.id} style={overlap}><Avatar person={person} size={size} /></View>)}
-      {shown.length < people.length && <View style={overlap}><Disc text={`+${people.length - shown.length}`} hue={hues.quiet} size={size} /></View>}
+    <View
+      role="img"
+      aria-label={listed(people.map((person) => person.displayName))}
+      style={[layout.inline, { paddingLeft: size / 4 }]}
+    >
+      {shown.map((person) => (
+        <View key={person.id} style={overlap}>
+          <Avatar person={person} size={size} />
+        </View>
+      ))}
+      {shown.length < people.length && (
+        <View style={overlap}>
+          <Disc text={`+${people.length - shown.length}`} hue={hues.quiet} size={size} />
+        </View>
+      )}
     </View>
   );
 }

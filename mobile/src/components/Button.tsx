@@ -13,7 +13,15 @@ export interface ButtonAction {
   onPress(): unknown;
 }
 
-const TONES = { primary: 'onAccent', pill: 'onAccent', floating: 'onAccent', quiet: 'ink', plain: 'accent', danger: 'danger', destructive: 'danger' } as const;
+const TONES = {
+  primary: 'onAccent',
+  pill: 'onAccent',
+  floating: 'onAccent',
+  quiet: 'ink',
+  plain: 'accent',
+  danger: 'danger',
+  destructive: 'danger',
+} as const;
 
 interface Props extends ButtonAction {
   /** `danger` is a line of red text that leads to a question, and `destructive` the filled button that answers it. */
@@ -23,16 +31,42 @@ interface Props extends ButtonAction {
 }
 
 const useStyles = themed(({ colours, hues }) => ({
-  base: { ...layout.centred, flexDirection: 'row', gap: space.sm, minHeight: reach.usual, paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: radius.md },
+  base: {
+    ...layout.centred,
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: reach.usual,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
   primary: { backgroundColor: colours.accent },
-  pill: { backgroundColor: colours.accent, minHeight: reach.least, borderRadius: radius.pill, paddingHorizontal: space.lg + 2 },
-  floating: { backgroundColor: colours.accent, minHeight: reach.large, borderRadius: radius.pill, paddingRight: space.xl - 2, boxShadow: shadow.floating },
+  pill: {
+    backgroundColor: colours.accent,
+    minHeight: reach.least,
+    borderRadius: radius.pill,
+    paddingHorizontal: space.lg + 2,
+  },
+  floating: {
+    backgroundColor: colours.accent,
+    minHeight: reach.large,
+    borderRadius: radius.pill,
+    paddingRight: space.xl - 2,
+    boxShadow: shadow.floating,
+  },
   quiet: { backgroundColor: colours.inset },
   plain: {},
   danger: {},
   destructive: { backgroundColor: hues.danger.tint },
   icon: { ...layout.centred, width: reach.least, height: reach.least, borderRadius: radius.pill },
-  link: { ...layout.inline, gap: space.xs, minHeight: reach.least, minWidth: reach.least, justifyContent: 'flex-end', marginVertical: -space.md },
+  link: {
+    ...layout.inline,
+    gap: space.xs,
+    minHeight: reach.least,
+    minWidth: reach.least,
+    justifyContent: 'flex-end',
+    marginVertical: -space.md,
+  },
 }));
 
 export function Button({ label, icon, onPress, kind = 'primary', isBusy, isDisabled }: Props): ReactNode {
@@ -40,9 +74,21 @@ export function Button({ label, icon, onPress, kind = 'primary', isBusy, isDisab
   const { colours } = useLook();
   const tone = TONES[kind];
   return (
-    <Tap label={label} onPress={() => isBusy || onPress()} disabled={isDisabled} aria-busy={isBusy} style={[styles.base, styles[kind]]}>
-      {isBusy ? <ActivityIndicator aria-hidden color={colours[tone]} /> : icon && <Icon name={icon} tone={tone} size={icon === 'add' ? 24 : 20} />}
-      <Text type="strong" tone={tone} isCentred>{label}</Text>
+    <Tap
+      label={label}
+      onPress={() => isBusy || onPress()}
+      disabled={isDisabled}
+      aria-busy={isBusy}
+      style={[styles.base, styles[kind]]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colours[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} size={icon === 'add' ? 24 : 20} />
+      )}
+      <Text type="strong" tone={tone} isCentred>
+        {label}
+      </Text>
     </Tap>
   );
 }
@@ -77,7 +123,9 @@ export function LinkButton({ label, icon, onPress, spokenLabel }: ButtonAction &
   return (
     <Tap label={spokenLabel ?? label} onPress={onPress} style={styles.link}>
       {icon && <Icon name={icon} tone="accent" size={16} />}
-      <Text type="label" tone="accent">{label}</Text>
+      <Text type="label" tone="accent">
+        {label}
+      </Text>
     </Tap>
   );
 }

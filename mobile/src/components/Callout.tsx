@@ -6,7 +6,9 @@ import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 
-const styles = StyleSheet.create({ callout: { ...layout.inline, gap: space.sm + 2, padding: space.md, borderRadius: radius.md } });
+const styles = StyleSheet.create({
+  callout: { ...layout.inline, gap: space.sm + 2, padding: space.md, borderRadius: radius.md },
+});
 
 interface Props {
   kind: 'quiet' | 'good' | 'warning' | 'danger';
@@ -27,7 +29,11 @@ export function Callout({ kind, icon, lead, text, children }: Props): ReactNode 
     <View role={kind === 'danger' ? 'alert' : undefined} style={[styles.callout, { backgroundColor: tint }]}>
       {icon && <Icon name={icon} colour={strong} />}
       <Text type="small" colour={strong} style={layout.fill}>
-        {lead !== undefined && <Text type="label" colour={strong}>{lead} </Text>}
+        {lead !== undefined && (
+          <Text type="label" colour={strong}>
+            {lead}{' '}
+          </Text>
+        )}
         {text}
       </Text>
       {children}

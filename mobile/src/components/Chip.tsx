@@ -10,12 +10,29 @@ import { Text } from './Text';
 
 const useStyles = themed(({ colours }) => ({
   reach: { minHeight: reach.least, maxWidth: 280, justifyContent: 'center', borderRadius: radius.pill },
-  chip: { ...layout.inline, gap: 6, minHeight: 36, paddingHorizontal: space.md + 1, borderRadius: radius.pill, borderWidth: 1, borderColor: colours.inset, backgroundColor: colours.inset },
+  chip: {
+    ...layout.inline,
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: space.md + 1,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colours.inset,
+    backgroundColor: colours.inset,
+  },
+  round: { width: reach.least, height: reach.least, paddingHorizontal: 0, justifyContent: 'center' },
   led: { paddingLeft: 6 },
   chosen: { borderColor: colours.accent, backgroundColor: colours.accentTint },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
   stripContent: { gap: space.sm, paddingHorizontal: space.lg },
-  pill: { ...layout.inline, gap: space.xs, flexShrink: 1, paddingHorizontal: space.sm + 2, paddingVertical: space.xs, borderRadius: radius.md },
+  pill: {
+    ...layout.inline,
+    gap: space.xs,
+    flexShrink: 1,
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+  },
   badge: { ...layout.centred, minWidth: 20, minHeight: 20, paddingHorizontal: 6, borderRadius: radius.pill },
 }));
 
@@ -27,17 +44,27 @@ interface ChipProps {
   /** With this it is a checkbox, or a radio button if `role` says so. Without, it is a button. */
   isChosen?: boolean;
   role?: 'radio';
+  /** For a label of a letter or two. */
+  isRound?: boolean;
   onPress(): unknown;
 }
 
-export function Chip({ label, spokenLabel, icon, leading, isChosen, role, onPress }: ChipProps): ReactNode {
+export function Chip({ label, spokenLabel, icon, leading, isChosen, role, isRound, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   const tone = isChosen ? 'accent' : 'soft';
   return (
-    <Tap role={role ?? (isChosen === undefined ? 'button' : 'checkbox')} aria-checked={isChosen} label={spokenLabel ?? label} onPress={onPress} style={styles.reach}>
-      <View style={[styles.chip, Boolean(leading) && styles.led, isChosen && styles.chosen]}>
+    <Tap
+      role={role ?? (isChosen === undefined ? 'button' : 'checkbox')}
+      aria-checked={isChosen}
+      label={spokenLabel ?? label}
+      onPress={onPress}
+      style={styles.reach}
+    >
+      <View style={[styles.chip, Boolean(leading) && styles.led, isRound && styles.round, isChosen && styles.chosen]}>
         {icon ? <Icon name={icon} size={16} tone={icon === 'star' ? 'star' : tone} /> : leading}
-        <Text type="label" tone={tone} lines={1}>{label}</Text>
+        <Text type="label" tone={tone} lines={1}>
+          {label}
+        </Text>
       </View>
     </Tap>
   );
@@ -47,7 +74,13 @@ export function Chip({ label, spokenLabel, icon, leading, isChosen, role, onPres
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.stripContent}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
       {children}
     </ScrollView>
   );
@@ -58,7 +91,9 @@ export function Pill({ label, icon, hue }: { label: string; icon?: IconName; hue
   return (
     <View style={[useStyles().pill, { backgroundColor: hue.tint }]}>
       {icon && <Icon name={icon} size={13} colour={hue.strong} />}
-      <Text type="tag" colour={hue.strong}>{label}</Text>
+      <Text type="tag" colour={hue.strong}>
+        {label}
+      </Text>
     </View>
   );
 }
@@ -70,7 +105,9 @@ export function Badge({ count, tone = 'danger' }: { count: number; tone?: 'dange
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colours[tone] }]}>
-      <Text type="tag" tone="onAccent">{count > 99 ? '99+' : count}</Text>
+      <Text type="tag" tone="onAccent">
+        {count > 99 ? '99+' : count}
+      </Text>
     </View>
   );
 }

@@ -10,11 +10,24 @@ import { Inline, layout } from './layout';
 import { Tap } from './Tap';
 
 const styles = StyleSheet.create({
-  ring: { width: reach.least, height: reach.least, padding: 2, borderWidth: 2, borderRadius: radius.pill, borderColor: 'transparent' },
+  ring: {
+    width: reach.least,
+    height: reach.least,
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    borderColor: 'transparent',
+  },
   swatch: { ...layout.centred, flex: 1, borderRadius: radius.pill },
 });
 
-export function ColourPicker({ label = 'Colour', colours, value, onChange, error }: FieldBinding<string> & { label?: string; colours: readonly NamedColour[] }): ReactNode {
+export function ColourPicker({
+  label = 'Colour',
+  colours,
+  value,
+  onChange,
+  error,
+}: FieldBinding<string> & { label?: string; colours: readonly NamedColour[] }): ReactNode {
   const { hueOf } = useLook();
   return (
     <Labelled label={label} error={error}>
@@ -23,8 +36,17 @@ export function ColourPicker({ label = 'Colour', colours, value, onChange, error
           const isChosen = colour.value === value;
           const { strong } = hueOf(colour.value);
           return (
-            <Tap key={colour.value} role="radio" aria-checked={isChosen} label={colour.name} onPress={() => onChange(colour.value)} style={[styles.ring, isChosen && { borderColor: strong }]}>
-              <View style={[styles.swatch, { backgroundColor: strong }]}>{isChosen && <Icon name="checkmark" tone="onAccent" />}</View>
+            <Tap
+              key={colour.value}
+              role="radio"
+              aria-checked={isChosen}
+              label={colour.name}
+              onPress={() => onChange(colour.value)}
+              style={[styles.ring, isChosen && { borderColor: strong }]}
+            >
+              <View style={[styles.swatch, { backgroundColor: strong }]}>
+                {isChosen && <Icon name="checkmark" tone="onAccent" />}
+              </View>
             </Tap>
           );
         })}

@@ -25,7 +25,9 @@ function PickedField({ kind, ...props }: Props & Pick<DateInputProps, 'kind'>): 
   const dates = useDates();
   const { label, value, error, onClear, placeholder = `No ${kind}` } = props;
   const text = value === null ? placeholder : kind === 'date' ? dates.day(value) : dates.clock(value);
-  const clear = onClear && value !== null && <LinkButton label="Clear" spokenLabel={`Clear ${label.toLowerCase()}`} onPress={onClear} />;
+  const clear = onClear && value !== null && (
+    <LinkButton label="Clear" spokenLabel={`Clear ${label.toLowerCase()}`} onPress={onClear} />
+  );
   return (
     <Labelled label={label} error={error} aside={clear}>
       <DateInput kind={kind} text={text} {...props} />

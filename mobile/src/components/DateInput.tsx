@@ -19,13 +19,26 @@ export function DateInput({ kind, label, text, value, error, onChange }: DateInp
   const { colours, scheme } = useLook();
   const { today, region } = useDates();
   const [picked, setPicked] = useState<Date | null>(null);
-  const choose = (date: Date): void => onChange(DateTime.fromJSDate(date).setLocale('en').toFormat(kind === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
+  const choose = (date: Date): void =>
+    onChange(
+      DateTime.fromJSDate(date)
+        .setLocale('en')
+        .toFormat(kind === 'date' ? 'yyyy-MM-dd' : 'HH:mm'),
+    );
 
   function open(): void {
     Keyboard.dismiss();
-    const current = DateTime.fromISO(kind === 'date' ? `${value ?? today}T12:00` : `2001-01-15T${value ?? '09:00'}`).toJSDate();
+    const current = DateTime.fromISO(
+      kind === 'date' ? `${value ?? today}T12:00` : `2001-01-15T${value ?? '09:00'}`,
+    ).toJSDate();
     if (Platform.OS === 'ios') setPicked(current);
-    else DateTimePickerAndroid.open({ mode: kind, value: current, is24Hour: region.uses24Hours, onValueChange: (_event, date) => choose(date) });
+    else
+      DateTimePickerAndroid.open({
+        mode: kind,
+        value: current,
+        is24Hour: region.uses24Hours,
+        onValueChange: (_event, date) => choose(date),
+      });
   }
 
   function finish(date: Date): void {
@@ -42,7 +55,14 @@ export function DateInput({ kind, label, text, value, error, onChange }: DateInp
       {picked && (
         <Sheet title={label} onClose={() => setPicked(null)}>
           <View style={layout.centred}>
-            <DateTimePicker mode={kind} display={kind === 'date' ? 'inline' : 'spinner'} value={picked} themeVariant={scheme} accentColor={colours.accent} onValueChange={(_event, date) => setPicked(date)} />
+            <DateTimePicker
+              mode={kind}
+              display={kind === 'date' ? 'inline' : 'spinner'}
+              value={picked}
+              themeVariant={scheme}
+              accentColor={colours.accent}
+              onValueChange={(_event, date) => setPicked(date)}
+            />
           </View>
           <Button label="Done" onPress={() => finish(picked)} />
         </Sheet>

@@ -6,7 +6,16 @@ import { Icon } from './Icon';
 import { useFieldStyles } from './Labelled';
 import { Text } from './Text';
 
-const COVERING: CSSProperties = { position: 'absolute', inset: 0, width: '100%', height: '100%', boxSizing: 'border-box', paddingLeft: 42, border: 0, background: 'none' };
+const COVERING: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  paddingLeft: 42,
+  border: 0,
+  background: 'none',
+};
 
 /** The browser's own input, laid over our words for its value. index.html shows one or the other. */
 export function DateInput({ kind, label, text, value, error, onChange, onClear }: DateInputProps): ReactNode {
@@ -42,7 +51,12 @@ export function DateInput({ kind, label, text, value, error, onChange, onClear }
             setFocused(false);
             setHalfTyped(null);
           }}
-          style={{ ...COVERING, color: colours.ink, fontFamily: `${type.body.fontFamily}, system-ui`, fontSize: type.body.fontSize }}
+          style={{
+            ...COVERING,
+            color: colours.ink,
+            fontFamily: `${type.body.fontFamily}, system-ui`,
+            fontSize: type.body.fontSize,
+          }}
         />
       </div>
     </View>

@@ -33,7 +33,10 @@ export function EditorPage({ title, form, saveLabel = 'Save', exits = [], childr
   const [isFinished, setFinished] = useState(false);
   const isGuarded = form.isDirty && !isFinished;
 
-  usePreventRemove(isGuarded, ({ data }) => void ask(DISCARD_QUESTION).then((discards) => discards && navigation.dispatch(data.action)));
+  usePreventRemove(
+    isGuarded,
+    ({ data }) => void ask(DISCARD_QUESTION).then((discards) => discards && navigation.dispatch(data.action)),
+  );
   useEffect(() => (isGuarded ? warnBeforeClosing() : undefined), [isGuarded]);
   useEffect(() => {
     if (isFinished) onBack?.();
@@ -46,10 +49,25 @@ export function EditorPage({ title, form, saveLabel = 'Save', exits = [], childr
   const save = (): Promise<void> => finishWith(form.submit);
 
   return (
-    <Page title={title} width="form" actions={<Button kind="pill" label={saveLabel} isBusy={form.isSaving} onPress={save} />}>
+    <Page
+      title={title}
+      width="form"
+      actions={<Button kind="pill" label={saveLabel} isBusy={form.isSaving} onPress={save} />}
+    >
       <Callout kind="danger" text={form.problem} />
       <EnterContext value={save}>{children}</EnterContext>
-      {exits.map((exit) => exit && <Button key={exit.label} kind={exit.kind ?? 'danger'} icon={exit.icon} label={exit.label} onPress={() => finishWith(exit.run)} />)}
+      {exits.map(
+        (exit) =>
+          exit && (
+            <Button
+              key={exit.label}
+              kind={exit.kind ?? 'danger'}
+              icon={exit.icon}
+              label={exit.label}
+              onPress={() => finishWith(exit.run)}
+            />
+          ),
+      )}
     </Page>
   );
 }

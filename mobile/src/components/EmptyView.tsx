@@ -32,15 +32,22 @@ export function EmptyView({ icon, hue = 'quiet', title, hint, action }: Props): 
     <Stack gap="lg" style={styles.empty}>
       <IconTile name={icon} hue={useLook().hues[hue]} size={80} isRound />
       <Stack gap="sm" style={styles.words}>
-        <Text role="heading" aria-level={2} type="heading" isCentred>{title}</Text>
-        <Text tone="soft" isCentred>{hint}</Text>
+        <Text role="heading" aria-level={2} type="heading" isCentred>
+          {title}
+        </Text>
+        <Text tone="soft" isCentred>
+          {hint}
+        </Text>
       </Stack>
       {action && <Button icon="add" {...action} />}
     </Stack>
   );
 }
 
-export function NoMatches({ hint = 'Try other words, or check the spelling.', action }: Partial<Pick<Props, 'hint' | 'action'>>): ReactNode {
+export function NoMatches({
+  hint = 'Try other words, or check the spelling.',
+  action,
+}: Partial<Pick<Props, 'hint' | 'action'>>): ReactNode {
   return <EmptyView icon="search-outline" title="Nothing matches" hint={hint} action={action} />;
 }
 
@@ -50,7 +57,9 @@ export function Skeleton(): ReactNode {
   return (
     <View role="progressbar" aria-label="Loading">
       <Rows>
-        {(['62%', '44%', '74%'] as const).map((width) => <Row key={width} leading={<View style={styles.dot} />} title={<View style={[styles.bar, { width }]} />} />)}
+        {(['62%', '44%', '74%'] as const).map((width) => (
+          <Row key={width} leading={<View style={styles.dot} />} title={<View style={[styles.bar, { width }]} />} />
+        ))}
       </Rows>
     </View>
   );

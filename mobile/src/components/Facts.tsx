@@ -15,8 +15,19 @@ export function Facts({ facts, lines = 2 }: { facts: Fact[]; lines?: number }): 
       {shown.map(({ text, icon, tone }, index) => (
         <Fragment key={index}>
           {index > 0 && ' · '}
-          {icon && <><Icon name={icon} size={type.small.fontSize - 1} tone={tone} />{'\u00a0'}</>}
-          {tone ? <Text type="label" tone={tone}>{text}</Text> : text}
+          {icon && (
+            <>
+              <Icon name={icon} size={type.small.fontSize - 1} tone={tone} />
+              {'\u00a0'}
+            </>
+          )}
+          {tone ? (
+            <Text type="label" tone={tone}>
+              {text}
+            </Text>
+          ) : (
+            text
+          )}
         </Fragment>
       ))}
     </Text>

@@ -22,11 +22,33 @@ export interface FieldProps extends Omit<TextInputProps, 'value' | 'onChange'>, 
 
 const useStyles = themed(({ colours, type }) => ({
   // iOS sets one line of text off centre when it has a line height.
-  input: { ...type.body, lineHeight: undefined, flex: 1, minWidth: 0, alignSelf: 'stretch', color: colours.ink, paddingVertical: space.md, paddingLeft: 0, paddingRight: space.md },
+  input: {
+    ...type.body,
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    color: colours.ink,
+    paddingVertical: space.md,
+    paddingLeft: 0,
+    paddingRight: space.md,
+  },
   tall: { lineHeight: type.body.lineHeight, minHeight: 104, textAlignVertical: 'top' },
 }));
 
-export function Field({ label, hidesLabel, hint, error, icon, after, onChange, onFocus, onBlur, style, ...input }: FieldProps): ReactNode {
+export function Field({
+  label,
+  hidesLabel,
+  hint,
+  error,
+  icon,
+  after,
+  onChange,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}: FieldProps): ReactNode {
   const [frame, styles] = [useFieldStyles(), useStyles()];
   const { colours, scheme } = useLook();
   const [isFocused, setFocused] = useState(false);
@@ -63,12 +85,30 @@ export function Field({ label, hidesLabel, hint, error, icon, after, onChange, o
 }
 
 export function SearchField(props: FieldProps): ReactNode {
-  const clear = props.value !== '' && <IconButton icon="close-circle" label="Clear search" onPress={() => props.onChange('')} />;
-  return <Field hidesLabel icon="search-outline" role="searchbox" enterKeyHint="search" autoCorrect={false} after={clear} {...props} />;
+  const clear = props.value !== '' && (
+    <IconButton icon="close-circle" label="Clear search" onPress={() => props.onChange('')} />
+  );
+  return (
+    <Field
+      hidesLabel
+      icon="search-outline"
+      role="searchbox"
+      enterKeyHint="search"
+      autoCorrect={false}
+      after={clear}
+      {...props}
+    />
+  );
 }
 
 export function PasswordField(props: FieldProps): ReactNode {
   const [isShown, setShown] = useState(false);
-  const reveal = <IconButton icon={isShown ? 'eye-off-outline' : 'eye-outline'} label={isShown ? 'Hide what I type' : 'Show what I type'} onPress={() => setShown(!isShown)} />;
+  const reveal = (
+    <IconButton
+      icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+      label={isShown ? 'Hide what I type' : 'Show what I type'}
+      onPress={() => setShown(!isShown)}
+    />
+  );
   return <Field secureTextEntry={!isShown} autoCapitalize="none" autoCorrect={false} after={reveal} {...props} />;
 }

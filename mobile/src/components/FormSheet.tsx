@@ -7,19 +7,33 @@ import { EnterContext } from './Field';
 import { Sheet, type SheetProps } from './Sheet';
 
 /** A short form in a sheet. It closes once saved, and asks before losing what was typed. */
-export function FormSheet({ form, saveLabel = 'Save', title, onClose, children, footer }: SheetProps & { form: FormStatus; saveLabel?: string }): ReactNode {
+export function FormSheet({
+  form,
+  saveLabel = 'Save',
+  title,
+  onClose,
+  children,
+  footer,
+}: SheetProps & { form: FormStatus; saveLabel?: string }): ReactNode {
   const [isAsking, setAsking] = useState(false);
   const save = async (): Promise<unknown> => (await form.submit()) && onClose();
   return (
     <Sheet
       title={title}
       onClose={() => (form.isDirty ? setAsking(true) : onClose())}
-      footer={<><Button label={saveLabel} isBusy={form.isSaving} onPress={save} />{footer}</>}
+      footer={
+        <>
+          <Button label={saveLabel} isBusy={form.isSaving} onPress={save} />
+          {footer}
+        </>
+      }
     >
       <EnterContext value={save}>{children}</EnterContext>
       <Callout kind="danger" text={form.problem} />
       {/* iOS shows a second sheet only from inside the first. */}
-      {isAsking && <QuestionSheet question={DISCARD_QUESTION} onAnswer={(discards) => (discards ? onClose() : setAsking(false))} />}
+      {isAsking && (
+        <QuestionSheet question={DISCARD_QUESTION} onAnswer={(discards) => (discards ? onClose() : setAsking(false))} />
+      )}
     </Sheet>
   );
 }

@@ -32,13 +32,21 @@ const useStyles = themed(({ colours }) => ({
 }));
 
 /** Cards of rows under headings. Only what is near the screen is drawn, so it may be any length. Its page is `isFixed`. */
-export function GroupedList<Item extends { id: string }>({ groups, renderItem, header, footer, empty }: Props<Item>): ReactNode {
+export function GroupedList<Item extends { id: string }>({
+  groups,
+  renderItem,
+  header,
+  footer,
+  empty,
+}: Props<Item>): ReactNode {
   const styles = useStyles();
   const lines = useMemo(() => {
     const all: Line<Item>[] = [];
     for (const { key, heading, items } of groups) {
       if (heading && items.length > 0) all.push({ key: `heading ${key}`, heading });
-      items.forEach((item, index) => all.push({ key: item.id, item, isFirst: index === 0, isLast: index === items.length - 1 }));
+      items.forEach((item, index) =>
+        all.push({ key: item.id, item, isFirst: index === 0, isLast: index === items.length - 1 }),
+      );
     }
     return all;
   }, [groups]);
@@ -47,7 +55,9 @@ export function GroupedList<Item extends { id: string }>({ groups, renderItem, h
       data={lines}
       renderItem={({ item: line }) =>
         'item' in line ? (
-          <View style={[styles.item, line.isFirst && styles.first, line.isLast && styles.last]}>{renderItem(line.item)}</View>
+          <View style={[styles.item, line.isFirst && styles.first, line.isLast && styles.last]}>
+            {renderItem(line.item)}
+          </View>
         ) : (
           <View style={styles.heading}>{line.heading}</View>
         )

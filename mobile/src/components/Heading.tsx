@@ -11,7 +11,9 @@ const styles = StyleSheet.create({ heading: { paddingTop: space.xs, paddingHoriz
 export function Heading({ title, tone, children }: { title: string; tone?: Tone; children?: ReactNode }): ReactNode {
   return (
     <Inline gap="md" style={styles.heading}>
-      <Text role="heading" aria-level={2} type="subheading" tone={tone} lines={2} style={layout.fill}>{title}</Text>
+      <Text role="heading" aria-level={2} type="subheading" tone={tone} lines={2} style={layout.fill}>
+        {title}
+      </Text>
       {children}
     </Inline>
   );

@@ -23,9 +23,24 @@ export function Icon({ name, size = 20, tone = 'soft', colour, label }: Props): 
 }
 
 /** An icon on a tinted square: how a module or a kind of thing is marked. */
-export function IconTile({ name, hue, size = 40, isRound }: { name: IconName; hue: Hue; size?: number; isRound?: boolean }): ReactNode {
+export function IconTile({
+  name,
+  hue,
+  size = 40,
+  isRound,
+}: {
+  name: IconName;
+  hue: Hue;
+  size?: number;
+  isRound?: boolean;
+}): ReactNode {
   return (
-    <View style={[layout.centred, { width: size, height: size, borderRadius: size * (isRound ? 0.5 : 0.3), backgroundColor: hue.tint }]}>
+    <View
+      style={[
+        layout.centred,
+        { width: size, height: size, borderRadius: size * (isRound ? 0.5 : 0.3), backgroundColor: hue.tint },
+      ]}
+    >
       <Icon name={name} size={size / 2} colour={hue.strong} />
     </View>
   );

@@ -8,7 +8,16 @@ import { Text } from './Text';
 /** The box that every kind of field is drawn in. */
 export const useFieldStyles = themed(({ colours }) => ({
   group: { gap: 6 },
-  box: { ...layout.inline, gap: space.sm, minHeight: reach.usual, paddingLeft: space.md + 2, borderRadius: radius.md, borderWidth: 1, borderColor: colours.line, backgroundColor: colours.card },
+  box: {
+    ...layout.inline,
+    gap: space.sm,
+    minHeight: reach.usual,
+    paddingLeft: space.md + 2,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.card,
+  },
   focused: { borderColor: colours.accent, boxShadow: `0 0 0 1px ${colours.accent}` },
   wrong: { borderColor: colours.danger, boxShadow: `0 0 0 1px ${colours.danger}` },
 }));
@@ -28,12 +37,24 @@ export function Labelled({ label, hint, error, aside, children }: Props): ReactN
     <View style={useFieldStyles().group}>
       {label !== undefined && (
         <Inline>
-          <Text type="label" tone="soft" style={layout.fill}>{label}</Text>
+          <Text type="label" tone="soft" style={layout.fill}>
+            {label}
+          </Text>
           {aside}
         </Inline>
       )}
       {children}
-      {error ? <Text role="alert" type="small" tone="danger">{error}</Text> : Boolean(hint) && <Text type="small" tone="faint">{hint}</Text>}
+      {error ? (
+        <Text role="alert" type="small" tone="danger">
+          {error}
+        </Text>
+      ) : (
+        Boolean(hint) && (
+          <Text type="small" tone="faint">
+            {hint}
+          </Text>
+        )
+      )}
     </View>
   );
 }

@@ -35,7 +35,16 @@ const styles = StyleSheet.create({
   add: { alignItems: 'flex-end', pointerEvents: 'box-none' },
 });
 
-export function Page({ title, subtitle, overline, actions, add, width = 'usual', isFixed, children }: PageProps): ReactNode {
+export function Page({
+  title,
+  subtitle,
+  overline,
+  actions,
+  add,
+  width = 'usual',
+  isFixed,
+  children,
+}: PageProps): ReactNode {
   const onBack = use(BackContext);
   const column = { ...styles.column, maxWidth: pageWidth[width] };
   const content = { ...column, ...styles.content, paddingBottom: add ? reach.large + space.xxl : space.xl };
@@ -45,15 +54,27 @@ export function Page({ title, subtitle, overline, actions, add, width = 'usual',
         {onBack && <RoundButton icon="chevron-back" label="Back" onPress={onBack} />}
         <View style={styles.titles}>
           {overline}
-          {title !== '' && <Text role="heading" aria-level={1} type={onBack ? 'heading' : 'title'} lines={2}>{title}</Text>}
-          {typeof subtitle === 'string' ? <Text type="small" tone="soft" lines={1}>{subtitle}</Text> : subtitle}
+          {title !== '' && (
+            <Text role="heading" aria-level={1} type={onBack ? 'heading' : 'title'} lines={2}>
+              {title}
+            </Text>
+          )}
+          {typeof subtitle === 'string' ? (
+            <Text type="small" tone="soft" lines={1}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
         </View>
         {actions}
       </Inline>
       {isFixed ? (
         <ContentStyleContext value={content}>{children}</ContentStyleContext>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+          {children}
+        </ScrollView>
       )}
       {add && (
         <View style={styles.addLayer}>

@@ -6,7 +6,13 @@ import { Page } from './Page';
 function BrokenPage({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <Page title="">
-      <EmptyView icon="construct-outline" hue="warning" title="This page hit a snag" hint="Nothing has been lost, and the rest of the app still works." action={{ label: 'Try again', icon: 'refresh', onPress: resetErrorBoundary }} />
+      <EmptyView
+        icon="construct-outline"
+        hue="warning"
+        title="This page hit a snag"
+        hint="Nothing has been lost, and the rest of the app still works."
+        action={{ label: 'Try again', icon: 'refresh', onPress: resetErrorBoundary }}
+      />
     </Page>
   );
 }

@@ -7,7 +7,11 @@ const styles = StyleSheet.create({ short: { minHeight: 0, maxHeight: 140 } });
 /** A field where Enter submits and keeps the focus. It is multiline underneath, since a single line loses a paste's line breaks. */
 export function QuickField({ onEnter, ...field }: FieldProps & { onEnter(): unknown }): ReactNode {
   function onKeyPress(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as { key: string; shiftKey?: boolean; isComposing?: boolean };
+    const { key, shiftKey, isComposing } = event.nativeEvent as {
+      key: string;
+      shiftKey?: boolean;
+      isComposing?: boolean;
+    };
     if (key !== 'Enter' || shiftKey || isComposing) return;
     event.preventDefault();
     onEnter();

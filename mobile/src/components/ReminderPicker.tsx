@@ -16,7 +16,9 @@ const BY_MINUTES = [0, 5, 10, 15, 30, 60, 120, 1440, 2880, 10_080];
 
 export function reminderInWords(offset: number, isDateOnly: boolean): string {
   if (offset === 0) return isDateOnly ? 'On the day' : 'At the time';
-  const parts = Object.entries(Duration.fromObject({ minutes: offset }).shiftTo('weeks', 'days', 'hours', 'minutes').toObject());
+  const parts = Object.entries(
+    Duration.fromObject({ minutes: offset }).shiftTo('weeks', 'days', 'hours', 'minutes').toObject(),
+  );
   return `${parts.flatMap(([units, count]: [string, number]) => (count > 0 ? counted(count, units.slice(0, -1)) : [])).join(' ')} before`;
 }
 
@@ -36,24 +38,45 @@ export function ReminderPicker({ value, onChange, isDateOnly, isSingle, children
   const inOrder = (offsets: number[]): number[] => unique(offsets).sort((a, b) => a - b);
   const close = (): void => setOffered(null);
   const [first] = value;
-  const summary = first === undefined ? 'None' : value.length > 1 ? counted(value.length, 'reminder') : reminderInWords(first, isDateOnly);
+  const summary =
+    first === undefined
+      ? 'None'
+      : value.length > 1
+        ? counted(value.length, 'reminder')
+        : reminderInWords(first, isDateOnly);
 
   function choose(offsets: number[]): void {
     onChange(inOrder(offsets).slice(0, LIMITS.reminders));
     if (isSingle) close();
   }
-  const toggled = (offset: number): number[] => (value.includes(offset) ? value.filter((other) => other !== offset) : [...value, offset]);
+  const toggled = (offset: number): number[] =>
+    value.includes(offset) ? value.filter((other) => other !== offset) : [...value, offset];
 
   return (
     <>
-      <Row icon="notifications-outline" title={title} value={summary} onPress={() => setOffered(inOrder([...(isDateOnly ? BY_DAYS : BY_MINUTES), ...value]))} />
+      <Row
+        icon="notifications-outline"
+        title={title}
+        value={summary}
+        onPress={() => setOffered(inOrder([...(isDateOnly ? BY_DAYS : BY_MINUTES), ...value]))}
+      />
       {offered && (
         <Sheet title={title} onClose={close} footer={!isSingle && <Button label="Done" onPress={close} />}>
-          {isDateOnly && <Text type="small" tone="soft">With no time set, reminders count from {dates.clock('09:00')}.</Text>}
+          {isDateOnly && (
+            <Text type="small" tone="soft">
+              With no time set, reminders count from {dates.clock('09:00')}.
+            </Text>
+          )}
           <Rows>
             {isSingle && <ChoiceRow title="None" isChosen={first === undefined} onPress={() => choose([])} />}
             {offered.map((offset) => (
-              <ChoiceRow key={offset} role={isSingle ? 'radio' : 'checkbox'} title={reminderInWords(offset, isDateOnly)} isChosen={value.includes(offset)} onPress={() => choose(isSingle ? [offset] : toggled(offset))} />
+              <ChoiceRow
+                key={offset}
+                role={isSingle ? 'radio' : 'checkbox'}
+                title={reminderInWords(offset, isDateOnly)}
+                isChosen={value.includes(offset)}
+                onPress={() => choose(isSingle ? [offset] : toggled(offset))}
+              />
             ))}
           </Rows>
           {children}

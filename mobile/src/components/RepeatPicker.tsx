@@ -1,6 +1,13 @@
 import { counted } from '@porchlight/domain/core/text';
 import { addDays, weekdayOf, type Day } from '@porchlight/domain/time/moments';
-import { ordinal, positionsOf, positionWords, repeatInFull, unitOf, weekdayName } from '@porchlight/domain/time/repeatWords';
+import {
+  ordinal,
+  positionsOf,
+  positionWords,
+  repeatInFull,
+  unitOf,
+  weekdayName,
+} from '@porchlight/domain/time/repeatWords';
 import { parseRule, ruleText, untilAsIso, withoutEnd, type Frequency, type Rule } from '@porchlight/domain/time/rule';
 import { useState, type ReactNode } from 'react';
 import { useDates } from '../state/dates';
@@ -8,11 +15,10 @@ import type { FieldBinding } from '../state/useForm';
 import { Button } from './Button';
 import { Rows } from './Card';
 import { Chip } from './Chip';
-import { ChipPicker } from './ChipPicker';
 import { DateField } from './DateField';
 import { Facts } from './Facts';
 import { Labelled } from './Labelled';
-import { Inline } from './layout';
+import { Inline, layout } from './layout';
 import { ChoiceRow, Row } from './Row';
 import { Segments, type Option } from './Segments';
 import { Sheet } from './Sheet';
@@ -46,21 +52,38 @@ function Weekdays({ rule, start, onChange }: PartProps): ReactNode {
     if (days.length > 0) onChange({ ...rule, BYDAY: days.sort().map((day) => ({ weekday: day })) });
   }
   return (
-    <Inline wraps gap="xs" role="group" aria-label="On these days">
+    <Inline wraps gap="xs" role="group" aria-label="On these days" style={layout.spread}>
       {Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7).map((weekday) => (
-        <Chip key={weekday} label={weekdayName(weekday, 'short')} spokenLabel={weekdayName(weekday)} isChosen={chosen.includes(weekday)} onPress={() => toggle(weekday)} />
+        <Chip
+          key={weekday}
+          isRound
+          label={weekdayName(weekday, 'short').slice(0, 2)}
+          spokenLabel={weekdayName(weekday)}
+          isChosen={chosen.includes(weekday)}
+          onPress={() => toggle(weekday)}
+        />
       ))}
     </Inline>
   );
 }
 
 function DayOfMonth({ rule, start, onChange }: PartProps): ReactNode {
-  const choose = (BYDAY: Rule['BYDAY']): void => onChange({ ...rule, BYDAY, BYMONTHDAY: undefined, BYSETPOS: undefined });
+  const choose = (BYDAY: Rule['BYDAY']): void =>
+    onChange({ ...rule, BYDAY, BYMONTHDAY: undefined, BYSETPOS: undefined });
   return (
     <Rows>
-      <ChoiceRow title={`On the ${ordinal(Number(start.slice(8)))}`} isChosen={!rule.BYDAY} onPress={() => choose(undefined)} />
+      <ChoiceRow
+        title={`On the ${ordinal(Number(start.slice(8)))}`}
+        isChosen={!rule.BYDAY}
+        onPress={() => choose(undefined)}
+      />
       {positionsOf(start).map((position) => (
-        <ChoiceRow key={position.nth} title={`On the ${positionWords(position)}`} isChosen={rule.BYDAY?.[0]?.nth === position.nth} onPress={() => choose([position])} />
+        <ChoiceRow
+          key={position.nth}
+          title={`On the ${positionWords(position)}`}
+          isChosen={rule.BYDAY?.[0]?.nth === position.nth}
+          onPress={() => choose([position])}
+        />
       ))}
     </Rows>
   );
@@ -73,18 +96,41 @@ function Ending({ rule, start, onChange }: PartProps): ReactNode {
   return (
     <>
       <Labelled label="Ends">
-        <Segments<keyof typeof defaults> label="Ends" options={ENDINGS} value={rule.COUNT ? 'count' : lastDay ? 'date' : 'never'} onChange={(ending) => onChange({ ...withoutEnd(rule), ...defaults[ending] })} />
+        <Segments<keyof typeof defaults>
+          label="Ends"
+          options={ENDINGS}
+          value={rule.COUNT ? 'count' : lastDay ? 'date' : 'never'}
+          onChange={(ending) => onChange({ ...withoutEnd(rule), ...defaults[ending] })}
+        />
       </Labelled>
       {lastDay !== undefined && (
-        <DateField label="Last day" value={lastDay} error={lastDay < start ? 'That is before the start, so it won’t repeat.' : undefined} onChange={(day) => onChange({ ...rule, ...until(day) })} />
+        <DateField
+          label="Last day"
+          value={lastDay}
+          error={lastDay < start ? 'That is before the start, so it won’t repeat.' : undefined}
+          onChange={(day) => onChange({ ...rule, ...until(day) })}
+        />
       )}
-      {rule.COUNT !== undefined && <Stepper text={`After ${counted(rule.COUNT, 'time')}`} noun="times" value={rule.COUNT} most={999} onChange={(COUNT) => onChange({ ...rule, COUNT })} />}
+      {rule.COUNT !== undefined && (
+        <Stepper
+          text={`After ${counted(rule.COUNT, 'time')}`}
+          noun="times"
+          value={rule.COUNT}
+          most={999}
+          onChange={(COUNT) => onChange({ ...rule, COUNT })}
+        />
+      )}
     </>
   );
 }
 
 /** A row that opens the choice of a repeat, in plain words. The value is an RRULE. */
-export function RepeatPicker({ value, onChange, error, start }: FieldBinding<string | null> & { start: Day }): ReactNode {
+export function RepeatPicker({
+  value,
+  onChange,
+  error,
+  start,
+}: FieldBinding<string | null> & { start: Day }): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const rule = value === null ? null : parseRule(value);
   const part = rule && { rule, start, onChange: (changed: Rule) => onChange(ruleText(changed)) };
@@ -92,10 +138,21 @@ export function RepeatPicker({ value, onChange, error, start }: FieldBinding<str
   const close = (): void => setOpen(false);
   return (
     <>
-      <Row icon="repeat" title="Repeat" detail={<Facts facts={[error && { text: error, tone: 'danger' }]} />} value={value === null ? 'Never' : repeatInFull(value, start)} onPress={() => setOpen(true)} />
+      <Row
+        icon="repeat"
+        title="Repeat"
+        detail={<Facts facts={[error && { text: error, tone: 'danger' }]} />}
+        value={value === null ? 'Never' : repeatInFull(value, start)}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <Sheet title="Repeat" onClose={close} footer={<Button label="Done" onPress={close} />}>
-          <ChipPicker label="How often" options={FREQUENCIES} value={rule?.FREQ ?? null} onChange={(FREQ) => onChange(FREQ && ruleText({ FREQ, COUNT: rule?.COUNT, UNTIL: rule?.UNTIL }))} />
+          <Segments
+            label="How often"
+            options={FREQUENCIES}
+            value={rule?.FREQ ?? null}
+            onChange={(FREQ) => onChange(FREQ && ruleText({ FREQ, COUNT: rule?.COUNT, UNTIL: rule?.UNTIL }))}
+          />
           {part && (
             <>
               <Stepper

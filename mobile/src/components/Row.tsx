@@ -24,30 +24,71 @@ export interface RowProps extends Pick<TapProps, 'role' | 'label' | 'aria-checke
 }
 
 const styles = StyleSheet.create({
-  body: { ...layout.inline, flex: 1, gap: space.md, minHeight: reach.usual + space.xs, paddingVertical: space.sm + 1, paddingHorizontal: space.lg - 2 },
+  body: {
+    ...layout.inline,
+    flex: 1,
+    gap: space.md,
+    minHeight: reach.usual + space.xs,
+    paddingVertical: space.sm + 1,
+    paddingHorizontal: space.lg - 2,
+  },
   hasBefore: { paddingLeft: space.xs },
   hasAfter: { paddingRight: space.xs },
   words: { flexGrow: 1, flexShrink: 1 },
   value: { textAlign: 'right', flexShrink: 4 },
 });
 
-export function Row({ title, tone, detail, icon, leading, value, trailing, before, after, onPress, ...access }: RowProps): ReactNode {
+export function Row({
+  title,
+  tone,
+  detail,
+  icon,
+  leading,
+  value,
+  trailing,
+  before,
+  after,
+  onPress,
+  ...access
+}: RowProps): ReactNode {
   const edges = [Boolean(before) && styles.hasBefore, Boolean(after) && styles.hasAfter];
   const body = (
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'ink'} /> : leading}
       <View style={styles.words}>
-        {typeof title === 'string' ? <Text type="strong" tone={tone} lines={3}>{title}</Text> : title}
-        {typeof detail === 'string' ? detail !== '' && <Text type="small" tone="soft" lines={3}>{detail}</Text> : detail}
+        {typeof title === 'string' ? (
+          <Text type="strong" tone={tone} lines={3}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+        {typeof detail === 'string'
+          ? detail !== '' && (
+              <Text type="small" tone="soft" lines={3}>
+                {detail}
+              </Text>
+            )
+          : detail}
       </View>
-      {value !== undefined && <Text type="small" tone="soft" lines={2} style={styles.value}>{value}</Text>}
+      {value !== undefined && (
+        <Text type="small" tone="soft" lines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
       {trailing === undefined ? onPress && <Icon name="chevron-forward" size={18} /> : trailing}
     </>
   );
   return (
     <View style={[layout.inline, edges]}>
       {before}
-      {onPress ? <Tap onPress={onPress} style={[styles.body, edges]} {...access}>{body}</Tap> : <View style={[styles.body, edges]}>{body}</View>}
+      {onPress ? (
+        <Tap onPress={onPress} style={[styles.body, edges]} {...access}>
+          {body}
+        </Tap>
+      ) : (
+        <View style={[styles.body, edges]}>{body}</View>
+      )}
       {after}
     </View>
   );
@@ -55,5 +96,12 @@ export function Row({ title, tone, detail, icon, leading, value, trailing, befor
 
 /** One option in a list. It is a radio button unless given the role of a checkbox. */
 export function ChoiceRow({ isChosen, ...rest }: RowProps & { isChosen: boolean }): ReactNode {
-  return <Row role="radio" aria-checked={isChosen} trailing={isChosen ? <Icon name="checkmark" tone="accent" size={22} /> : null} {...rest} />;
+  return (
+    <Row
+      role="radio"
+      aria-checked={isChosen}
+      trailing={isChosen ? <Icon name="checkmark" tone="accent" size={22} /> : null}
+      {...rest}
+    />
+  );
 }

@@ -21,8 +21,22 @@ interface Props<Value> {
 
 const useStyles = themed(({ colours }) => ({
   track: { flexDirection: 'row', backgroundColor: colours.inset, borderRadius: radius.md, paddingHorizontal: 2 },
-  reach: { flexGrow: 1, flexShrink: 1, minHeight: reach.least, paddingVertical: space.xs, paddingHorizontal: 2, borderRadius: radius.md },
-  segment: { ...layout.centred, flexGrow: 1, flexDirection: 'row', gap: 6, paddingHorizontal: space.xs, borderRadius: radius.sm },
+  reach: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: reach.least,
+    paddingVertical: space.xs,
+    paddingHorizontal: 2,
+    borderRadius: radius.md,
+  },
+  segment: {
+    ...layout.centred,
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: 6,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+  },
   chosen: { backgroundColor: colours.raised, boxShadow: shadow.lifted },
 }));
 
@@ -34,9 +48,17 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Tap key={option.label} role="radio" aria-checked={isChosen} onPress={() => onChange(option.value)} style={[styles.reach, { minWidth: `${80 / options.length}%` }]}>
+          <Tap
+            key={option.label}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.reach, { minWidth: `${80 / options.length}%` }]}
+          >
             <View style={[styles.segment, isChosen && styles.chosen]}>
-              <Text type="label" tone={isChosen ? 'ink' : 'soft'} isCentred>{option.label}</Text>
+              <Text type="label" tone={isChosen ? 'ink' : 'soft'} isCentred>
+                {option.label}
+              </Text>
               <Badge count={option.count ?? 0} tone="accent" />
             </View>
           </Tap>

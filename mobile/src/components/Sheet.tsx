@@ -1,5 +1,15 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme/look';
 import { pageWidth, radius, shadow, space } from '../theme/scale';
@@ -11,7 +21,15 @@ import { Text } from './Text';
 
 const useStyles = themed(({ colours }) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colours.scrim },
-  panel: { width: '100%', maxWidth: pageWidth.form, maxHeight: '90%', backgroundColor: colours.card, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl, boxShadow: shadow.floating },
+  panel: {
+    width: '100%',
+    maxWidth: pageWidth.form,
+    maxHeight: '90%',
+    backgroundColor: colours.card,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    boxShadow: shadow.floating,
+  },
   floating: { borderRadius: radius.xl },
   head: { padding: space.lg, paddingBottom: space.sm },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
@@ -29,7 +47,9 @@ export interface SheetProps {
 export function SheetHead({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
   return (
     <Inline gap="md" style={useStyles().head}>
-      <Text role="heading" aria-level={2} type="heading" lines={3} style={layout.fill}>{title}</Text>
+      <Text role="heading" aria-level={2} type="heading" lines={3} style={layout.fill}>
+        {title}
+      </Text>
       <RoundButton icon="close" label="Close" onPress={onClose} />
     </Inline>
   );
@@ -42,7 +62,12 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   const { bottom } = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(space.huge));
   useEffect(() => {
-    const rise = Animated.timing(drop, { toValue: 0, duration: 160, easing: Easing.out(Easing.cubic), useNativeDriver: Platform.OS !== 'web' });
+    const rise = Animated.timing(drop, {
+      toValue: 0,
+      duration: 160,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
     rise.start();
     return () => rise.stop();
   }, [drop]);
@@ -50,10 +75,18 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && layout.centred]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[styles.panel, isWide && styles.floating, { paddingBottom: bottom + space.lg, transform: [{ translateY: drop }] }]}>
+        <Animated.View
+          style={[
+            styles.panel,
+            isWide && styles.floating,
+            { paddingBottom: bottom + space.lg, transform: [{ translateY: drop }] },
+          ]}
+        >
           <SheetHead title={title} onClose={onClose} />
           <EnterContext value={undefined}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>{children}</ScrollView>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
           </EnterContext>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>

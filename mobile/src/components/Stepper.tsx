@@ -17,7 +17,9 @@ interface Props {
 export function Stepper({ text, noun, value, most, onChange }: Props): ReactNode {
   return (
     <Inline>
-      <Text type="strong" aria-live="polite" style={layout.fill}>{text}</Text>
+      <Text type="strong" aria-live="polite" style={layout.fill}>
+        {text}
+      </Text>
       <RoundButton icon="remove" label={`Fewer ${noun}`} disabled={value <= 1} onPress={() => onChange(value - 1)} />
       <RoundButton icon="add" label={`More ${noun}`} disabled={value >= most} onPress={() => onChange(value + 1)} />
     </Inline>

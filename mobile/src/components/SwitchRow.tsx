@@ -5,7 +5,16 @@ import { radius, shadow } from '../theme/scale';
 import { Row, type RowProps } from './Row';
 
 const useStyles = themed(({ colours }) => ({
-  track: { width: 50, height: 30, padding: 3, borderRadius: radius.pill, borderWidth: 2, borderColor: colours.faint, backgroundColor: colours.inset, justifyContent: 'center' },
+  track: {
+    width: 50,
+    height: 30,
+    padding: 3,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colours.faint,
+    backgroundColor: colours.inset,
+    justifyContent: 'center',
+  },
   trackOn: { padding: 1, alignItems: 'flex-end', borderColor: colours.accent, backgroundColor: colours.accent },
   thumb: { width: 18, height: 18, borderRadius: radius.pill, backgroundColor: colours.faint },
   thumbOn: { width: 24, height: 24, backgroundColor: colours.onAccent, boxShadow: shadow.lifted },

@@ -11,26 +11,39 @@ interface Props extends TextProps {
   lines?: number;
   isCentred?: boolean;
   isStruck?: boolean;
-  /** One line, cut at the edge, for where an ellipsis would take half the room. */
-  isClipped?: boolean;
 }
 
 const useStyles = themed(({ type }) => ({
   ...type,
   base: { flexShrink: 1 },
-  clipped: { flexShrink: 0, minWidth: 1000 },
   centred: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
 }));
 
-export function Text({ type = 'body', tone = 'ink', colour, lines, isCentred, isStruck, isClipped, style, ...rest }: Props): ReactNode {
+export function Text({
+  type = 'body',
+  tone = 'ink',
+  colour,
+  lines,
+  isCentred,
+  isStruck,
+  style,
+  ...rest
+}: Props): ReactNode {
   const styles = useStyles();
   const { colours } = useLook();
   return (
     <NativeText
-      numberOfLines={isClipped ? 1 : lines}
+      numberOfLines={lines}
       maxFontSizeMultiplier={1.6}
-      style={[styles.base, styles[type], { color: colour ?? colours[tone] }, isCentred && styles.centred, isStruck && styles.struck, isClipped && styles.clipped, style]}
+      style={[
+        styles.base,
+        styles[type],
+        { color: colour ?? colours[tone] },
+        isCentred && styles.centred,
+        isStruck && styles.struck,
+        style,
+      ]}
       {...rest}
     />
   );

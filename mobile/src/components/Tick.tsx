@@ -18,8 +18,19 @@ const SIZE = 26;
 
 const useStyles = themed(({ colours }) => ({
   reach: { ...layout.centred, width: reach.least, height: reach.least },
-  control: isWeb ? { width: reach.least, height: reach.least, opacity: 0 } : { width: SIZE - 2, height: SIZE - 2, borderRadius: radius.pill, borderWidth: 0, overflow: 'hidden' },
-  ring: { ...layout.centred, position: 'absolute', pointerEvents: 'none', width: SIZE, height: SIZE, borderRadius: radius.pill, borderWidth: 2, borderColor: colours.faint },
+  control: isWeb
+    ? { width: reach.least, height: reach.least, opacity: 0 }
+    : { width: SIZE - 2, height: SIZE - 2, borderRadius: radius.pill, borderWidth: 0, overflow: 'hidden' },
+  ring: {
+    ...layout.centred,
+    position: 'absolute',
+    pointerEvents: 'none',
+    width: SIZE,
+    height: SIZE,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colours.faint,
+  },
   ticked: { borderColor: colours.accent, backgroundColor: colours.accent },
   disabled: { borderColor: colours.line, backgroundColor: colours.inset },
 }));
@@ -37,5 +48,11 @@ export function Tick({ label, value, onChange, isDisabled }: Props): ReactNode {
     </View>
   );
   // In a browser the library gives its input no name, so a label around it does.
-  return isWeb ? <label aria-label={label} style={{ borderRadius: radius.pill }}>{tick}</label> : tick;
+  return isWeb ? (
+    <label aria-label={label} style={{ borderRadius: radius.pill }}>
+      {tick}
+    </label>
+  ) : (
+    tick
+  );
 }

@@ -10,7 +10,12 @@ const OPTIONS: Option<Visibility>[] = [
   { value: 'personal', label: 'Only me' },
 ];
 
-export function VisibilityPicker({ value, onChange, error, hint }: FieldBinding<Visibility> & { hint?: string }): ReactNode {
+export function VisibilityPicker({
+  value,
+  onChange,
+  error,
+  hint,
+}: FieldBinding<Visibility> & { hint?: string }): ReactNode {
   return (
     <Labelled label={LABEL} error={error} hint={hint}>
       <Segments label={LABEL} options={OPTIONS} value={value} onChange={onChange} />

@@ -23,7 +23,15 @@ export function WithRecord<R extends Row>({ collection, id, isHeld, children }: 
   if (record) return children(record);
   return (
     <Page title={capitalised(collection.noun)}>
-      {isLoading ? <Skeleton /> : <EmptyView icon="trash-outline" title={`This ${collection.noun} has gone`} hint="Someone may have deleted it." />}
+      {isLoading ? (
+        <Skeleton />
+      ) : (
+        <EmptyView
+          icon="trash-outline"
+          title={`This ${collection.noun} has gone`}
+          hint="Someone may have deleted it."
+        />
+      )}
     </Page>
   );
 }

@@ -31,7 +31,9 @@ export function QuestionSheet<Answer>({ question, onAnswer }: Asking<Answer>): R
   const kind = isDestructive ? 'destructive' : answers.length > 1 ? 'quiet' : 'primary';
   const buttons = (
     <>
-      {answers.map(({ label, value }) => <Button key={label} kind={kind} label={label} onPress={() => onAnswer(value)} />)}
+      {answers.map(({ label, value }) => (
+        <Button key={label} kind={kind} label={label} onPress={() => onAnswer(value)} />
+      ))}
       <Button kind="plain" label={cancelLabel} onPress={() => onAnswer(undefined)} />
     </>
   );

@@ -6,6 +6,7 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
   inline: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
   across: { flexDirection: 'row' },
 });
@@ -21,10 +22,17 @@ export function Inline({ gap = 'sm', wraps, style, ...rest }: Props & { wraps?: 
 }
 
 /** Children side by side in equal shares. With `least`, those that would be narrower than that drop to the next line. */
-export function Columns({ gap = 'md', least = 0, children }: Pick<Props, 'gap' | 'children'> & { least?: number }): ReactNode {
+export function Columns({
+  gap = 'md',
+  least = 0,
+  children,
+}: Pick<Props, 'gap' | 'children'> & { least?: number }): ReactNode {
   return (
     <View style={[layout.across, least > 0 && layout.wrap, { gap: space[gap] }]}>
-      {Children.map(children, (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: least }}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: least }}>{child}</View>,
+      )}
     </View>
   );
 }
@@ -34,7 +42,10 @@ export function Grid({ columns, children }: { columns: number; children: ReactNo
   const half = space.md / 2;
   return (
     <View style={[layout.across, layout.wrap, { margin: -half }]}>
-      {Children.map(children, (child) => child && <View style={{ width: `${100 / columns}%`, padding: half }}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={{ width: `${100 / columns}%`, padding: half }}>{child}</View>,
+      )}
     </View>
   );
 }

@@ -16,7 +16,13 @@ import { Text } from './Text';
 const ABOVE_CONTROLS = 148;
 
 export function toast(message: string, action?: ButtonAction): void {
-  Toast.show({ type: 'done', text1: message, props: { action }, position: 'bottom', visibilityTime: action ? 6000 : 3000 });
+  Toast.show({
+    type: 'done',
+    text1: message,
+    props: { action },
+    position: 'bottom',
+    visibilityTime: action ? 6000 : 3000,
+  });
 }
 
 /** At the top, where an open sheet doesn't hide it. */
@@ -35,12 +41,28 @@ export function toastProblem(error: unknown): undefined {
 }
 
 const useStyles = themed(({ colours }) => ({
-  toast: { ...layout.inline, gap: space.sm, width: '92%', maxWidth: pageWidth.form, minHeight: reach.usual, paddingLeft: space.lg, borderRadius: radius.lg, backgroundColor: colours.ink, boxShadow: shadow.floating },
+  toast: {
+    ...layout.inline,
+    gap: space.sm,
+    width: '92%',
+    maxWidth: pageWidth.form,
+    minHeight: reach.usual,
+    paddingLeft: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colours.ink,
+    boxShadow: shadow.floating,
+  },
   words: { flex: 1, paddingVertical: space.md },
   action: { ...layout.centred, alignSelf: 'stretch', paddingHorizontal: space.lg },
 }));
 
-function ToastView({ type, text1, isVisible, hide, props: { action } }: ToastConfigParams<{ action?: ButtonAction }>): ReactNode {
+function ToastView({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastConfigParams<{ action?: ButtonAction }>): ReactNode {
   const styles = useStyles();
   if (!isVisible) return null;
   const press = (): void => {
@@ -50,9 +72,17 @@ function ToastView({ type, text1, isVisible, hide, props: { action } }: ToastCon
   return (
     <View role={type === 'problem' ? 'alert' : 'status'} aria-live="polite" style={styles.toast}>
       <Icon name={type === 'problem' ? 'alert-circle' : 'checkmark-circle'} tone="page" />
-      <Text type="small" tone="page" style={styles.words}>{text1}</Text>
+      <Text type="small" tone="page" style={styles.words}>
+        {text1}
+      </Text>
       <Tap label={action?.label ?? 'Dismiss'} onPress={press} style={styles.action}>
-        {action ? <Text type="strong" tone="page">{action.label}</Text> : <Icon name="close" tone="page" />}
+        {action ? (
+          <Text type="strong" tone="page">
+            {action.label}
+          </Text>
+        ) : (
+          <Icon name="close" tone="page" />
+        )}
       </Tap>
     </View>
   );

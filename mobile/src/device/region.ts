@@ -13,7 +13,9 @@ export function region(): Region {
   const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
   const languageTag = getLocales()[0].languageTag.replace(/@.*/, '');
   // 23:00 on 22 November. Browsers don't state their clock, and nothing states the order of a date.
-  const sample = new Intl.DateTimeFormat(languageTag, { day: 'numeric', month: 'numeric', hour: 'numeric' }).format(new Date(2000, 10, 22, 23));
+  const sample = new Intl.DateTimeFormat(languageTag, { day: 'numeric', month: 'numeric', hour: 'numeric' }).format(
+    new Date(2000, 10, 22, 23),
+  );
   return {
     timeZone: timeZone && isKnownZone(timeZone) ? timeZone : 'UTC',
     uses24Hours: uses24hourClock ?? sample.includes('23'),

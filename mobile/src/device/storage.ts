@@ -16,7 +16,10 @@ const WHILE_LOCKED = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 
 export const secret: Secret = {
   read: () => SecureStore.getItemAsync(SESSION, WHILE_LOCKED),
-  write: (value) => (value === null ? SecureStore.deleteItemAsync(SESSION, WHILE_LOCKED) : SecureStore.setItemAsync(SESSION, value, WHILE_LOCKED)),
+  write: (value) =>
+    value === null
+      ? SecureStore.deleteItemAsync(SESSION, WHILE_LOCKED)
+      : SecureStore.setItemAsync(SESSION, value, WHILE_LOCKED),
 };
 
 export function claimCache(_userId: string): Promise<CacheClaim> {

@@ -10,14 +10,17 @@ export const store: KeyValue = {
   set: (key, value) => set(key, value, database),
   removeMany: (keys) => delMany([...keys], database),
   keys: (prefix) =>
-    database('readonly', (values) => promisifyRequest(values.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)))) as Promise<string[]>,
+    database('readonly', (values) =>
+      promisifyRequest(values.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`))),
+    ) as Promise<string[]>,
 };
 
 const SESSION = 'porchlight.session';
 
 export const secret: Secret = {
   read: () => Promise.resolve(localStorage.getItem(SESSION)),
-  write: (value) => Promise.resolve(value === null ? localStorage.removeItem(SESSION) : localStorage.setItem(SESSION, value)),
+  write: (value) =>
+    Promise.resolve(value === null ? localStorage.removeItem(SESSION) : localStorage.setItem(SESSION, value)),
   watch(onChange) {
     const listener = ({ key }: StorageEvent): unknown => key === SESSION && onChange();
     addEventListener('storage', listener);

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useDevice } from '../state/contexts';
 import { useHousehold } from '../state/household';
@@ -17,14 +18,16 @@ import { SECTIONS } from './sections';
 import { TabBar } from './TabBar';
 
 // In a browser this takes the tabs that aren't showing out of the keyboard's way.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 learnPages(SECTIONS);
 
 const Pages = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const LINKING = linkingFor(SECTIONS);
 const NO_HEADER = { headerShown: false };
-const DOCUMENT_TITLE = { formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · Porchlight` : 'Porchlight') };
+const DOCUMENT_TITLE = {
+  formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · Porchlight` : 'Porchlight'),
+};
 const PRELOAD_AFTER_MS = 250;
 
 function screensOf(section: Section, coversTabs: boolean): ReactNode {
@@ -40,7 +43,11 @@ function screensOf(section: Section, coversTabs: boolean): ReactNode {
 function SectionTabs(): ReactNode {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   return (
-    <Tabs.Navigator backBehavior="fullHistory" tabBar={(props) => <TabBar {...props} />} screenOptions={{ ...NO_HEADER, tabBarPosition }}>
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ ...NO_HEADER, tabBarPosition }}
+    >
       {SECTIONS.map((section) => (
         <Tabs.Screen key={tabOf(section)} name={tabOf(section)}>
           {() => <Pages.Navigator screenOptions={NO_HEADER}>{screensOf(section, false)}</Pages.Navigator>}
@@ -58,11 +65,16 @@ export function HouseholdApp(): ReactNode {
   const { menuOrder } = useProfile().prefs;
   const menu = useMemo(() => arrangeMenu(SECTIONS, menuOrder, me), [menuOrder, me]);
   const theme = useMemo(
-    () => ({ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: colours.page, card: colours.card } }),
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colours.page, card: colours.card },
+    }),
     [scheme, colours],
   );
   useEffect(() => {
-    const preloadAll = (): unknown => Promise.allSettled(SECTIONS.flatMap((section) => section.preloads?.() ?? []).map((part) => part.preload()));
+    const preloadAll = (): unknown =>
+      Promise.allSettled(SECTIONS.flatMap((section) => section.preloads?.() ?? []).map((part) => part.preload()));
     return clock.after(PRELOAD_AFTER_MS, preloadAll);
   }, [clock]);
 

@@ -13,7 +13,15 @@ import { useMenu } from './menu';
 import type { PageEntry, Section } from './section';
 
 /** What every page gets: a way back, the check on a child's access, and an error boundary. */
-export function PageHost({ section, entry, params }: { section: Section; entry: PageEntry; params?: object }): ReactNode {
+export function PageHost({
+  section,
+  entry,
+  params,
+}: {
+  section: Section;
+  entry: PageEntry;
+  params?: object;
+}): ReactNode {
   const navigation = useNavigation();
   const { me, household } = useHousehold();
   const { bottom } = useSafeAreaInsets();

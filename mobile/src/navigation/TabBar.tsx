@@ -15,7 +15,15 @@ import type { Section } from './section';
 
 const useStyles = themed(({ colours, fontScale }) => ({
   bar: { flexDirection: 'row', backgroundColor: colours.card, borderColor: colours.line, borderTopWidth: 1 },
-  rail: { width: 96, gap: space.xs, padding: space.sm, paddingTop: space.lg, backgroundColor: colours.card, borderColor: colours.line, borderRightWidth: 1 },
+  rail: {
+    width: 96,
+    gap: space.xs,
+    padding: space.sm,
+    paddingTop: space.lg,
+    backgroundColor: colours.card,
+    borderColor: colours.line,
+    borderRightWidth: 1,
+  },
   tab: { ...layout.centred, gap: 2, minHeight: reach.large + space.sm, borderRadius: radius.lg },
   chosenOnRail: { backgroundColor: colours.accentTint },
   // Five labels have to fit across the narrowest phone.
@@ -32,7 +40,10 @@ function BadgeTotal({ sections: [first, ...rest], total = 0 }: { sections: Secti
 function useIsKeyboardUp(): boolean {
   const [isUp, setUp] = useState(false);
   useEffect(() => {
-    const watches = [Keyboard.addListener('keyboardDidShow', () => setUp(true)), Keyboard.addListener('keyboardDidHide', () => setUp(false))];
+    const watches = [
+      Keyboard.addListener('keyboardDidShow', () => setUp(true)),
+      Keyboard.addListener('keyboardDidHide', () => setUp(false)),
+    ];
     return () => watches.forEach((watch) => watch.remove());
   }, []);
   return isUp;
@@ -52,9 +63,17 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
         const tone = isChosen ? 'accent' : 'soft';
         const counted = (section === more ? underMore : [section]).filter((each) => each.useBadge);
         return (
-          <Tap key={section.title} role="tab" aria-selected={isChosen} onPress={() => go(section.pages[0].name)} style={[styles.tab, isWide ? isChosen && styles.chosenOnRail : layout.fill]}>
+          <Tap
+            key={section.title}
+            role="tab"
+            aria-selected={isChosen}
+            onPress={() => go(section.pages[0].name)}
+            style={[styles.tab, isWide ? isChosen && styles.chosenOnRail : layout.fill]}
+          >
             <Icon name={isChosen ? section.icon : (`${section.icon}-outline` as IconName)} size={24} tone={tone} />
-            <Text type="tag" tone={tone} maxFontSizeMultiplier={1.1} style={styles.label}>{section.shortTitle ?? section.title}</Text>
+            <Text type="tag" tone={tone} maxFontSizeMultiplier={1.1} style={styles.label}>
+              {section.shortTitle ?? section.title}
+            </Text>
             <View style={styles.badge}>
               <BadgeTotal key={counted.map(tabOf).join()} sections={counted} />
             </View>

@@ -19,13 +19,20 @@ export function learnPages(sections: readonly Section[]): void {
   }
 }
 
-type ParamsArgument<Name extends PageName> = undefined extends RouteParams[Name] ? [params?: RouteParams[Name]] : [params: RouteParams[Name]];
+type ParamsArgument<Name extends PageName> = undefined extends RouteParams[Name]
+  ? [params?: RouteParams[Name]]
+  : [params: RouteParams[Name]];
 
 /** Opens a page, from anywhere. */
 export function go<Name extends PageName>(name: Name, ...[params]: ParamsArgument<Name>): void {
   if (!appNavigation.isReady()) return;
   const tab = tabsByPage.get(name);
-  if (tab) appNavigation.navigate(TABS, { screen: tab, params: { screen: name, params, initial: false, pop: true } }, { pop: true });
+  if (tab)
+    appNavigation.navigate(
+      TABS,
+      { screen: tab, params: { screen: name, params, initial: false, pop: true } },
+      { pop: true },
+    );
   else appNavigation.navigate(name as string, params);
 }
 

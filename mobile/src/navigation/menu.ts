@@ -17,7 +17,10 @@ export function arrangeMenu(sections: readonly Section[], order: Prefs['menuOrde
   const allowed = unique([...order, ...MODULES]).filter((module) => mayOpen(me, module));
   const modules = allowed.flatMap((module) => sections.filter((section) => section.module === module));
   const fixed = sections.filter((section) => section.module === null);
-  return { tabs: [...fixed.slice(0, 1), ...modules.slice(0, MODULES_ON_TABS), ...fixed.slice(1)], underMore: modules.slice(MODULES_ON_TABS) };
+  return {
+    tabs: [...fixed.slice(0, 1), ...modules.slice(0, MODULES_ON_TABS), ...fixed.slice(1)],
+    underMore: modules.slice(MODULES_ON_TABS),
+  };
 }
 
 export const [MenuContext, useMenu] = requiredContext<Menu>('menu');

@@ -19,7 +19,11 @@ import { labelOf } from './typedText';
 export const OUTBOX_KEYS = 'outbox/';
 const MOST_TOUCHES_NOTED = 200;
 
-const deviceFull = refusal(507, 'device_full', 'This device has no room left, so that wasn’t saved. Free some space and try again.');
+const deviceFull = refusal(
+  507,
+  'device_full',
+  'This device has no room left, so that wasn’t saved. Free some space and try again.',
+);
 
 export interface EngineOptions {
   userId: string;
@@ -45,7 +49,12 @@ export class SyncEngine {
   readonly userId: string;
   readonly outbox: Outbox;
   readonly spaces: Spaces;
-  readonly health = createStore<Health>(() => ({ isSocketDown: false, isRetrying: false, isSignedOut: false, isStorageFull: false }));
+  readonly health = createStore<Health>(() => ({
+    isSocketDown: false,
+    isRetrying: false,
+    isSignedOut: false,
+    isStorageFull: false,
+  }));
   private readonly channel: Channel;
   private readonly sender: Sender;
   /** Spaces to pull, each with whoever is waiting for that. */
@@ -59,7 +68,12 @@ export class SyncEngine {
     const { userId, store, transport, clock, onRefused } = options;
     this.userId = userId;
     this.outbox = new Outbox(within(store, OUTBOX_KEYS));
-    this.spaces = new Spaces({ ...options, store: within(store, 'cache/'), outbox: this.outbox, onNeedsPull: (id) => this.markStale(id) });
+    this.spaces = new Spaces({
+      ...options,
+      store: within(store, 'cache/'),
+      outbox: this.outbox,
+      onNeedsPull: (id) => this.markStale(id),
+    });
     this.sender = new Sender(this, this.outbox, this.spaces, onRefused);
     this.channel = new Channel(transport, clock, {
       onUp: () => {
@@ -135,12 +149,22 @@ export class SyncEngine {
   }
 
   /** Shows a change at once and queues it. Resolves when it is stored, and throws a `Refusal` if it can't be made. */
-  async submit<R extends Row>(spaceId: string, action: Action<R>, recordId: string | null, given: unknown = {}): Promise<R | null> {
+  async submit<R extends Row>(
+    spaceId: string,
+    action: Action<R>,
+    recordId: string | null,
+    given: unknown = {},
+  ): Promise<R | null> {
     const replica = this.spaces.get(spaceId);
     if (!replica) throw notAMember();
     const { clock, newKey } = this.options;
     // As JSON, so that the rule sees here exactly what it will see on the server.
-    const change = { key: newKey(), recordId, input: JSON.parse(JSON.stringify(given)) as unknown, at: isoInstant(clock.now()) };
+    const change = {
+      key: newKey(),
+      recordId,
+      input: JSON.parse(JSON.stringify(given)) as unknown,
+      at: isoInstant(clock.now()),
+    };
     let stored = Promise.resolve(true);
     const result = await replica.perform({ ...change, action }, change.at, ({ record, changes }) => {
       const entry: OutboxEntry = {
@@ -154,7 +178,10 @@ export class SyncEngine {
         touches: unique([recordId ?? [], changes.slice(0, MOST_TOUCHES_NOTED).map(({ id }) => id)].flat()),
         state: 'waiting',
       };
-      stored = this.outbox.add(entry).then(() => true, () => false);
+      stored = this.outbox.add(entry).then(
+        () => true,
+        () => false,
+      );
     });
     if (!(await stored)) {
       await replica.replay();
@@ -165,7 +192,9 @@ export class SyncEngine {
   }
 
   async retryParked(): Promise<void> {
-    await Promise.all(this.outbox.all().flatMap((entry) => (entry.state === 'parked' ? this.outbox.mark(entry, 'waiting') : [])));
+    await Promise.all(
+      this.outbox.all().flatMap((entry) => (entry.state === 'parked' ? this.outbox.mark(entry, 'waiting') : [])),
+    );
     await this.syncNow();
   }
 
@@ -193,7 +222,10 @@ export class SyncEngine {
     const hasWork = this.stale.size > 0 || this.outbox.all().some((entry) => entry.state === 'waiting');
     if (this.loop || this.cancelRetry || !this.isRunning || !hasWork) return;
     this.loop = this.step()
-      .then(() => this.noteOutcome(0), () => this.noteOutcome(this.failures + 1))
+      .then(
+        () => this.noteOutcome(0),
+        () => this.noteOutcome(this.failures + 1),
+      )
       .finally(() => {
         this.loop = null;
         this.run();
@@ -253,7 +285,10 @@ export class SyncEngine {
     const isOwn = replica === this.spaces.own;
     if (isOwn) await this.spaces.followMemberships().then(() => this.joinRooms());
     if (page.more) this.markStale(space.id);
-    const isStorageFull = await replica.save().then(() => false, () => true);
+    const isStorageFull = await replica.save().then(
+      () => false,
+      () => true,
+    );
     if (isStorageFull !== this.health.getState().isStorageFull) this.health.setState({ isStorageFull });
     if (isOwn) await this.spaces.sweep();
   }

@@ -46,7 +46,8 @@ export class Overlay implements RowSource {
   /** Runs a command's rule as the server will. A refusal is thrown, and leaves nothing changed. */
   async run<R extends Row>(command: Command<R>, now: string): Promise<Outcome<R>> {
     const { id: spaceId, kind, userId } = this.space;
-    const [[household = null], people] = kind === 'user' ? [[], []] : [await this.where(households, {}), await this.where(members, {})];
+    const [[household = null], people] =
+      kind === 'user' ? [[], []] : [await this.where(households, {}), await this.where(members, {})];
     const actor = kind === 'user' ? actorInOwnSpace(userId) : people.find((member) => member.id === userId);
     if (!actor) throw notAMember();
     const draft = new Draft(this);

@@ -9,7 +9,9 @@ export type Remembered = StoreApi<Record<string, unknown>>;
 export async function openRemembered(store: KeyValue): Promise<Remembered> {
   const names = await store.keys('');
   const texts = await store.getMany(names);
-  const remembered: Remembered = createStore(() => Object.fromEntries(names.map((name, index) => [name, readJson(z.unknown(), texts[index])])));
+  const remembered: Remembered = createStore(() =>
+    Object.fromEntries(names.map((name, index) => [name, readJson(z.unknown(), texts[index])])),
+  );
   remembered.subscribe((now, before) => {
     for (const [name, value] of Object.entries(now)) {
       // A choice that can't be stored still holds until the app closes.

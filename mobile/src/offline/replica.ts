@@ -75,7 +75,8 @@ export class Replica {
   private async rebuild(pulled: readonly Collection[]): Promise<void> {
     const fresh = new Overlay(this.space, this.cache);
     for (const entry of this.outbox.all()) {
-      const action = entry.spaceId === this.space.id && entry.state !== 'refused' && actionNamed(entry.collection, entry.action);
+      const action =
+        entry.spaceId === this.space.id && entry.state !== 'refused' && actionNamed(entry.collection, entry.action);
       // A change that no longer fits shows nothing. Whether it stands is for the server to say.
       if (action) await fresh.run({ ...entry, action }, entry.at).catch(() => undefined);
     }

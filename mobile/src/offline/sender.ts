@@ -35,7 +35,11 @@ export class Sender {
       return this.outbox.mark(entry, 'parked', 'It is waiting for an earlier change.');
     }
     try {
-      const reply = await this.server.call({ ...endpointOf(action, entry.spaceId, entry.recordId), body: entry.input, idempotencyKey: entry.key });
+      const reply = await this.server.call({
+        ...endpointOf(action, entry.spaceId, entry.recordId),
+        body: entry.input,
+        idempotencyKey: entry.key,
+      });
       if (!REPLY_FIELDS.some((field) => field in Object(reply))) throw new Unreachable();
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

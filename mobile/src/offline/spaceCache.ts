@@ -83,7 +83,9 @@ export class SpaceCache {
 
   /** Gets ready for pages pulled from `since`. The function returned puts them in memory, and names what they changed. */
   async prepare(since: string, pages: readonly ChangesPage[]): Promise<() => Collection[]> {
-    const touched = this.collections.filter(({ name }) => pages.some((page) => page.reset || page.changed[name] || page.removed[name]));
+    const touched = this.collections.filter(({ name }) =>
+      pages.some((page) => page.reset || page.changed[name] || page.removed[name]),
+    );
     const shelves = await Promise.all(touched.map(async (each) => [each.name, await this.load(each)] as const));
     return () => {
       // Damage found since the pull began has cleared the cursor, which only a fresh copy may set again.
@@ -115,7 +117,14 @@ export class SpaceCache {
       await Promise.all(shelf.pack(newKey).map(([key, text]) => store.set(key, text)));
       chunks[name] = shelf.chunkKeys();
     }
-    const manifest = { format: this.format, generation: newKey(), cursor: this.cursor, isWhole: this.isWhole, chunks, settled };
+    const manifest = {
+      format: this.format,
+      generation: newKey(),
+      cursor: this.cursor,
+      isWhole: this.isWhole,
+      chunks,
+      settled,
+    };
     await store.set(MANIFEST, JSON.stringify(manifest));
     this.manifest = manifest;
     this.mustRewrite = false;
@@ -138,7 +147,10 @@ export class SpaceCache {
       batch.forEach((key, index) => {
         const rows = chunkSchema.parse(JSON.parse(texts[index] ?? ''));
         for (const row of rows) shelf.rows.set(row.id, row);
-        shelf.noteChunk(key, rows.map((row) => row.id));
+        shelf.noteChunk(
+          key,
+          rows.map((row) => row.id),
+        );
       });
     }
   }

@@ -78,7 +78,13 @@ export class Spaces {
 
   private replicaOf(id: string, kind: SpaceKind): Replica {
     const { userId, store, claim, outbox, newKey, onNeedsPull } = this.options;
-    const cache = new SpaceCache({ kind, store: within(store, `${id}/`), claim, newKey, onDamage: () => onNeedsPull(id) });
+    const cache = new SpaceCache({
+      kind,
+      store: within(store, `${id}/`),
+      claim,
+      newKey,
+      onDamage: () => onNeedsPull(id),
+    });
     return new Replica({ id, kind, userId }, cache, outbox, () => this.announce());
   }
 

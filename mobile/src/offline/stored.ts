@@ -2,7 +2,10 @@ import type { z } from 'zod';
 import type { KeyValue } from './ports';
 
 /** Undefined for text that is absent, damaged or of another shape. */
-export function readJson<Schema extends z.ZodType>(schema: Schema, text: string | null | undefined): z.output<Schema> | undefined {
+export function readJson<Schema extends z.ZodType>(
+  schema: Schema,
+  text: string | null | undefined,
+): z.output<Schema> | undefined {
   try {
     return schema.safeParse(JSON.parse(text ?? '')).data;
   } catch {

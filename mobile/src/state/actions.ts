@@ -7,8 +7,15 @@ import { useEngine } from './contexts';
 import { useHousehold } from './household';
 
 interface Runner<WhenRefused> {
-  <R extends Row, Input extends z.ZodType>(action: Action<R, Input, 'list'>, input: z.input<Input>): Promise<R | null | WhenRefused>;
-  <R extends Row, Input extends z.ZodType>(action: Action<R, Input, 'record'>, id: string, input?: z.input<Input>): Promise<R | null | WhenRefused>;
+  <R extends Row, Input extends z.ZodType>(
+    action: Action<R, Input, 'list'>,
+    input: z.input<Input>,
+  ): Promise<R | null | WhenRefused>;
+  <R extends Row, Input extends z.ZodType>(
+    action: Action<R, Input, 'record'>,
+    id: string,
+    input?: z.input<Input>,
+  ): Promise<R | null | WhenRefused>;
 }
 
 function useRunner<WhenRefused>(onRefusal?: (error: unknown) => WhenRefused): Runner<WhenRefused> {

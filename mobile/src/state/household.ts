@@ -1,5 +1,11 @@
 import { compareText } from '@porchlight/domain/core/text';
-import { currentMembers, households, members, type Household, type Member } from '@porchlight/domain/households/household';
+import {
+  currentMembers,
+  households,
+  members,
+  type Household,
+  type Member,
+} from '@porchlight/domain/households/household';
 import { useMemo } from 'react';
 import { requiredContext } from './requiredContext';
 import { useRecordsIn } from './spaceRecords';
@@ -27,7 +33,9 @@ export function useHouseholdById(id: string, userId: string): OpenHousehold | nu
   return useMemo(() => {
     const person = (wanted: string | null): Member | undefined => everyone?.find((member) => member.id === wanted);
     const me = person(userId);
-    const present = currentMembers(everyone ?? []).sort((a, b) => compareText(a.joinedAt, b.joinedAt) || a.colourIndex - b.colourIndex);
+    const present = currentMembers(everyone ?? []).sort(
+      (a, b) => compareText(a.joinedAt, b.joinedAt) || a.colourIndex - b.colourIndex,
+    );
     return household && me ? { household, me, members: present, person } : null;
   }, [household, everyone, userId]);
 }

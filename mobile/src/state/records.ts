@@ -19,7 +19,10 @@ export function useRecords<R extends Row>(collection: Collection<R>): readonly R
 
 export function useRecord<R extends Row>(collection: Collection<R>, id: string | null | undefined): R | undefined {
   const all = useRecords(collection);
-  return useMemo(() => (id ? all.find((row) => row.id === id || collection.aliases?.(row).includes(id)) : undefined), [all, collection, id]);
+  return useMemo(
+    () => (id ? all.find((row) => row.id === id || collection.aliases?.(row).includes(id)) : undefined),
+    [all, collection, id],
+  );
 }
 
 /** True while an empty list may only mean that its records haven't arrived. With no connection, nobody is kept waiting. */

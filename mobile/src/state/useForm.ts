@@ -43,7 +43,10 @@ export function useForm<Values extends object>(
   function set(changes: Partial<Values>): void {
     if (stage.current === 'saved') stage.current = 'editing';
     setValues((before) => ({ ...before, ...changes }));
-    setErrors((before) => ({ ...before, ...Object.fromEntries(Object.keys(changes).map((name) => [name, undefined])) }));
+    setErrors((before) => ({
+      ...before,
+      ...Object.fromEntries(Object.keys(changes).map((name) => [name, undefined])),
+    }));
     setProblem(undefined);
   }
 
@@ -58,7 +61,9 @@ export function useForm<Values extends object>(
       // `save` resolves to false when the person backed out of a question that it asked.
       isSaved = (await save(values, changedFields(initial, values), initial)) !== false;
     } catch (error) {
-      const complaints = Object.entries((error instanceof Refusal && error.details) || {}).filter(([name]) => name in values);
+      const complaints = Object.entries((error instanceof Refusal && error.details) || {}).filter(
+        ([name]) => name in values,
+      );
       setErrors(Object.fromEntries(complaints) as Form<Values>['errors']);
       if (complaints.length === 0) setProblem(wordsFor(error));
     }
@@ -75,6 +80,10 @@ export function useForm<Values extends object>(
     isDirty: !sameValue(initial, values),
     set,
     submit,
-    bind: (name) => ({ value: values[name], error: errors[name], onChange: (value) => set({ [name]: value } as unknown as Partial<Values>) }),
+    bind: (name) => ({
+      value: values[name],
+      error: errors[name],
+      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+    }),
   };
 }

@@ -13,7 +13,10 @@ function useLoadedFont(wanted: FontName): FontName | null {
   useEffect(() => {
     let isWanted = true;
     void loadAsync({ ...Ionicons.font, ...FONT_FILES[wanted] })
-      .then(() => wanted, (): FontName => 'system')
+      .then(
+        () => wanted,
+        (): FontName => 'system',
+      )
       .then((font) => isWanted && setLoaded(font));
     return () => void (isWanted = false);
   }, [wanted]);
@@ -25,7 +28,10 @@ export function LookProvider({ prefs, children }: { prefs: Prefs; children: Reac
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const font = useLoadedFont(prefs.font);
-  const look = useMemo(() => font && composeLook(scheme, { accent, font, fontScale }), [scheme, accent, font, fontScale]);
+  const look = useMemo(
+    () => font && composeLook(scheme, { accent, font, fontScale }),
+    [scheme, accent, font, fontScale],
+  );
   useLayoutEffect(() => {
     if (look) dressSystem(look, theme);
   }, [look, theme]);

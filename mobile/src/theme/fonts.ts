@@ -20,7 +20,8 @@ export const FONT_FILES: Record<FontName, Record<string, number>> = {
 };
 
 export function faceOf(font: FontName, weight: Weight): Pick<TextStyle, 'fontFamily' | 'fontWeight'> {
-  if (font === 'system') return { fontFamily: 'System', fontWeight: ({ regular: '400', bold: '600', heavy: '700' } as const)[weight] };
+  if (font === 'system')
+    return { fontFamily: 'System', fontWeight: ({ regular: '400', bold: '600', heavy: '700' } as const)[weight] };
   const [regular, bold, heavy = bold] = Object.keys(FONT_FILES[font]);
   return { fontFamily: { regular, bold, heavy }[weight], fontWeight: 'normal' };
 }

@@ -23,39 +23,63 @@ export interface Look {
   hueOfPerson(person: { colourIndex: number }): Hue;
 }
 
-function mapValues<Key extends string, From, To>(source: Record<Key, From>, change: (value: From) => To): Record<Key, To> {
-  return Object.fromEntries(Object.entries<From>(source).map(([key, value]) => [key, change(value)])) as Record<Key, To>;
+function mapValues<Key extends string, From, To>(
+  source: Record<Key, From>,
+  change: (value: From) => To,
+): Record<Key, To> {
+  return Object.fromEntries(Object.entries<From>(source).map(([key, value]) => [key, change(value)])) as Record<
+    Key,
+    To
+  >;
 }
 
-export function composeLook(scheme: Scheme, { accent: chosen, font, fontScale }: Pick<Prefs, 'accent' | 'font' | 'fontScale'>): Look {
+export function composeLook(
+  scheme: Scheme,
+  { accent: chosen, font, fontScale }: Pick<Prefs, 'accent' | 'font' | 'fontScale'>,
+): Look {
   const grounds = GROUNDS[scheme];
   const known = boundedMemo<string, Hue>(200);
   const hueOf = (colour: string): Hue =>
     known(colour, () => {
-      const dark = ACCENTS.find(({ value }) => value === colour)?.dark ?? Object.values(HUES).find(({ light }) => light.strong === colour)?.dark.strong;
+      const dark =
+        ACCENTS.find(({ value }) => value === colour)?.dark ??
+        Object.values(HUES).find(({ light }) => light.strong === colour)?.dark.strong;
       const base = scheme === 'dark' ? (dark ?? colour) : colour;
       const tint = blend(base, grounds.card, 0.14);
       return { strong: readableOn(tint, base, grounds.ink), tint };
     });
-  const hues = { ...mapValues(HUES, (hue) => hue[scheme]), accent: hueOf(chosen) };
+  const hues = {
+    ...mapValues(HUES, (hue) => hue[scheme]),
+    accent: chosen === HUES.porch.light.strong ? HUES.porch[scheme] : hueOf(chosen),
+  };
   const { accent, good, warning, danger } = hues;
   const personHue = (index: number): HueName => PEOPLE_HUES[index % PEOPLE_HUES.length] ?? 'quiet';
   return {
     id: [scheme, chosen, font, fontScale].join(),
     scheme,
     fontScale,
-    colours: { ...grounds, ...mapValues({ accent, good, warning, danger }, (hue) => hue.strong), accentTint: accent.tint, star: STAR[scheme] },
+    colours: {
+      ...grounds,
+      ...mapValues({ accent, good, warning, danger }, (hue) => hue.strong),
+      accentTint: accent.tint,
+      star: STAR[scheme],
+    },
     hues,
-    type: mapValues<TypeName, (typeof TYPE_SCALE)[TypeName], Look['type'][TypeName]>(TYPE_SCALE, ({ size, line, weight }) => {
-      // Titles are large already, so they grow by half as much.
-      const scale = size > 20 ? (1 + fontScale) / 2 : fontScale;
-      return { ...faceOf(font, weight), fontSize: size * scale, lineHeight: Math.round(line * scale) };
-    }),
+    type: mapValues<TypeName, (typeof TYPE_SCALE)[TypeName], Look['type'][TypeName]>(
+      TYPE_SCALE,
+      ({ size, line, weight }) => {
+        // Titles are large already, so they grow by half as much.
+        const scale = size > 20 ? (1 + fontScale) / 2 : fontScale;
+        return { ...faceOf(font, weight), fontSize: size * scale, lineHeight: Math.round(line * scale) };
+      },
+    ),
     hueOf,
     hueOfPerson({ colourIndex }) {
       const lap = Math.floor(colourIndex / PEOPLE_HUES.length);
       if (lap === 0) return hues[personHue(colourIndex)];
-      return hueOf(blend(HUES[personHue(colourIndex)].light.strong, HUES[personHue(colourIndex + lap)].light.strong, 0.55));
+      return hueOf(
+        blend(HUES[personHue(colourIndex)].light.strong, HUES[personHue(colourIndex + lap)].light.strong, 0.55),
+      );
     },
   };
 }

@@ -12,11 +12,34 @@ const hue = (light: string, lightTint: string, dark: string, darkTint: string): 
 });
 
 export const GROUNDS = {
-  light: { page: '#FAF7F2', card: '#FFFFFF', inset: '#F3EEE6', line: '#E7DFD3', raised: '#FFFFFF', ink: '#27231F', soft: '#625A50', faint: '#70675C', onAccent: '#FFFFFF', scrim: '#27231F73' },
-  dark: { page: '#15130F', card: '#211E19', inset: '#2B2721', line: '#3A352D', raised: '#453F36', ink: '#F5F0E8', soft: '#C0B7AA', faint: '#9C9386', onAccent: '#0F2624', scrim: '#000000A6' },
+  light: {
+    page: '#FAF7F2',
+    card: '#FFFFFF',
+    inset: '#F3EEE6',
+    line: '#E7DFD3',
+    raised: '#FFFFFF',
+    ink: '#27231F',
+    soft: '#625A50',
+    faint: '#70675C',
+    onAccent: '#FFFFFF',
+    scrim: '#27231F73',
+  },
+  dark: {
+    page: '#15130F',
+    card: '#211E19',
+    inset: '#2B2721',
+    line: '#3A352D',
+    raised: '#453F36',
+    ink: '#F5F0E8',
+    soft: '#C0B7AA',
+    faint: '#9C9386',
+    onAccent: '#0F2624',
+    scrim: '#000000A6',
+  },
 };
 
 export const HUES = {
+  porch: hue('#1F5F5B', '#DDEDEA', '#8FD3CA', '#1D3835'),
   good: hue('#15733A', '#E7F6EC', '#4ADE80', '#123320'),
   warning: hue('#9A4A08', '#FDF0DC', '#FBBF24', '#3A2C10'),
   danger: hue('#C22626', '#FDECEC', '#F87171', '#3A1B1B'),
@@ -56,8 +79,32 @@ export const ACCENTS: (NamedColour & { dark: string })[] = [
   { name: 'Moss', value: '#44700C', dark: '#B5D98A' },
 ];
 
-const EVENT_HUES = { Blue: 'chat', Teal: 'pets', Green: 'bins', Amber: 'notes', Orange: 'calendar', Rose: 'medication', Violet: 'cards' } as const;
-export const EVENT_COLOURS: NamedColour[] = Object.entries(EVENT_HUES).map(([name, each]) => ({ name, value: HUES[each].light.strong }));
+const EVENT_HUES = {
+  Blue: 'chat',
+  Jade: 'shopping',
+  Moss: 'bins',
+  Amber: 'notes',
+  Orange: 'calendar',
+  Rose: 'medication',
+  Violet: 'cards',
+} as const;
+export const EVENT_COLOURS: NamedColour[] = Object.entries(EVENT_HUES).map(([name, each]) => ({
+  name,
+  value: HUES[each].light.strong,
+}));
 
 /** In the order that members are given them. */
-export const PEOPLE_HUES: HueName[] = ['cards', 'chat', 'medication', 'bins', 'calendar', 'pets', 'notes', 'tasks', 'shopping', 'parcels', 'recipes', 'quiet'];
+export const PEOPLE_HUES: HueName[] = [
+  'cards',
+  'chat',
+  'medication',
+  'bins',
+  'calendar',
+  'pets',
+  'notes',
+  'tasks',
+  'shopping',
+  'parcels',
+  'recipes',
+  'quiet',
+];

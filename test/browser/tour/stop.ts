@@ -8,7 +8,12 @@ export async function visit(page: Page, [, path, ...steps]: Stop) {
   await page.getByRole('main').waitFor();
   for (const step of steps) {
     if (typeof step === 'function') await step(page);
-    else await page.getByRole('button', { name: step }).or(page.getByRole('radio', { name: step })).last().click();
+    else
+      await page
+        .getByRole('button', { name: step })
+        .or(page.getByRole('radio', { name: step }))
+        .last()
+        .click();
   }
   await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
 }

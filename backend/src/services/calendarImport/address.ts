@@ -11,7 +11,9 @@ export function tidyAddress(pasted: string): string {
   if (!url || !/^https?:$/.test(url.protocol) || (!hasScheme && (url.username !== '' || !url.hostname.includes('.')))) {
     throw invalid('url', 'That isn’t a web address. It should start with https:// or webcal://.');
   }
-  const isGoogle = /(^|\.)google\.com$/.test(url.hostname) && (url.hostname.startsWith('calendar.') || url.pathname.startsWith('/calendar'));
+  const isGoogle =
+    /(^|\.)google\.com$/.test(url.hostname) &&
+    (url.hostname.startsWith('calendar.') || url.pathname.startsWith('/calendar'));
   const isEmbed = url.pathname.endsWith('/calendar/embed') && url.searchParams.has('src');
   if (isEmbed || (isGoogle && !url.pathname.includes('/ical/'))) throw webPageLink();
   url.hash = '';

@@ -3,7 +3,16 @@ import ICAL from 'ical.js';
 import type { Pacer } from '../pacing';
 import * as problems from './problems';
 
-const TEXT_PROPERTIES = ['UID', 'SUMMARY', 'LOCATION', 'DESCRIPTION', 'TZID', 'NAME', 'X-WR-CALNAME', 'X-WR-TIMEZONE'] as const;
+const TEXT_PROPERTIES = [
+  'UID',
+  'SUMMARY',
+  'LOCATION',
+  'DESCRIPTION',
+  'TZID',
+  'NAME',
+  'X-WR-CALNAME',
+  'X-WR-TIMEZONE',
+] as const;
 // prettier-ignore
 const RAW_PROPERTIES = [
   'DTSTART', 'DTEND', 'DURATION', 'RRULE', 'RDATE', 'EXDATE', 'EXRULE', 'RECURRENCE-ID', 'SEQUENCE', 'STATUS', 'CLASS',
@@ -60,7 +69,12 @@ function addProperty(component: Component, name: PropertyName, line: string): vo
   if (name === 'ATTENDEE' && !/DECLINED/i.test(line)) return;
   try {
     if (line.length > 2000 && OVERLONG_PARAMETERS.test(line)) throw new problems.BrokenEvent();
-    const [, parameters, , value] = ICAL.parse.property(line, DESIGN) as [string, Property['parameters'], string, unknown];
+    const [, parameters, , value] = ICAL.parse.property(line, DESIGN) as [
+      string,
+      Property['parameters'],
+      string,
+      unknown,
+    ];
     (component.properties[name] ??= []).push({ value: String(value), parameters });
   } catch {
     component.damaged.push(name);
@@ -85,7 +99,10 @@ export async function readComponents(bytes: Buffer, pacer: Pacer): Promise<Compo
       if (current && WANTED.has(name)) addProperty(current, name as PropertyName, line);
       return;
     }
-    const kind = line.slice(nameEnds + 1).trim().toUpperCase();
+    const kind = line
+      .slice(nameEnds + 1)
+      .trim()
+      .toUpperCase();
     if (name === 'END') {
       const depth = open.findLastIndex((component) => component.name === kind);
       if (depth < 0) return;

@@ -15,18 +15,25 @@ export const titleOf = (event: Component): string => oneLine(valueOf(event, 'SUM
 
 /** The standard has a class that we don't know treated as private. */
 export function isPrivate(event: Component): boolean {
-  return event.damaged.includes('CLASS') || (event.properties.CLASS ?? []).some(({ value }) => !/^\s*(PUBLIC)?\s*$/i.test(value));
+  return (
+    event.damaged.includes('CLASS') ||
+    (event.properties.CLASS ?? []).some(({ value }) => !/^\s*(PUBLIC)?\s*$/i.test(value))
+  );
 }
 
 export function wasDeclinedBy(owners: readonly string[], event: Component): boolean {
   return (event.properties.ATTENDEE ?? []).some(({ value, parameters }) => {
     const addresses = [value.trim().replace(/^mailto:/i, ''), parameters.email ?? ''];
-    return /^DECLINED$/i.test(parameters.partstat ?? '') && addresses.some((address) => owners.includes(address.toLowerCase()));
+    return (
+      /^DECLINED$/i.test(parameters.partstat ?? '') &&
+      addresses.some((address) => owners.includes(address.toLowerCase()))
+    );
   });
 }
 
 // Only tags that calendars write, so that "<sam@example.com>" and "a < b" stay as typed.
-const HTML_TAG = /<\/?(?:a|b|i|u|p|br|em|ul|ol|li|div|span|strong|table|h\d|html|html-blob|font|img|script|style)(?:\s[^<>]*)?\/?>/i;
+const HTML_TAG =
+  /<\/?(?:a|b|i|u|p|br|em|ul|ol|li|div|span|strong|table|h\d|html|html-blob|font|img|script|style)(?:\s[^<>]*)?\/?>/i;
 
 const htmlAsText = compile({
   wordwrap: false,
@@ -42,7 +49,11 @@ const htmlAsText = compile({
 
 function notesOf(event: Component): string | null {
   const written = shorten(valueOf(event, 'DESCRIPTION'), LIMITS.notes * 8);
-  const text = HTML_TAG.test(written) ? htmlAsText(written).replace(/\n{3,}/g, '\n\n').trim() : written;
+  const text = HTML_TAG.test(written)
+    ? htmlAsText(written)
+        .replace(/\n{3,}/g, '\n\n')
+        .trim()
+    : written;
   return shorten(text, LIMITS.notes) || null;
 }
 
@@ -54,7 +65,8 @@ function leadOf(alarm: Component, times: EventTimes, start: Start): number {
   if (exactly) return times.rules.length > 0 ? NaN : toInstant(start.wall, start.place.zone) - exactly.wall;
   const length = readLength(trigger.value);
   if (!length) return NaN;
-  const lead = 0 - length.onTheClock - length.elapsed - (/^END$/i.test(trigger.parameters.related ?? '') ? lengthOf(times) : 0);
+  const lead =
+    0 - length.onTheClock - length.elapsed - (/^END$/i.test(trigger.parameters.related ?? '') ? lengthOf(times) : 0);
   // An all-day event's "at 09:00" is written as nine hours after its start.
   return times.allDay && lead < 0 && lead > -DAY ? 0 : lead;
 }
@@ -69,7 +81,9 @@ export function readDetails(event: Component, times: EventTimes, start: Start): 
     title: titleOf(event),
     location: oneLine(valueOf(event, 'LOCATION').replace(/,?\n+/g, ', '), 500) || null,
     notes: notesOf(event),
-    reminders: unique(reminders).sort((a, b) => a - b).slice(0, LIMITS.reminders),
+    reminders: unique(reminders)
+      .sort((a, b) => a - b)
+      .slice(0, LIMITS.reminders),
     sourcePrivate: isPrivate(event),
   };
 }

@@ -39,7 +39,10 @@ function endAfter(start: Start, written: Property | undefined, zones: FileZones)
   const isLength = /^[+-]?P/i.test(text);
   const length = isLength ? readLength(text) : { onTheClock: 0, elapsed: 0 };
   if (!length) throw new BrokenEvent('Its length can’t be read.');
-  const end = written && text && !isLength ? placedTime(written, zones, 'end') : { ...start, wall: start.wall + length.onTheClock };
+  const end =
+    written && text && !isLength
+      ? placedTime(written, zones, 'end')
+      : { ...start, wall: start.wall + length.onTheClock };
   end.wall = Math.min(Math.max(end.wall, start.wall - 2 * DAY), END_OF_TIME);
   if (start.isDate) {
     const dayAfter = Math.ceil((end.wall + length.elapsed) / DAY) * DAY;
@@ -57,22 +60,31 @@ function eachValue(properties: readonly Property[] = []): Property[] {
   const values = properties.flatMap(({ value, parameters }) =>
     value.split(',').flatMap((one) => (one.trim() === '' ? [] : { value: one, parameters })),
   );
-  if (values.length > LIMITS.seriesDates) throw new BrokenEvent(`It lists more than ${counted(LIMITS.seriesDates, 'date')}.`);
+  if (values.length > LIMITS.seriesDates)
+    throw new BrokenEvent(`It lists more than ${counted(LIMITS.seriesDates, 'date')}.`);
   return values;
 }
 
-function extraDate({ value, parameters }: Property, start: Start, zones: FileZones): CalendarEvent['extraDates'][number] {
+function extraDate(
+  { value, parameters }: Property,
+  start: Start,
+  zones: FileZones,
+): CalendarEvent['extraDates'][number] {
   const [from = '', until] = value.split('/');
   const time = placedTime({ value: from, parameters }, zones, 'extra date');
   if (start.isDate) return { start: dayOfWall(time.wall), end: null };
   const wall = time.isDate ? time.wall + start.wall - midnightOf(start.wall) : time.wall;
   const begins: Start = { ...start, wall, place: time.place ?? start.place };
-  return { start: occurrenceAt(begins, start), end: until ? endAfter(begins, { value: until, parameters }, zones) : null };
+  return {
+    start: occurrenceAt(begins, start),
+    end: until ? endAfter(begins, { value: until, parameters }, zones) : null,
+  };
 }
 
 /** The rules that give any dates, screened and in one spelling. */
 function rulesOf(event: Component, start: Start): string[] {
-  if (event.properties.EXRULE) throw new BrokenEvent('It leaves dates out by a rule (EXRULE), which calendars no longer use.');
+  if (event.properties.EXRULE)
+    throw new BrokenEvent('It leaves dates out by a rule (EXRULE), which calendars no longer use.');
   const texts = (event.properties.RRULE ?? []).map(({ value }) => value.trim()).filter(Boolean);
   if (texts.length > 10) throw new BrokenEvent('It has too many repeat rules.');
   const rules = texts.flatMap((text) => {
@@ -86,11 +98,17 @@ function rulesOf(event: Component, start: Start): string[] {
   return unique(rules).sort();
 }
 
-export type EventTimes = Pick<CalendarEvent, 'allDay' | 'startAt' | 'endAt' | 'excludedDates' | 'extraDates'> & { rules: string[] };
+export type EventTimes = Pick<CalendarEvent, 'allDay' | 'startAt' | 'endAt' | 'excludedDates' | 'extraDates'> & {
+  rules: string[];
+};
 
 export function readTimes(event: Component, start: Start, zones: FileZones): EventTimes {
   const { DTEND, DURATION, EXDATE, RDATE } = event.properties;
-  const single = { allDay: start.isDate, startAt: momentAt(start.wall, start.isDate, start.place.zone), endAt: endAfter(start, (DTEND ?? DURATION)?.[0], zones) };
+  const single = {
+    allDay: start.isDate,
+    startAt: momentAt(start.wall, start.isDate, start.place.zone),
+    endAt: endAfter(start, (DTEND ?? DURATION)?.[0], zones),
+  };
   // Some programs copy a series' rule into each of its changed occurrences.
   if (event.properties['RECURRENCE-ID']) return { ...single, rules: [], excludedDates: [], extraDates: [] };
   return {

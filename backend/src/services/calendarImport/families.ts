@@ -18,7 +18,10 @@ export interface Entry {
   isLeftOut: boolean;
 }
 
-type SeriesFields = Pick<CalendarEvent, 'rrule' | 'excludedDates' | 'extraDates' | 'timeZone' | 'definedZone' | 'repeatsFrom' | 'repeatsBefore'>;
+type SeriesFields = Pick<
+  CalendarEvent,
+  'rrule' | 'excludedDates' | 'extraDates' | 'timeZone' | 'definedZone' | 'repeatsFrom' | 'repeatsBefore'
+>;
 
 /** What a source says of an event. Its calendar and the people who read it add the rest. */
 export type SourceEvent = EventDetails &
@@ -49,7 +52,12 @@ function single({ uid, start, times, details }: Entry, recurrenceId: Moment | nu
 }
 
 /** One record for each of a series' rules. Only the first shows the start and the extra dates. */
-function repeating(base: SourceEvent, { start, times }: Entry, leftOut: Moment[], repeatsBefore: Moment | null): SourceEvent[] {
+function repeating(
+  base: SourceEvent,
+  { start, times }: Entry,
+  leftOut: Moment[],
+  repeatsBefore: Moment | null,
+): SourceEvent[] {
   const { timeZone, definedZone } = start.place;
   return (times.rules.length > 0 ? times.rules : [null]).map((rrule, index) => ({
     ...base,
@@ -71,11 +79,15 @@ export function assembleFamily(entries: readonly Entry[]): SourceEvent[] {
   const series = ranked.findLast((entry) => !entry.replaces);
   const overrides = new Map<Moment, Entry>();
   for (const entry of ranked) {
-    if (entry.replaces) overrides.set(occurrenceAt(entry.replaces, series?.start ?? { ...entry.start, isDate: false }), entry);
+    if (entry.replaces)
+      overrides.set(occurrenceAt(entry.replaces, series?.start ?? { ...entry.start, isDate: false }), entry);
   }
   const repeats = series !== undefined && series.times.rules.length + series.times.extraDates.length > 0;
   const splits = [...overrides]
-    .filter(([, entry]) => repeats && entry.replaces?.andLater && (entry.isLeftOut || entry.times.allDay === series.times.allDay))
+    .filter(
+      ([, entry]) =>
+        repeats && entry.replaces?.andLater && (entry.isLeftOut || entry.times.allDay === series.times.allDay),
+    )
     .sort(([a], [b]) => compareText(a, b));
   for (const [start] of splits) overrides.delete(start);
 
@@ -83,10 +95,12 @@ export function assembleFamily(entries: readonly Entry[]): SourceEvent[] {
   const records = [...overrides].flatMap(([start, entry]) => (entry.isLeftOut ? [] : single(entry, start)));
   if (series && repeats) {
     const { wall, isDate, place } = series.start;
-    const exactly = (start: Moment): Moment => (isDay(start) ? momentAt(Date.parse(start) + wall - midnightOf(wall), isDate, place.zone) : start);
+    const exactly = (start: Moment): Moment =>
+      isDay(start) ? momentAt(Date.parse(start) + wall - midnightOf(wall), isDate, place.zone) : start;
     const parts = [{ from: null, entry: series }, ...splits.map(([start, entry]) => ({ from: exactly(start), entry }))];
     parts.forEach(({ from, entry }, index) => {
-      if (!entry.isLeftOut) records.push(...repeating(single(entry, from), series, replaced, parts[index + 1]?.from ?? null));
+      if (!entry.isLeftOut)
+        records.push(...repeating(single(entry, from), series, replaced, parts[index + 1]?.from ?? null));
     });
   } else if (series && !series.isLeftOut) {
     const isGone = [...replaced, ...series.times.excludedDates].some(

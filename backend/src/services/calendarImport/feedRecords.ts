@@ -19,7 +19,12 @@ export async function mustHaveRoom(reader: Reader, ownerId: string): Promise<voi
   }
 }
 
-export async function newFeed(write: Write, { userId, space }: Asker, kind: CalendarFeed['kind'], source: SourceCalendar): Promise<CalendarFeed> {
+export async function newFeed(
+  write: Write,
+  { userId, space }: Asker,
+  kind: CalendarFeed['kind'],
+  source: SourceCalendar,
+): Promise<CalendarFeed> {
   await mustHaveRoom(write.reader, userId);
   return {
     id: randomUUID(),
@@ -43,7 +48,11 @@ export async function newFeed(write: Write, { userId, space }: Asker, kind: Cale
  * The calendar that an earlier export of this file made. A name alone won't do: two files called "Calendar" would
  * wipe each other out. So they must share events too, and most of them when neither has a name.
  */
-export async function earlierImportOf(draft: Draft, ownerId: string, source: SourceCalendar): Promise<CalendarFeed | undefined> {
+export async function earlierImportOf(
+  draft: Draft,
+  ownerId: string,
+  source: SourceCalendar,
+): Promise<CalendarFeed | undefined> {
   const uids = new Set([...source.events.map((event) => event.externalId), ...source.skipped.map((skip) => skip.uid)]);
   let best: { feed: CalendarFeed; shared: number } | undefined;
   for (const feed of await draft.where(calendarFeeds, { ownerId, kind: 'file' })) {
@@ -51,7 +60,8 @@ export async function earlierImportOf(draft: Draft, ownerId: string, source: Sou
     const shared = [...stored].filter((uid) => uids.has(uid)).length;
     const hasSameName = feed.sourceKey === sourceKeyOf(source);
     const needed = hasSameName && source.name !== null ? 1 : stored.size / 2;
-    const isSame = stored.size === 0 ? hasSameName : hasSameName ? shared >= needed : shared > needed && shared > uids.size / 2;
+    const isSame =
+      stored.size === 0 ? hasSameName : hasSameName ? shared >= needed : shared > needed && shared > uids.size / 2;
     if (isSame && shared >= (best?.shared ?? 0)) best = { feed, shared };
   }
   return best?.feed;

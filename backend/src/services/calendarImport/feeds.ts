@@ -1,4 +1,10 @@
-import { calendarFeeds, feedAddress, feedChoices, type CalendarFeed, type ImportReply } from '@porchlight/domain/calendar/feed';
+import {
+  calendarFeeds,
+  feedAddress,
+  feedChoices,
+  type CalendarFeed,
+  type ImportReply,
+} from '@porchlight/domain/calendar/feed';
 import { mustOwnFeed } from '@porchlight/domain/calendar/feedActions';
 import { mustFind, type RuleContext } from '@porchlight/domain/core/action';
 import { Draft } from '@porchlight/domain/core/draft';
@@ -21,15 +27,26 @@ import { readCalendar, type ReadingHints, type SourceCalendar } from './readCale
 import { reconcile } from './reconcile';
 import { nextRefresh } from './refreshTimes';
 
-const hasNoAddress = refusal(409, 'feed_has_no_address', 'That calendar has no address to refresh from. Import its file again.');
+const hasNoAddress = refusal(
+  409,
+  'feed_has_no_address',
+  'That calendar has no address to refresh from. Import its file again.',
+);
 const addressInUse = refusal(409, 'feed_address_in_use', 'Another of your calendars already has that address.');
 
 const addRequest = feedChoices.extend({ url: feedAddress });
 const refreshRequest = z.object({ url: feedAddress.optional() });
-const fileQuery = feedChoices.extend({ id: field.id.optional(), defaultReminder: z.coerce.number().pipe(field.reminderOffset).optional() });
+const fileQuery = feedChoices.extend({
+  id: field.id.optional(),
+  defaultReminder: z.coerce.number().pipe(field.reminderOffset).optional(),
+});
 
 /** Checks the asker and gathers what reading needs, before anything is fetched or locked. */
-function prepare<Found>(backend: Backend, asker: Asker, check: (visit: Visit) => Promise<Found>): Promise<[ReadingHints, Found]> {
+function prepare<Found>(
+  backend: Backend,
+  asker: Asker,
+  check: (visit: Visit) => Promise<Found>,
+): Promise<[ReadingHints, Found]> {
   return visiting(backend, { ...asker, module: 'calendar' }, async (visit) => {
     const [household] = await readAll(visit, households);
     const { email } = await profileIn(recordsOf(visit.reader, asker.userId));
@@ -58,7 +75,11 @@ function underLock<Result>(
 
 function keepAddress(write: Write, feed: CalendarFeed, url: string, failures = 0, problem?: Refusal): void {
   const nextRefreshAt = nextRefresh(Date.parse(write.now), failures, problem);
-  write.edits.push(put(feedAddresses, [{ feedId: feed.id, householdId: feed.householdId, ownerId: feed.ownerId, url, failures, nextRefreshAt }]));
+  write.edits.push(
+    put(feedAddresses, [
+      { feedId: feed.id, householdId: feed.householdId, ownerId: feed.ownerId, url, failures, nextRefreshAt },
+    ]),
+  );
 }
 
 async function download({ fetchFeed }: Backend, url: string, hints: ReadingHints): Promise<SourceCalendar> {
@@ -93,7 +114,12 @@ export async function addFeed(backend: Backend, asker: Asker, body: unknown): Pr
 }
 
 /** Fetches a calendar again, from a new address if one is given. A new address is kept only if it works. */
-export async function refreshFeed(backend: Backend, asker: Asker, id: string | null, body: unknown = {}): Promise<ImportReply> {
+export async function refreshFeed(
+  backend: Backend,
+  asker: Asker,
+  id: string | null,
+  body: unknown = {},
+): Promise<ImportReply> {
   const [hints, { url, isNew }] = await prepare(backend, asker, async ({ reader, actor }) => {
     const feed = await ownFeed({ actor, draft: new Draft(recordsOf(reader, asker.space.id)) }, id);
     const [stored] = await reader.find(feedAddresses, { feedId: feed.id });
@@ -108,12 +134,18 @@ export async function refreshFeed(backend: Backend, asker: Asker, id: string | n
   });
   const reply = await underLock(backend, asker, async (write, context) => {
     const feed = await ownFeed(context, id);
-    const [holder] = await write.reader.find(feedAddresses, { householdId: feed.householdId, ownerId: feed.ownerId, url });
+    const [holder] = await write.reader.find(feedAddresses, {
+      householdId: feed.householdId,
+      ownerId: feed.ownerId,
+      url,
+    });
     if (isNew && holder && holder.feedId !== feed.id) throw addressInUse();
     if (!isNew && (holder?.feedId !== feed.id || feed.refreshedAt > refreshedAt)) return overtaken(feed);
     if (fetched instanceof Refusal) {
       keepAddress(write, feed, url, (holder?.failures ?? 0) + 1, fetched);
-      return replyWith(context.draft.put(calendarFeeds, { ...feed, problem: { code: fetched.code, message: fetched.message } }));
+      return replyWith(
+        context.draft.put(calendarFeeds, { ...feed, problem: { code: fetched.code, message: fetched.message } }),
+      );
     }
     keepAddress(write, feed, url);
     return replyWith(await reconcile(context.draft, { ...feed, refreshedAt }, fetched));
@@ -123,10 +155,13 @@ export async function refreshFeed(backend: Backend, asker: Asker, id: string | n
 }
 
 export async function importFile(backend: Backend, asker: Asker, bytes: Buffer, query: unknown): Promise<ImportReply> {
-  const [hints, { id, ...choices }] = await prepare(backend, asker, () => Promise.resolve(parseInput(fileQuery, query)));
+  const [hints, { id, ...choices }] = await prepare(backend, asker, () =>
+    Promise.resolve(parseInput(fileQuery, query)),
+  );
   const source = await readCalendar(bytes, hints);
   return underLock(backend, asker, async (write, context) => {
-    const earlier = id === undefined ? await earlierImportOf(context.draft, asker.userId, source) : await ownFeed(context, id);
+    const earlier =
+      id === undefined ? await earlierImportOf(context.draft, asker.userId, source) : await ownFeed(context, id);
     const feed = earlier ?? (await newFeed(write, asker, 'file', source));
     return replyWith(await reconcile(context.draft, { ...feed, ...choices, refreshedAt: write.now }, source));
   });

@@ -34,8 +34,16 @@ function readObservance(part: Component): Observance | null {
   const rule = parseRule(valueOf(part, 'RRULE'));
   if (part.properties.RRULE && (rule?.FREQ !== 'YEARLY' || repeatsWithinADay(rule))) return null;
   if (rule && seriesProblem({ rule, start, zone: UTC, keepsShortMonths: false })) return null;
-  const dates = (part.properties.RDATE ?? []).flatMap(({ value }) => value.split(',')).flatMap((text) => readTime(text)?.wall ?? []);
-  return { start, offsetFrom: readOffset(valueOf(part, 'TZOFFSETFROM')) ?? offsetTo, offsetTo, rrule: rule && ruleText(rule), dates };
+  const dates = (part.properties.RDATE ?? [])
+    .flatMap(({ value }) => value.split(','))
+    .flatMap((text) => readTime(text)?.wall ?? []);
+  return {
+    start,
+    offsetFrom: readOffset(valueOf(part, 'TZOFFSETFROM')) ?? offsetTo,
+    offsetTo,
+    rrule: rule && ruleText(rule),
+    dates,
+  };
 }
 
 /** Works out what each TZID in one calendar means. */
@@ -45,7 +53,10 @@ export class FileZones {
   private readonly known = new Map<string, FileZone | null>();
   private readonly definitions: Map<string, Component>;
 
-  constructor(calendar: Component, private readonly householdZone: string) {
+  constructor(
+    calendar: Component,
+    private readonly householdZone: string,
+  ) {
     const zones = calendar.children.filter((child) => child.name === 'VTIMEZONE');
     this.definitions = new Map(zones.map((zone) => [valueOf(zone, 'TZID').replaceAll('"', '').toLowerCase(), zone]));
     this.floating = this.find(valueOf(calendar, 'X-WR-TIMEZONE')) ?? named(householdZone) ?? IN_UTC;
@@ -68,7 +79,9 @@ export class FileZones {
 
   private statedIn(tzid: string): FileZone | undefined {
     const offset = readOffset(tzid);
-    return offset === null ? undefined : this.spelledOut([{ start: 0, offsetFrom: offset, offsetTo: offset, rrule: null, dates: [] }]);
+    return offset === null
+      ? undefined
+      : this.spelledOut([{ start: 0, offsetFrom: offset, offsetTo: offset, rrule: null, dates: [] }]);
   }
 
   private spelledOut(observances: Observance[]): FileZone {

@@ -54,14 +54,20 @@ const isCancelled = (event: Component): boolean => /^CANCELL?ED$/i.test(valueOf(
 
 function readEntry(event: Component, uid: string, zones: FileZones, owners: readonly string[]): Entry {
   const damage = event.damaged.find((name) => !SPARE_LINES.includes(name));
-  if (damage) throw new BrokenEvent(damage === 'END' ? 'It is cut off before its end.' : `Its ${damage} line can’t be read.`);
+  if (damage)
+    throw new BrokenEvent(damage === 'END' ? 'It is cut off before its end.' : `Its ${damage} line can’t be read.`);
   const [replaces] = event.properties['RECURRENCE-ID'] ?? [];
   const start = readStart(event, zones);
   const times = readTimes(event, start, zones);
   return {
     uid,
     sequence: Number(valueOf(event, 'SEQUENCE')) || 0,
-    replaces: replaces ? { ...placedTime(replaces, zones, 'original date'), andLater: /^THISANDFUTURE$/i.test(replaces.parameters.range ?? '') } : null,
+    replaces: replaces
+      ? {
+          ...placedTime(replaces, zones, 'original date'),
+          andLater: /^THISANDFUTURE$/i.test(replaces.parameters.range ?? ''),
+        }
+      : null,
     start,
     times,
     details: readDetails(event, times, start),

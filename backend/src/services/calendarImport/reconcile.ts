@@ -15,7 +15,12 @@ import type { SourceCalendar } from './readCalendar';
 const MOST_SKIPS_LISTED = 200;
 
 /** `marked` is the record whose reminders and birthday flag a person may have set. */
-function asRecord(feed: CalendarFeed, id: string, { part, ...source }: SourceEvent, marked: CalendarEvent | undefined): CalendarEvent {
+function asRecord(
+  feed: CalendarFeed,
+  id: string,
+  { part, ...source }: SourceEvent,
+  marked: CalendarEvent | undefined,
+): CalendarEvent {
   const isChosen = marked?.remindersFrom === 'person';
   return dressedBy(feed, {
     ...PLAIN_EVENT,
@@ -63,7 +68,8 @@ export async function reconcile(draft: Draft, feed: CalendarFeed, source: Source
     const record = asRecord(feed, id, event, marked);
     // The earlier copy of a changed occurrence still stands in for the series' own.
     const standIns = keptByUid.get(event.externalId)?.flatMap((copy) => copy.recurrenceId ?? []);
-    if (standIns && record.repeatsFrom !== null) record.excludedDates = unique([...record.excludedDates, ...standIns]).sort();
+    if (standIns && record.repeatsFrom !== null)
+      record.excludedDates = unique([...record.excludedDates, ...standIns]).sort();
     const outcome = !before ? 'added' : sameValue(before, record) ? 'unchanged' : 'updated';
     summary[outcome] += 1;
     if (outcome !== 'unchanged') draft.put(events, record);

@@ -31,7 +31,10 @@ export function readLength(text: string): WrittenLength | null {
   try {
     const { weeks, days, hours, minutes, seconds, isNegative } = ICAL.Duration.fromString(text.trim().toUpperCase());
     const sign = isNegative ? -1 : 1;
-    return { onTheClock: sign * (weeks * 7 + days) * DAY, elapsed: sign * (hours * HOUR + minutes * MINUTE + seconds * 1000) };
+    return {
+      onTheClock: sign * (weeks * 7 + days) * DAY,
+      elapsed: sign * (hours * HOUR + minutes * MINUTE + seconds * 1000),
+    };
   } catch {
     return null;
   }
@@ -39,7 +42,8 @@ export function readLength(text: string): WrittenLength | null {
 
 /** `+0530`, or the offset in a name such as "(UTC+01:00) Amsterdam". */
 export function readOffset(text: string): number | null {
-  const [, sign, hours, minutes = 0, seconds = 0] = /(?:^|UTC|GMT)\s*([+-])(\d\d?)(?:[:.]?(\d\d)(\d\d)?)?(?!\d)/i.exec(text) ?? [];
+  const [, sign, hours, minutes = 0, seconds = 0] =
+    /(?:^|UTC|GMT)\s*([+-])(\d\d?)(?:[:.]?(\d\d)(\d\d)?)?(?!\d)/i.exec(text) ?? [];
   if (hours === undefined || Number(hours) > 23) return null;
   return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE + Number(seconds) * 1000) || 0;
 }

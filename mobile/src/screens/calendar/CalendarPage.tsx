@@ -31,11 +31,23 @@ const styles = StyleSheet.create({
 });
 
 /** A timeline scrolls by itself, so only the other views are put in a scroller. */
-function Body({ scrolls, onStep, children }: { scrolls: boolean; onStep(by: number): void; children: ReactNode }): ReactNode {
+function Body({
+  scrolls,
+  onStep,
+  children,
+}: {
+  scrolls: boolean;
+  onStep(by: number): void;
+  children: ReactNode;
+}): ReactNode {
   const content = use(ContentStyleContext);
   return (
     <View style={layout.fill} {...useSwipe(onStep)}>
-      {scrolls ? <ScrollView contentContainerStyle={content}>{children}</ScrollView> : <View style={{ ...content, ...styles.fixed }}>{children}</View>}
+      {scrolls ? (
+        <ScrollView contentContainerStyle={content}>{children}</ScrollView>
+      ) : (
+        <View style={{ ...content, ...styles.fixed }}>{children}</View>
+      )}
     </View>
   );
 }
@@ -50,13 +62,22 @@ export function CalendarPage({ day: asked }: { day?: Day }): ReactNode {
   const isTimeline = view === 'day' || (view === 'week' && isWide);
 
   const choose = (chosen?: Day): void => navigation.setParams({ day: chosen });
-  const step = (by: number): void => choose(DateTime.fromISO(day, { zone: 'utc' }).plus({ [view]: by }).toISODate() ?? day);
+  const step = (by: number): void =>
+    choose(
+      DateTime.fromISO(day, { zone: 'utc' })
+        .plus({ [view]: by })
+        .toISODate() ?? day,
+    );
   function openDay(chosen: Day): void {
     choose(chosen);
     setView('day');
   }
 
-  const titles = { month: dates.monthName(day), week: dates.range(week, addDays(week, 6)), day: dates.fullDate(day).replace(/ \d{4}$/, '') };
+  const titles = {
+    month: dates.monthName(day),
+    week: dates.range(week, addDays(week, 6)),
+    day: dates.fullDate(day).replace(/ \d{4}$/, ''),
+  };
   const actions = (
     <>
       <RoundButton icon="today-outline" label="Go to today" onPress={() => choose(undefined)} />
@@ -64,16 +85,32 @@ export function CalendarPage({ day: asked }: { day?: Day }): ReactNode {
     </>
   );
   return (
-    <Page title={titles[view]} subtitle={day.slice(0, 4)} actions={actions} add={{ label: 'Add event', onPress: () => go('NewEvent', { day }) }} width="broad" isFixed>
+    <Page
+      title={titles[view]}
+      subtitle={day.slice(0, 4)}
+      actions={actions}
+      add={{ label: 'Add event', onPress: () => go('NewEvent', { day }) }}
+      width="broad"
+      isFixed
+    >
       <Body scrolls={!isTimeline} onStep={step}>
         <Inline gap="xs" style={styles.controls}>
           <IconButton icon="chevron-back" tone="ink" label={`Previous ${view}`} onPress={() => step(-1)} />
-          <View style={layout.fill}><Segments label="View" options={VIEWS} value={view} onChange={setView} /></View>
+          <View style={layout.fill}>
+            <Segments label="View" options={VIEWS} value={view} onChange={setView} />
+          </View>
           <IconButton icon="chevron-forward" tone="ink" label={`Next ${view}`} onPress={() => step(1)} />
         </Inline>
         {view === 'month' && <MonthView day={day} onChoose={choose} />}
         {view === 'week' && !isWide && <WeekList first={week} onOpenDay={openDay} />}
-        {isTimeline && <TimelineView key={view} first={view === 'day' ? day : week} count={view === 'day' ? 1 : 7} onOpenDay={openDay} />}
+        {isTimeline && (
+          <TimelineView
+            key={view}
+            first={view === 'day' ? day : week}
+            count={view === 'day' ? 1 : 7}
+            onOpenDay={openDay}
+          />
+        )}
       </Body>
     </Page>
   );

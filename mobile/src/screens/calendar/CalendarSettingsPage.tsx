@@ -13,7 +13,7 @@ import { useLook } from '../../theme/look';
 export function CalendarSettingsPage(): ReactNode {
   const feeds = useRecords(calendarFeeds);
   const failing = feeds.filter((feed) => feed.problem).length;
-  const state = feeds.length === 0 ? 'Paste one address and it stays up to date' : counted(feeds.length, 'calendar');
+  const state = feeds.length === 0 ? 'It stays up to date by itself' : counted(feeds.length, 'calendar');
   return (
     <Page title="Calendar settings">
       <Rows>

@@ -9,7 +9,13 @@ import { themed } from '../../theme/look';
 import { radius, reach } from '../../theme/scale';
 
 const useStyles = themed(({ colours, type }) => ({
-  small: { ...layout.centred, alignSelf: 'center', minWidth: type.label.lineHeight + 5, height: type.label.lineHeight + 5, borderRadius: radius.pill },
+  small: {
+    ...layout.centred,
+    alignSelf: 'center',
+    minWidth: type.label.lineHeight + 5,
+    height: type.label.lineHeight + 5,
+    borderRadius: radius.pill,
+  },
   large: { minWidth: type.subheading.lineHeight + 8, height: type.subheading.lineHeight + 8 },
   today: { backgroundColor: colours.accent },
   head: { ...layout.centred, minWidth: reach.least, minHeight: reach.least },
@@ -20,7 +26,13 @@ export function DayNumber({ day, isLarge, isFaint }: { day: Day; isLarge?: boole
   const isToday = day === useDates().today;
   return (
     <View style={[styles.small, isLarge && styles.large, isToday && styles.today]}>
-      <Text type={isLarge ? 'subheading' : isFaint ? 'small' : 'label'} tone={isToday ? 'onAccent' : isFaint ? 'faint' : 'ink'} allowFontScaling={false}>{Number(day.slice(8))}</Text>
+      <Text
+        type={isLarge ? 'subheading' : isFaint ? 'small' : 'label'}
+        tone={isToday ? 'onAccent' : isFaint ? 'faint' : 'ink'}
+        allowFontScaling={false}
+      >
+        {Number(day.slice(8))}
+      </Text>
     </View>
   );
 }
@@ -30,7 +42,9 @@ export function DayHead({ day, onPress }: { day: Day; onPress(day: Day): void })
   const dates = useDates();
   return (
     <Tap label={dates.fullDate(day, 'long')} onPress={() => onPress(day)} style={useStyles().head}>
-      <Text type="fine" tone="soft">{dates.weekday(day, 'short')}</Text>
+      <Text type="fine" tone="soft">
+        {dates.weekday(day, 'short')}
+      </Text>
       <DayNumber day={day} isLarge />
     </Tap>
   );

@@ -28,7 +28,9 @@ interface Props {
   gutter: number;
 }
 
-const styles = StyleSheet.create({ block: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 6, paddingVertical: space.xs, borderLeftWidth: 3 } });
+const styles = StyleSheet.create({
+  block: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 6, paddingVertical: space.xs, borderLeftWidth: 3 },
+});
 
 /**
  * The library places a block by the hours since midnight, which is out by one on the day that the clocks change.
@@ -55,13 +57,27 @@ function BlockView({ occurrence, height, width }: Block & TimelinePackedEventPro
   const size = width < 140 ? 'tag' : 'label';
   const lines = Math.floor((height - space.sm) / type[size].lineHeight);
   return (
-    <Tap label={`${event.title}, ${times}`} onPress={() => openOccurrence(occurrence)} style={[styles.block, { backgroundColor: tint, borderColor: strong }]}>
+    <Tap
+      label={`${event.title}, ${times}`}
+      onPress={() => openOccurrence(occurrence)}
+      style={[styles.block, { backgroundColor: tint, borderColor: strong }]}
+    >
       <Inline gap="xs">
-        <Text type={size} colour={strong} lines={Math.max(1, lines - 2)} style={layout.fill}>{event.title}</Text>
+        <Text type={size} colour={strong} lines={Math.max(1, lines - 2)} style={layout.fill}>
+          {event.title}
+        </Text>
         {size === 'label' && <EventMarks event={event} size={15} colour={strong} />}
       </Inline>
-      {lines > 1 && <Text type="fine" colour={strong} lines={1}>{times}</Text>}
-      {lines > 2 && <Text type="fine" colour={strong} lines={1}>{event.location}</Text>}
+      {lines > 1 && (
+        <Text type="fine" colour={strong} lines={1}>
+          {times}
+        </Text>
+      )}
+      {lines > 2 && (
+        <Text type="fine" colour={strong} lines={1}>
+          {event.location}
+        </Text>
+      )}
     </Tap>
   );
 }
@@ -70,10 +86,16 @@ export function DayTimeline({ columns, width, gutter }: Props): ReactNode {
   const { id, colours, type } = useLook();
   const { zone, region, today, now } = useDates();
   const shownDays = useMemo(() => columns.map(({ day }, index) => steadyDay(day, index)), [columns]);
-  const blocks = useMemo(() => columns.flatMap(({ day, timed }, index) => timed.map((each) => blockOf(each, day, steadyDay(day, index), zone))), [columns, zone]);
+  const blocks = useMemo(
+    () =>
+      columns.flatMap(({ day, timed }, index) => timed.map((each) => blockOf(each, day, steadyDay(day, index), zone))),
+    [columns, zone],
+  );
 
   const isToday = columns.length === 1 && columns[0]?.day === today;
-  const hours = blocks.filter(({ occurrence }) => !isToday || occurrence.endsAt > now).map(({ start }) => Number(start.slice(11, 13)));
+  const hours = blocks
+    .filter(({ occurrence }) => !isToday || occurrence.endsAt > now)
+    .map(({ start }) => Number(start.slice(11, 13)));
   const usualHour = isToday ? Math.floor((toWall(now, zone) % DAY) / HOUR) : MORNING;
   const inset = WIDTH_AT_LOAD - (width - gutter);
   const theme = {
@@ -81,7 +103,16 @@ export function DayTimeline({ columns, width, gutter }: Props): ReactNode {
     contentStyle: { marginLeft: gutter - inset },
     line: { backgroundColor: colours.line, opacity: 0.6, minWidth: width, marginLeft: space.md },
     verticalLine: { backgroundColor: colours.line, maxHeight: '100%' },
-    timeLabel: { ...type.fine, fontSize: TYPE_SCALE.fine.size, lineHeight: 13, color: colours.faint, left: inset - gutter, minWidth: gutter, maxWidth: gutter, paddingLeft: 0 },
+    timeLabel: {
+      ...type.fine,
+      fontSize: TYPE_SCALE.fine.size,
+      lineHeight: 13,
+      color: colours.faint,
+      left: inset - gutter,
+      minWidth: gutter,
+      maxWidth: gutter,
+      paddingLeft: 0,
+    },
     event: { paddingLeft: 0, paddingTop: 0, borderColor: colours.card, borderRadius: radius.sm },
     nowIndicatorLine: { backgroundColor: colours.danger },
     nowIndicatorKnob: { backgroundColor: colours.danger },

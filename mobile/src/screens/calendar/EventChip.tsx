@@ -14,11 +14,26 @@ import { openOccurrence } from './useOccurrences';
 
 const styles = StyleSheet.create({
   reach: { minHeight: reach.least, paddingVertical: 3 },
-  chip: { ...layout.inline, flexGrow: 1, gap: 6, paddingHorizontal: space.sm + 2, paddingVertical: space.xs, borderRadius: radius.sm },
+  chip: {
+    ...layout.inline,
+    flexGrow: 1,
+    gap: 6,
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+  },
 });
 
 /** An occurrence as a tinted bar, on one of its days. */
-export function EventChip({ occurrence, day, isNarrow }: { occurrence: Occurrence; day: Day; isNarrow?: boolean }): ReactNode {
+export function EventChip({
+  occurrence,
+  day,
+  isNarrow,
+}: {
+  occurrence: Occurrence;
+  day: Day;
+  isNarrow?: boolean;
+}): ReactNode {
   const { event } = occurrence;
   const { strong, tint } = useLook().hueOf(event.colour);
   const [top, bottom] = timesOn(day, occurrence, useDates());
@@ -28,7 +43,9 @@ export function EventChip({ occurrence, day, isNarrow }: { occurrence: Occurrenc
       <View style={[styles.chip, { backgroundColor: tint }]}>
         <Text type={isNarrow ? 'fine' : 'small'} colour={strong} lines={2} style={layout.fill}>
           {time}
-          <Text type={isNarrow ? 'tag' : 'label'} colour={strong}>{event.title}</Text>
+          <Text type={isNarrow ? 'tag' : 'label'} colour={strong}>
+            {event.title}
+          </Text>
           {top === 'All day' && bottom !== '' && !isNarrow && ` · day ${bottom}`}
         </Text>
         {!isNarrow && <EventMarks event={event} size={15} colour={strong} />}

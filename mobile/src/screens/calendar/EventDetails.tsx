@@ -35,25 +35,66 @@ export function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactN
     <Page title="Event" width="form">
       <Inline gap="md">
         <IconTile name={event.isBirthday ? 'gift' : 'calendar'} hue={useLook().hueOf(event.colour)} size={52} />
-        <Text role="heading" aria-level={2} type="heading" selectable>{event.title}</Text>
+        <Text role="heading" aria-level={2} type="heading" selectable>
+          {event.title}
+        </Text>
       </Inline>
       <Rows>
         <Row icon="time-outline" title={days} detail={times} />
         {event.rrule !== null && <Row icon="repeat" title={repeatInFull(event.rrule, dayOf(start, dates.zone))} />}
-        {event.location !== null && <Row icon="location-outline" title={<Text type="strong" selectable>{event.location}</Text>} />}
-        {event.visibility === 'personal' && <Row icon="lock-closed-outline" title="Only you can see this" detail={event.sourcePrivate && 'It is marked private in its own calendar'} />}
+        {event.location !== null && (
+          <Row
+            icon="location-outline"
+            title={
+              <Text type="strong" selectable>
+                {event.location}
+              </Text>
+            }
+          />
+        )}
+        {event.visibility === 'personal' && (
+          <Row
+            icon="lock-closed-outline"
+            title="Only you can see this"
+            detail={event.sourcePrivate && 'It is marked private in its own calendar'}
+          />
+        )}
       </Rows>
-      {event.notes !== null && <Card><Text selectable>{event.notes}</Text></Card>}
+      {event.notes !== null && (
+        <Card>
+          <Text selectable>{event.notes}</Text>
+        </Card>
+      )}
       {feed && mayChange(me, events, event) && (
         <Rows>
-          {event.ownerId === me.id && <ReminderPicker isDateOnly={event.allDay} value={event.reminders} onChange={(reminders) => void act(eventActions.edit, event.id, { reminders })} />}
-          <SwitchRow icon="gift-outline" title="Birthday" value={event.isBirthday} onChange={(isBirthday) => act(eventActions.edit, event.id, { isBirthday })} />
+          {event.ownerId === me.id && (
+            <ReminderPicker
+              isDateOnly={event.allDay}
+              value={event.reminders}
+              onChange={(reminders) => void act(eventActions.edit, event.id, { reminders })}
+            />
+          )}
+          <SwitchRow
+            icon="gift-outline"
+            title="Birthday"
+            value={event.isBirthday}
+            onChange={(isBirthday) => act(eventActions.edit, event.id, { isBirthday })}
+          />
         </Rows>
       )}
       {feed ? (
-        <Callout kind="quiet" icon={event.source === 'google' ? 'logo-google' : 'phone-portrait-outline'} lead={`From ${event.ownerId === me.id ? 'your' : `${owner}’s`} calendar “${feed.name}”.`} text="Its time and details can only be changed there." />
+        <Callout
+          kind="quiet"
+          icon={event.source === 'google' ? 'logo-google' : 'phone-portrait-outline'}
+          lead={`From ${event.ownerId === me.id ? 'your' : `${owner}’s`} calendar “${feed.name}”.`}
+          text="Its time and details can only be changed there."
+        />
       ) : (
-        <Callout kind="quiet" icon="lock-closed-outline" text={`${owner} added this. Ask an adult if it needs changing.`} />
+        <Callout
+          kind="quiet"
+          icon="lock-closed-outline"
+          text={`${owner} added this. Ask an adult if it needs changing.`}
+        />
       )}
     </Page>
   );

@@ -31,7 +31,9 @@ const SCOPES: Option<Scope>[] = [
   { value: 'all', label: 'All of them' },
 ];
 
-function useSave(occurrence?: Occurrence): (values: EventFields, changes: Partial<EventFields>, initial: EventFields) => Promise<unknown> {
+function useSave(
+  occurrence?: Occurrence,
+): (values: EventFields, changes: Partial<EventFields>, initial: EventFields) => Promise<unknown> {
   const submit = useSubmit();
   const { zone } = useDates();
   return async (values, changed, initial) => {
@@ -46,9 +48,15 @@ function useSave(occurrence?: Occurrence): (values: EventFields, changes: Partia
 
     const followed = initial.rrule && followStart(initial.rrule, dayOf(initial.startAt, zone), dayOf(startAt, zone));
     const hasNewRule = values.rrule !== followed && values.rrule !== initial.rrule;
-    const scope = values.isBirthday ? 'all' : await ask({ title: 'Change which events?', answers: SCOPES.slice(hasNewRule ? 1 : 0) });
+    const scope = values.isBirthday
+      ? 'all'
+      : await ask({ title: 'Change which events?', answers: SCOPES.slice(hasNewRule ? 1 : 0) });
     if (!scope) return false;
-    return submit(eventActions.editOccurrence, event.id, { start, scope, changes: { ...changes, rrule: hasNewRule ? values.rrule : undefined } });
+    return submit(eventActions.editOccurrence, event.id, {
+      start,
+      scope,
+      changes: { ...changes, rrule: hasNewRule ? values.rrule : undefined },
+    });
   };
 }
 
@@ -56,11 +64,20 @@ function useDelete(): (occurrence: Occurrence) => Promise<unknown> {
   const act = useAct();
   return async ({ event, start }) => {
     if (isPartOfSeries(event)) {
-      const scope = await ask({ title: 'Delete which events?', message: `“${event.title}” repeats.`, answers: SCOPES, isDestructive: true });
+      const scope = await ask({
+        title: 'Delete which events?',
+        message: `“${event.title}” repeats.`,
+        answers: SCOPES,
+        isDestructive: true,
+      });
       return scope && act(eventActions.cancelOccurrence, event.id, { start, scope });
     }
     const result = await act(eventActions.delete, event.id);
-    if (result === null) toast(`Deleted: ${shorten(event.title, 40)}`, { label: 'Undo', onPress: () => act(eventActions.create, eventFields.parse(event)) });
+    if (result === null)
+      toast(`Deleted: ${shorten(event.title, 40)}`, {
+        label: 'Undo',
+        onPress: () => act(eventActions.create, eventFields.parse(event)),
+      });
     return result;
   };
 }
@@ -70,10 +87,17 @@ export function EventEditor({ fields, occurrence }: { fields: EventFields; occur
   const { zone } = useDates();
   const series = useRecord(events, occurrence?.event.seriesId);
   const remove = useDelete();
-  const form = useForm({ ...fields, rrule: series?.rrule ?? fields.rrule, location: fields.location ?? '', notes: fields.notes ?? '' }, useSave(occurrence));
+  const form = useForm(
+    { ...fields, rrule: series?.rrule ?? fields.rrule, location: fields.location ?? '', notes: fields.notes ?? '' },
+    useSave(occurrence),
+  );
   const { allDay, startAt, isBirthday } = form.values;
   return (
-    <EditorPage title={occurrence ? 'Edit event' : 'New event'} form={form} exits={[occurrence && { label: 'Delete event', run: () => remove(occurrence) }]}>
+    <EditorPage
+      title={occurrence ? 'Edit event' : 'New event'}
+      form={form}
+      exits={[occurrence && { label: 'Delete event', run: () => remove(occurrence) }]}
+    >
       <Field label="Title" placeholder="What’s happening?" autoFocus={!occurrence} {...form.bind('title')} />
       <EventTimeFields value={form.values} errors={form.errors} onChange={form.set} />
       <Rows>

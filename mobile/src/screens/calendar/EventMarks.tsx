@@ -5,7 +5,15 @@ import { Inline } from '../../components/layout';
 import { useLook } from '../../theme/look';
 
 /** Says in icons what colour alone would not: a birthday, a personal event, or one from another calendar. */
-export function EventMarks({ event, size = 18, colour }: { event: CalendarEvent; size?: number; colour?: string }): ReactNode {
+export function EventMarks({
+  event,
+  size = 18,
+  colour,
+}: {
+  event: CalendarEvent;
+  size?: number;
+  colour?: string;
+}): ReactNode {
   const { hues } = useLook();
   if (!event.isBirthday && event.visibility === 'shared' && event.source === 'app') return null;
   const quiet = { size: size - 2, colour };

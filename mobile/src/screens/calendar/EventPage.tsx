@@ -23,7 +23,11 @@ export function NewEventPage({ day: asked }: { day?: Day }): ReactNode {
   const nextHour = Math.min(Math.ceil(toWall(now, zone) / HOUR) * HOUR, Date.parse(today) + 23 * HOUR);
   const startAt = day === today ? momentAt(nextHour, false, zone) : momentOn(day, '09:00', zone);
   const endAt = isoInstant(Date.parse(startAt) + HOUR);
-  return <EventEditor fields={editable({ ...PLAIN_EVENT, title: '', allDay: false, startAt, endAt, timeZone: region.timeZone })} />;
+  return (
+    <EventEditor
+      fields={editable({ ...PLAIN_EVENT, title: '', allDay: false, startAt, endAt, timeZone: region.timeZone })}
+    />
+  );
 }
 
 export function EventPage({ id, start }: { id: string; start?: Moment }): ReactNode {
@@ -32,7 +36,16 @@ export function EventPage({ id, start }: { id: string; start?: Moment }): ReactN
   function show(event: CalendarEvent): ReactNode {
     const occurrence = occurrenceStarting(event, field.moment.safeParse(start).data, zone);
     if (event.feedId !== null || !mayChange(me, events, event)) return <EventDetails occurrence={occurrence} />;
-    return <EventEditor occurrence={occurrence} fields={editable({ ...event, startAt: occurrence.start, endAt: occurrence.end })} />;
+    return (
+      <EventEditor
+        occurrence={occurrence}
+        fields={editable({ ...event, startAt: occurrence.start, endAt: occurrence.end })}
+      />
+    );
   }
-  return <WithRecord collection={events} id={id} isHeld>{show}</WithRecord>;
+  return (
+    <WithRecord collection={events} id={id} isHeld>
+      {show}
+    </WithRecord>
+  );
 }

@@ -11,7 +11,9 @@ import { radius } from '../../theme/scale';
 import { EventMarks } from './EventMarks';
 import { openOccurrence } from './useOccurrences';
 
-const styles = StyleSheet.create({ bar: { width: 4, minHeight: 32, alignSelf: 'stretch', marginVertical: 2, borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  bar: { width: 4, minHeight: 32, alignSelf: 'stretch', marginVertical: 2, borderRadius: radius.pill },
+});
 
 interface Props {
   occurrence: Occurrence;
@@ -32,13 +34,23 @@ export function EventRow({ occurrence, when: [top, bottom], note }: Props): Reac
         <>
           <View style={{ minWidth: (uses24Hours ? 46 : 62) * fontScale }}>
             <Text type="label">{top}</Text>
-            {bottom !== '' && <Text type="small" tone="soft">{bottom}</Text>}
+            {bottom !== '' && (
+              <Text type="small" tone="soft">
+                {bottom}
+              </Text>
+            )}
           </View>
           <View style={[styles.bar, { backgroundColor: hueOf(event.colour).strong }]} />
         </>
       }
-      title={<Text type="strong" lines={2}>{event.title}</Text>}
-      detail={<Facts lines={1} facts={[note, event.location, repeat && { icon: 'repeat', text: repeatInBrief(repeat) }]} />}
+      title={
+        <Text type="strong" lines={2}>
+          {event.title}
+        </Text>
+      }
+      detail={
+        <Facts lines={1} facts={[note, event.location, repeat && { icon: 'repeat', text: repeatInBrief(repeat) }]} />
+      }
       trailing={<EventMarks event={event} />}
       onPress={() => openOccurrence(occurrence)}
     />

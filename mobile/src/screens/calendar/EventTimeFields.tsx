@@ -30,14 +30,23 @@ export function EventTimeFields({ value, errors, onChange }: Props): ReactNode {
   function moveStart(day: Day, time: string | null): void {
     const start = momentOn(day, time, zone);
     const end = Date.parse(start) + Math.max(0, lengthOf(value));
-    onChange({ startAt: start, endAt: allDay ? dayOfWall(end) : isoInstant(end), rrule: rrule && followStart(rrule, firstDay, day) });
+    onChange({
+      startAt: start,
+      endAt: allDay ? dayOfWall(end) : isoInstant(end),
+      rrule: rrule && followStart(rrule, firstDay, day),
+    });
   }
 
   function setAllDay(isOn: boolean): void {
     if (startTime && endTime) putAside([startTime, endTime]);
     const lastTouched = allDay ? lastDay : dayOf(Math.max(Date.parse(startAt), Date.parse(endAt) - 1), zone);
     if (isOn) onChange({ allDay: true, startAt: firstDay, endAt: addDays(lastTouched, 1) });
-    else onChange({ allDay: false, startAt: momentOn(firstDay, setAside[0], zone), endAt: momentOn(lastDay, setAside[1], zone) });
+    else
+      onChange({
+        allDay: false,
+        startAt: momentOn(firstDay, setAside[0], zone),
+        endAt: momentOn(lastDay, setAside[1], zone),
+      });
   }
 
   function setBirthday(isOn: boolean): void {
@@ -45,22 +54,57 @@ export function EventTimeFields({ value, errors, onChange }: Props): ReactNode {
     onChange({ isBirthday: isOn, rrule: isOn ? 'FREQ=YEARLY' : null });
   }
 
-  const endError = errors.endAt ?? (lastDay < firstDay || endAt < startAt ? 'The end can’t be before the start.' : undefined);
-  const starts = <DateField label={isBirthday ? 'Date' : 'Starts'} value={firstDay} error={errors.startAt} onChange={(day) => moveStart(day, startTime)} />;
-  const ends = <DateField label="Ends" value={lastDay} error={endError} onChange={(day) => onChange({ endAt: allDay ? addDays(day, 1) : momentOn(day, endTime, zone) })} />;
+  const endError =
+    errors.endAt ?? (lastDay < firstDay || endAt < startAt ? 'The end can’t be before the start.' : undefined);
+  const starts = (
+    <DateField
+      label={isBirthday ? 'Date' : 'Starts'}
+      value={firstDay}
+      error={errors.startAt}
+      onChange={(day) => moveStart(day, startTime)}
+    />
+  );
+  const ends = (
+    <DateField
+      label="Ends"
+      value={lastDay}
+      error={endError}
+      onChange={(day) => onChange({ endAt: allDay ? addDays(day, 1) : momentOn(day, endTime, zone) })}
+    />
+  );
   return (
     <>
       {allDay ? (
-        <Columns>{starts}{!isBirthday && ends}</Columns>
+        <Columns>
+          {starts}
+          {!isBirthday && ends}
+        </Columns>
       ) : (
         <>
-          <Columns>{starts}<TimeField label="Start time" value={startTime} onChange={(time) => moveStart(firstDay, time)} /></Columns>
-          <Columns>{ends}<TimeField label="End time" value={endTime} onChange={(time) => onChange({ endAt: momentOn(lastDay, time, zone) })} /></Columns>
+          <Columns>
+            {starts}
+            <TimeField label="Start time" value={startTime} onChange={(time) => moveStart(firstDay, time)} />
+          </Columns>
+          <Columns>
+            {ends}
+            <TimeField
+              label="End time"
+              value={endTime}
+              onChange={(time) => onChange({ endAt: momentOn(lastDay, time, zone) })}
+            />
+          </Columns>
         </>
       )}
       <Rows>
         <SwitchRow icon="sunny-outline" title="All day" value={allDay} onChange={setAllDay} />
-        <SwitchRow icon="gift-outline" title="Birthday" label="Birthday" detail={isBirthday && 'Every year, in the birthday colour'} value={isBirthday} onChange={setBirthday} />
+        <SwitchRow
+          icon="gift-outline"
+          title="Birthday"
+          label="Birthday"
+          detail={isBirthday && 'Every year, in the birthday colour'}
+          value={isBirthday}
+          onChange={setBirthday}
+        />
       </Rows>
     </>
   );

@@ -32,11 +32,29 @@ const SEE_THROUGH: CalendarProps['theme'] = { calendarBackground: 'transparent',
 const useStyles = themed(({ colours }) => ({
   grid: { paddingLeft: 0, paddingRight: 0, marginHorizontal: -space.sm },
   weekday: { flex: 1, paddingVertical: space.xs },
-  cell: { alignSelf: 'stretch', flexGrow: 1, minHeight: 68, gap: 2, paddingVertical: 3, borderTopWidth: 1, borderColor: colours.line },
+  cell: {
+    alignSelf: 'stretch',
+    flexGrow: 1,
+    minHeight: 68,
+    gap: 2,
+    paddingVertical: 3,
+    borderTopWidth: 1,
+    borderColor: colours.line,
+  },
   roomy: { minHeight: 108 },
-  chosen: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, borderRadius: radius.sm, borderWidth: 1.5, borderColor: colours.accent },
-  lane: { paddingHorizontal: 2, pointerEvents: 'none' },
-  bar: { flexDirection: 'row', paddingLeft: 3, paddingVertical: 1, borderRadius: 4, overflow: 'hidden' },
+  chosen: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colours.accent,
+    backgroundColor: colours.card,
+  },
+  lane: { paddingHorizontal: 1.5, pointerEvents: 'none' },
+  bar: { paddingLeft: 3, paddingVertical: 1, borderRadius: 4, overflow: 'hidden' },
 }));
 
 function Weekdays(): ReactNode {
@@ -46,7 +64,9 @@ function Weekdays(): ReactNode {
   return (
     <View aria-hidden style={layout.across}>
       {days.slice(0, 7).map((day) => (
-        <Text key={day} type="tag" tone="soft" isCentred style={styles.weekday}>{dates.weekday(day, 'short').slice(0, isWide ? 3 : 1)}</Text>
+        <Text key={day} type="tag" tone="soft" isCentred style={styles.weekday}>
+          {dates.weekday(day, 'short').slice(0, isWide ? 3 : 1)}
+        </Text>
       ))}
     </View>
   );
@@ -61,7 +81,11 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
   const { bars = [], hidden = 0 } = lanes.get(day) ?? {};
   const size = isWide ? 'tag' : 'micro';
   return (
-    <Tap label={`${dates.fullDate(day, 'long')}, ${counted(byDay.get(day)?.length ?? 0, 'event')}`} onPress={() => onChoose(day)} style={[styles.cell, isWide && styles.roomy]}>
+    <Tap
+      label={`${dates.fullDate(day, 'long')}, ${counted(byDay.get(day)?.length ?? 0, 'event')}`}
+      onPress={() => onChoose(day)}
+      style={[styles.cell, isWide && styles.roomy]}
+    >
       {day === chosen && <View style={styles.chosen} />}
       <DayNumber day={day} isFaint={day.slice(0, 7) !== chosen.slice(0, 7)} />
       {bars.map((bar, lane) => {
@@ -71,12 +95,25 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
         return (
           <View key={lane} style={[styles.lane, { width: `${bar.days * 100}%` }]}>
             <View style={[styles.bar, { backgroundColor: tint }]}>
-              <Text type={size} colour={strong} isClipped allowFontScaling={false}>{title}</Text>
+              {/* Wrapped and cut to one line, so that it ends on a whole word and spends no room on an ellipsis. */}
+              <Text
+                type={size}
+                colour={strong}
+                lines={isWide ? 1 : undefined}
+                allowFontScaling={false}
+                style={{ height: type[size].lineHeight, overflow: 'hidden' }}
+              >
+                {title}
+              </Text>
             </View>
           </View>
         );
       })}
-      {hidden > 0 && <Text type="micro" tone="soft" isCentred>+{hidden}</Text>}
+      {hidden > 0 && (
+        <Text type="micro" tone="soft" isCentred>
+          +{hidden}
+        </Text>
+      )}
     </Tap>
   );
 }

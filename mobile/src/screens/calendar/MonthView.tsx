@@ -33,7 +33,9 @@ export function MonthView({ day, onChoose }: { day: Day; onChoose(day: Day): voi
       <Stack style={isSideBySide && styles.aside}>
         <Heading title={`${dates.weekday(day)} ${Number(day.slice(8))}`} />
         <Rows>
-          {chosen.map((occurrence) => <EventRow key={keyOf(occurrence)} occurrence={occurrence} when={timesOn(day, occurrence, dates)} />)}
+          {chosen.map((occurrence) => (
+            <EventRow key={keyOf(occurrence)} occurrence={occurrence} when={timesOn(day, occurrence, dates)} />
+          ))}
           {chosen.length === 0 && <Row title={<Text tone="soft">Nothing planned</Text>} />}
         </Rows>
       </Stack>

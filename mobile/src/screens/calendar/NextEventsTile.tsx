@@ -35,10 +35,21 @@ export function NextEventsTile(): ReactNode {
       <Heading title="Next up">
         <LinkButton label="Calendar" onPress={() => go('Calendar')} />
       </Heading>
-      {isLoading ? <Skeleton /> : (
+      {isLoading ? (
+        <Skeleton />
+      ) : (
         <Rows>
-          {upcoming.map((occurrence) => <UpcomingRow key={keyOf(occurrence)} occurrence={occurrence} />)}
-          {upcoming.length === 0 && <Row leading={<IconTile name="calendar" hue={hues.calendar} />} title="Nothing coming up" detail="Add an event" onPress={() => go('NewEvent')} />}
+          {upcoming.map((occurrence) => (
+            <UpcomingRow key={keyOf(occurrence)} occurrence={occurrence} />
+          ))}
+          {upcoming.length === 0 && (
+            <Row
+              leading={<IconTile name="calendar" hue={hues.calendar} />}
+              title="Nothing coming up"
+              detail="Add an event"
+              onPress={() => go('NewEvent')}
+            />
+          )}
         </Rows>
       )}
     </Stack>

@@ -15,14 +15,29 @@ import { daysFrom, keyOf, useOccurrencesByDay } from './useOccurrences';
 const GUTTER = 56;
 
 const useStyles = themed(({ colours }) => ({
-  card: { flex: 1, overflow: 'hidden', borderRadius: radius.lg, borderWidth: 1, borderColor: colours.line, backgroundColor: colours.card },
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.card,
+  },
   top: { flexGrow: 0, flexShrink: 0, maxHeight: '35%', borderBottomWidth: 1, borderColor: colours.line, marginTop: -1 },
   column: { flex: 1, paddingHorizontal: 2 },
   padded: { padding: space.xs + 2 },
 }));
 
 /** One day or a week against the hours, with whatever fills a whole day held above them. */
-export function TimelineView({ first, count, onOpenDay }: { first: Day; count: number; onOpenDay(day: Day): void }): ReactNode {
+export function TimelineView({
+  first,
+  count,
+  onOpenDay,
+}: {
+  first: Day;
+  count: number;
+  onOpenDay(day: Day): void;
+}): ReactNode {
   const styles = useStyles();
   const { zone } = useDates();
   const byDay = useOccurrencesByDay(first, count);
@@ -40,16 +55,24 @@ export function TimelineView({ first, count, onOpenDay }: { first: Day; count: n
   );
   return (
     <View style={styles.card}>
-      <ScrollView style={styles.top} contentContainerStyle={[layout.across, isWeek && { paddingLeft: GUTTER, paddingVertical: space.xs }]}>
+      <ScrollView
+        style={styles.top}
+        contentContainerStyle={[layout.across, isWeek && { paddingLeft: GUTTER, paddingVertical: space.xs }]}
+      >
         {columns.map(({ day, wholeDay }) => (
           <View key={day} style={[styles.column, !isWeek && wholeDay.length > 0 && styles.padded]}>
             {isWeek && <DayHead day={day} onPress={onOpenDay} />}
-            {wholeDay.map((occurrence) => <EventChip key={keyOf(occurrence)} occurrence={occurrence} day={day} isNarrow={isWeek} />)}
+            {wholeDay.map((occurrence) => (
+              <EventChip key={keyOf(occurrence)} occurrence={occurrence} day={day} isNarrow={isWeek} />
+            ))}
           </View>
         ))}
       </ScrollView>
       {/* A hidden tab measures as nothing, which must not cost the timeline its place. */}
-      <View style={layout.fill} onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
+      <View
+        style={layout.fill}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      >
         {width > 0 && <LazyDayTimeline key={first} columns={columns} width={width} gutter={GUTTER} />}
       </View>
     </View>

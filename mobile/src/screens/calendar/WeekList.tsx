@@ -9,7 +9,13 @@ import { EventChip } from './EventChip';
 import { daysFrom, keyOf, useOccurrencesByDay } from './useOccurrences';
 
 const styles = StyleSheet.create({
-  day: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm + 2, paddingVertical: space.sm, paddingHorizontal: space.sm + 2 },
+  day: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm + 2,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.sm + 2,
+  },
   events: { flex: 1, alignSelf: 'center' },
 });
 
@@ -22,7 +28,13 @@ export function WeekList({ first, onOpenDay }: { first: Day; onOpenDay(day: Day)
         <View key={day} style={styles.day}>
           <DayHead day={day} onPress={onOpenDay} />
           <View style={styles.events}>
-            {byDay.get(day)?.map((occurrence) => <EventChip key={keyOf(occurrence)} occurrence={occurrence} day={day} />) ?? <Text type="small" tone="faint">Nothing planned</Text>}
+            {byDay
+              .get(day)
+              ?.map((occurrence) => <EventChip key={keyOf(occurrence)} occurrence={occurrence} day={day} />) ?? (
+              <Text type="small" tone="faint">
+                Nothing planned
+              </Text>
+            )}
           </View>
         </View>
       ))}

@@ -17,5 +17,8 @@ export function spanInWords(occurrence: Occurrence, dates: Dates): [string, stri
   const { event, start, end } = occurrence;
   const [first, last] = daysTouched(occurrence, dates.zone);
   const days = first === last ? dates.fullDate(first, 'long') : `${dates.fullDate(first)} – ${dates.fullDate(last)}`;
-  return [days, event.allDay ? 'All day' : end === start ? dates.time(start) : `${dates.time(start)} – ${dates.time(end)}`];
+  return [
+    days,
+    event.allDay ? 'All day' : end === start ? dates.time(start) : `${dates.time(start)} – ${dates.time(end)}`,
+  ];
 }

@@ -1,5 +1,10 @@
 import { events } from '@porchlight/domain/calendar/event';
-import { occurrencesByDay, occurrencesIn, windowOfDays, type Occurrence } from '@porchlight/domain/calendar/occurrences';
+import {
+  occurrencesByDay,
+  occurrencesIn,
+  windowOfDays,
+  type Occurrence,
+} from '@porchlight/domain/calendar/occurrences';
 import { addDays, type Day } from '@porchlight/domain/time/moments';
 import { useMemo } from 'react';
 import { go } from '../../navigation/go';
@@ -7,7 +12,8 @@ import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
 import { useRecords } from '../../state/records';
 
-export const daysFrom = (first: Day, count: number): Day[] => Array.from({ length: count }, (_, index) => addDays(first, index));
+export const daysFrom = (first: Day, count: number): Day[] =>
+  Array.from({ length: count }, (_, index) => addDays(first, index));
 
 export const keyOf = ({ event, start }: Occurrence): string => `${event.id} ${start}`;
 

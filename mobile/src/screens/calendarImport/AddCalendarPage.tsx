@@ -29,9 +29,17 @@ interface Values {
 function FileField({ value, onChange, error }: FieldBinding<ChosenFile | null>): ReactNode {
   const { chooseFile } = useDevice();
   return (
-    <Labelled label="Calendar file" error={error} hint="Google exports a .zip file. Unzip it, and choose the .ics file inside.">
+    <Labelled
+      label="Calendar file"
+      error={error}
+      hint="Google exports a .zip file. Unzip it, and choose the .ics file inside."
+    >
       <Rows>
-        <Row icon="document-outline" title={value?.name ?? 'Choose a file'} onPress={() => chooseFile().then((file) => file && onChange(file), toastProblem)} />
+        <Row
+          icon="document-outline"
+          title={value?.name ?? 'Choose a file'}
+          onPress={() => chooseFile().then((file) => file && onChange(file), toastProblem)}
+        />
       </Rows>
     </Labelled>
   );
@@ -40,17 +48,31 @@ function FileField({ value, onChange, error }: FieldBinding<ChosenFile | null>):
 export function AddCalendarPage({ from }: { from?: 'file' }): ReactNode {
   const imports = useImports();
   const feeds = useRecords(calendarFeeds);
-  const unusedColour = EVENT_COLOURS.find(({ value }) => !feeds.some((feed) => feed.colour === value))?.value ?? DEFAULT_EVENT_COLOUR;
-  const form = useForm<Values>({ url: '', file: null, visibility: 'personal', colour: unusedColour }, async ({ url, file, ...choices }) =>
-    from === 'file' ? imports.upload(await bytesToImport(file), choices) : imports.add(url, choices),
+  const unusedColour =
+    EVENT_COLOURS.find(({ value }) => !feeds.some((feed) => feed.colour === value))?.value ?? DEFAULT_EVENT_COLOUR;
+  const form = useForm<Values>(
+    { url: '', file: null, visibility: 'personal', colour: unusedColour },
+    async ({ url, file, ...choices }) =>
+      from === 'file' ? imports.upload(await bytesToImport(file), choices) : imports.add(url, choices),
   );
   return (
     <EditorPage title={from === 'file' ? 'Import a file' : 'Add a calendar'} form={form} saveLabel="Import">
-      {form.isSaving && <Callout kind="good" icon="cloud-download-outline" lead="Reading your calendar…" text="A large one can take up to half a minute." />}
+      {form.isSaving && (
+        <Callout
+          kind="good"
+          icon="cloud-download-outline"
+          lead="Reading your calendar…"
+          text="A large one can take up to half a minute."
+        />
+      )}
       {from === 'file' ? <FileField {...form.bind('file')} /> : <AddressField {...form.bind('url')} />}
       <VisibilityPicker hint="Events marked private stay yours either way." {...form.bind('visibility')} />
       <ColourPicker colours={EVENT_COLOURS} {...form.bind('colour')} />
-      {from !== 'file' && <Rows><AddressHelp /></Rows>}
+      {from !== 'file' && (
+        <Rows>
+          <AddressHelp />
+        </Rows>
+      )}
     </EditorPage>
   );
 }

@@ -7,7 +7,7 @@ export function AddressField(binding: FieldBinding<string>): ReactNode {
     <Field
       label="Secret address in iCal format"
       placeholder="https://calendar.google.com/…/basic.ics"
-      hint="It stays on your server. Nobody in the household can see it."
+      hint="It stays on the server, where nobody can see it."
       inputMode="url"
       autoCapitalize="none"
       autoComplete="off"

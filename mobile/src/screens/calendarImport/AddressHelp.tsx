@@ -26,9 +26,24 @@ export function AddressHelp(): ReactNode {
               <Text>{step}</Text>
             </Inline>
           ))}
-          <Callout kind="quiet" icon="briefcase-outline" lead="Not there?" text="A workplace or school can hide it. Export the calendar instead, and import the file." />
-          <Callout kind="quiet" icon="people-outline" lead="Google’s Family calendar" text="may have no secret address." />
-          <Callout kind="quiet" icon="lock-closed-outline" lead="Private events stay yours," text="even in a calendar that you share. Invitations that you declined are left out." />
+          <Callout
+            kind="quiet"
+            icon="briefcase-outline"
+            lead="Not there?"
+            text="A workplace or school can hide it. Export the calendar instead, and import the file."
+          />
+          <Callout
+            kind="quiet"
+            icon="people-outline"
+            lead="Google’s Family calendar"
+            text="may have no secret address."
+          />
+          <Callout
+            kind="quiet"
+            icon="lock-closed-outline"
+            lead="Private events stay yours,"
+            text="even in a calendar that you share. Invitations that you declined are left out."
+          />
         </Sheet>
       )}
     </>

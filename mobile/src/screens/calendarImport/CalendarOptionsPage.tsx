@@ -19,7 +19,10 @@ import { useRemoveFeed } from './useRemoveFeed';
 function OptionsEditor({ feed }: { feed: CalendarFeed }): ReactNode {
   const submit = useSubmit();
   const [isReplacing, setReplacing] = useState(false);
-  const form = useForm(() => feedFields.parse(feed), (_values, changes) => submit(feedActions.edit, feed.id, changes));
+  const form = useForm(
+    () => feedFields.parse(feed),
+    (_values, changes) => submit(feedActions.edit, feed.id, changes),
+  );
   const { defaultReminder } = form.values;
   return (
     <EditorPage title="Calendar options" form={form} exits={[{ label: 'Remove calendar', run: useRemoveFeed(feed) }]}>
@@ -28,15 +31,28 @@ function OptionsEditor({ feed }: { feed: CalendarFeed }): ReactNode {
       <ColourPicker colours={EVENT_COLOURS} {...form.bind('colour')} />
       <Labelled hint="For events that bring no reminder of their own. Google leaves its default ones out.">
         <Rows>
-          <ReminderPicker isSingle isDateOnly={false} value={defaultReminder === null ? [] : [defaultReminder]} onChange={([minutes = null]) => form.set({ defaultReminder: minutes })} />
+          <ReminderPicker
+            isSingle
+            isDateOnly={false}
+            value={defaultReminder === null ? [] : [defaultReminder]}
+            onChange={([minutes = null]) => form.set({ defaultReminder: minutes })}
+          />
         </Rows>
       </Labelled>
-      {feed.kind === 'address' && <Rows><Row icon="link-outline" title="Replace the address" onPress={() => setReplacing(true)} /></Rows>}
+      {feed.kind === 'address' && (
+        <Rows>
+          <Row icon="link-outline" title="Replace the address" onPress={() => setReplacing(true)} />
+        </Rows>
+      )}
       {isReplacing && <NewAddressSheet feedId={feed.id} onClose={() => setReplacing(false)} />}
     </EditorPage>
   );
 }
 
 export function CalendarOptionsPage({ id }: { id: string }): ReactNode {
-  return <WithRecord collection={calendarFeeds} id={id} isHeld>{(feed) => <OptionsEditor feed={feed} />}</WithRecord>;
+  return (
+    <WithRecord collection={calendarFeeds} id={id} isHeld>
+      {(feed) => <OptionsEditor feed={feed} />}
+    </WithRecord>
+  );
 }

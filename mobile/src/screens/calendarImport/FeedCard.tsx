@@ -19,7 +19,13 @@ import { bytesToImport, useImports } from './useImports';
 import { useRemoveFeed } from './useRemoveFeed';
 
 /** Failures that waiting won't mend. */
-const NEEDS_NEW_ADDRESS = ['feed_address_refused', 'feed_sign_in_page', 'feed_redirect_loop', 'feed_not_a_calendar', 'feed_private_address'];
+const NEEDS_NEW_ADDRESS = [
+  'feed_address_refused',
+  'feed_sign_in_page',
+  'feed_redirect_loop',
+  'feed_not_a_calendar',
+  'feed_private_address',
+];
 
 function OwnerButtons({ feed }: { feed: CalendarFeed }): ReactNode {
   const imports = useImports();
@@ -37,9 +43,20 @@ function OwnerButtons({ feed }: { feed: CalendarFeed }): ReactNode {
 
   return (
     <>
-      {NEEDS_NEW_ADDRESS.includes(problem?.code ?? '') && <Button label="Paste a new address" onPress={() => setReplacing(true)} />}
+      {NEEDS_NEW_ADDRESS.includes(problem?.code ?? '') && (
+        <Button label="Paste a new address" onPress={() => setReplacing(true)} />
+      )}
       <Columns>
-        <Button kind="quiet" label={kind === 'file' ? 'Import again' : 'Refresh'} isBusy={isBusy} onPress={() => update().catch(toastProblem).finally(() => setBusy(false))} />
+        <Button
+          kind="quiet"
+          label={kind === 'file' ? 'Import again' : 'Refresh'}
+          isBusy={isBusy}
+          onPress={() =>
+            update()
+              .catch(toastProblem)
+              .finally(() => setBusy(false))
+          }
+        />
         <Button kind="quiet" label="Options" onPress={() => go('CalendarOptions', { id })} />
       </Columns>
       {isReplacing && <NewAddressSheet feedId={id} onClose={() => setReplacing(false)} />}
@@ -52,19 +69,35 @@ export function FeedCard({ feed }: { feed: CalendarFeed }): ReactNode {
   const dates = useDates();
   const remove = useRemoveFeed(feed);
   const isMine = feed.ownerId === me.id;
-  const audience = isMine ? (feed.visibility === 'shared' ? 'Shared' : 'Only me') : `Shared by ${person(feed.ownerId)?.displayName}`;
+  const audience = isMine
+    ? feed.visibility === 'shared'
+      ? 'Shared'
+      : 'Only me'
+    : `Shared by ${person(feed.ownerId)?.displayName}`;
   return (
     <Card>
       <Inline gap="md">
         <IconTile name={feed.kind === 'file' ? 'document-text' : 'logo-google'} hue={useLook().hueOf(feed.colour)} />
         <View style={layout.fill}>
-          <Text role="heading" aria-level={2} type="strong" lines={2}>{feed.name}</Text>
-          <Facts facts={[audience, `${feed.kind === 'file' ? 'imported' : 'updated'} ${dates.ago(feed.refreshedAt)}`]} />
+          <Text role="heading" aria-level={2} type="strong" lines={2}>
+            {feed.name}
+          </Text>
+          <Facts
+            facts={[audience, `${feed.kind === 'file' ? 'imported' : 'updated'} ${dates.ago(feed.refreshedAt)}`]}
+          />
         </View>
-        {feed.problem ? <Icon name="warning" tone="warning" size={22} label="Not refreshing" /> : <Icon name="checkmark-circle" tone="good" size={24} label="Working" />}
+        {feed.problem ? (
+          <Icon name="warning" tone="warning" size={22} label="Not refreshing" />
+        ) : (
+          <Icon name="checkmark-circle" tone="good" size={24} label="Working" />
+        )}
       </Inline>
       <ImportResult feed={feed} />
-      {isMine ? <OwnerButtons feed={feed} /> : me.role === 'admin' && <Button kind="quiet" label="Remove calendar" onPress={remove} />}
+      {isMine ? (
+        <OwnerButtons feed={feed} />
+      ) : (
+        me.role === 'admin' && <Button kind="quiet" label="Remove calendar" onPress={remove} />
+      )}
     </Card>
   );
 }

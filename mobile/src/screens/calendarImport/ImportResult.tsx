@@ -13,7 +13,12 @@ import { themed } from '../../theme/look';
 import { radius, space } from '../../theme/scale';
 
 const useStyles = themed(({ colours }) => ({
-  figures: { flexDirection: 'row', paddingVertical: space.sm + 2, borderRadius: radius.md, backgroundColor: colours.inset },
+  figures: {
+    flexDirection: 'row',
+    paddingVertical: space.sm + 2,
+    borderRadius: radius.md,
+    backgroundColor: colours.inset,
+  },
 }));
 
 /** What a calendar's last import did, or why it failed. */
@@ -31,9 +36,19 @@ export function ImportResult({ feed: { summary, skips, problem, eventCount } }: 
       {hasChanged ? (
         <View style={styles.figures}>
           {(['added', 'updated', 'removed'] as const).map((outcome) => (
-            <View key={outcome} accessible role="group" aria-label={`${summary[outcome]} ${outcome}`} style={layout.fill}>
-              <Text type="heading" isCentred>{summary[outcome].toLocaleString('en-GB')}</Text>
-              <Text type="small" tone="soft" isCentred>{outcome}</Text>
+            <View
+              key={outcome}
+              accessible
+              role="group"
+              aria-label={`${summary[outcome]} ${outcome}`}
+              style={layout.fill}
+            >
+              <Text type="heading" isCentred>
+                {summary[outcome].toLocaleString('en-GB')}
+              </Text>
+              <Text type="small" tone="soft" isCentred>
+                {outcome}
+              </Text>
             </View>
           ))}
         </View>
@@ -48,8 +63,16 @@ export function ImportResult({ feed: { summary, skips, problem, eventCount } }: 
       {showsSkips && (
         <Sheet title="Skipped events" onClose={() => setShowsSkips(false)}>
           <Text tone="soft">Mend these in the original calendar. Any earlier copy stays here meanwhile.</Text>
-          <Rows>{skips.map(({ title, reason }, index) => <Row key={index} title={title ?? 'A private event'} detail={reason} />)}</Rows>
-          {summary.skipped > skips.length && <Text type="small" tone="soft">And {summary.skipped - skips.length} more.</Text>}
+          <Rows>
+            {skips.map(({ title, reason }, index) => (
+              <Row key={index} title={title ?? 'A private event'} detail={reason} />
+            ))}
+          </Rows>
+          {summary.skipped > skips.length && (
+            <Text type="small" tone="soft">
+              And {summary.skipped - skips.length} more.
+            </Text>
+          )}
         </Sheet>
       )}
     </>

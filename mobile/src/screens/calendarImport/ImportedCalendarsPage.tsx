@@ -17,11 +17,25 @@ export function ImportedCalendarsPage(): ReactNode {
   const isLoading = useIsLoading(calendarFeeds);
   return (
     <Page title="Google Calendar" subtitle="Refreshes by itself, about every hour" add={feeds.length > 0 && ADD}>
-      {feeds.map((feed) => <FeedCard key={feed.id} feed={feed} />)}
-      {feeds.length === 0 && !isLoading && <EmptyView icon="logo-google" hue="calendar" title="No calendars yet" hint="Paste one address, and its events appear here." action={ADD} />}
+      {feeds.map((feed) => (
+        <FeedCard key={feed.id} feed={feed} />
+      ))}
+      {feeds.length === 0 && !isLoading && (
+        <EmptyView
+          icon="logo-google"
+          hue="calendar"
+          title="No calendars yet"
+          hint="Paste one address, and its events appear here."
+          action={ADD}
+        />
+      )}
       <Rows>
         <AddressHelp />
-        <Row icon="document-outline" title="Import a file instead" onPress={() => go('AddCalendar', { from: 'file' })} />
+        <Row
+          icon="document-outline"
+          title="Import a file instead"
+          onPress={() => go('AddCalendar', { from: 'file' })}
+        />
       </Rows>
     </Page>
   );

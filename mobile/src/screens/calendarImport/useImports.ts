@@ -12,6 +12,7 @@ export function useImports(): CalendarImports {
 /** Refuses here what would only be refused after a long upload. */
 export async function bytesToImport(file: ChosenFile | null): Promise<ArrayBuffer> {
   if (!file) throw invalid('file', 'Choose a file that ends in .ics.');
-  if (file.size > LIMITS.calendarBytes) throw invalid('file', `That file is over ${LIMITS.calendarBytes / 2 ** 20} MB. Export a smaller calendar.`);
+  if (file.size > LIMITS.calendarBytes)
+    throw invalid('file', `That file is over ${LIMITS.calendarBytes / 2 ** 20} MB. Export a smaller calendar.`);
   return file.bytes();
 }

@@ -7,5 +7,6 @@ import { useAct } from '../../state/actions';
 export function useRemoveFeed(feed: CalendarFeed): () => Promise<unknown> {
   const act = useAct();
   const message = `“${feed.name}” and its ${counted(feed.eventCount, 'event')} will leave Porchlight. The original calendar isn’t touched.`;
-  return async () => (await confirmFirst('Remove this calendar?', message, 'Remove')) && act(feedActions.delete, feed.id);
+  return async () =>
+    (await confirmFirst('Remove this calendar?', message, 'Remove')) && act(feedActions.delete, feed.id);
 }

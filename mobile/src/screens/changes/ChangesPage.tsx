@@ -23,14 +23,29 @@ function StuckChange({ entry, onClose }: { entry: OutboxEntry; onClose(): void }
   const typed = typedText(entry.input).join('\n');
   const buttons = (
     <>
-      {typed !== '' && <Button kind="quiet" icon="copy-outline" label="Copy the text" onPress={() => copy(typed).then(onClose).then(() => toast('Copied'))} />}
+      {typed !== '' && (
+        <Button
+          kind="quiet"
+          icon="copy-outline"
+          label="Copy the text"
+          onPress={() =>
+            copy(typed)
+              .then(onClose)
+              .then(() => toast('Copied'))
+          }
+        />
+      )}
       <Button kind="destructive" label="Discard this change" onPress={() => engine.discard(entry).then(onClose)} />
     </>
   );
   return (
     <Sheet title={changeInWords(entry)} onClose={onClose} footer={buttons}>
       <Callout kind="warning" text={entry.reason} />
-      {typed !== '' && <Labelled label="What you typed"><Text selectable>{typed}</Text></Labelled>}
+      {typed !== '' && (
+        <Labelled label="What you typed">
+          <Text selectable>{typed}</Text>
+        </Labelled>
+      )}
     </Sheet>
   );
 }
@@ -43,9 +58,17 @@ export function ChangesPage(): ReactNode {
   const open = entries.find(({ key, state }) => key === openKey && (state === 'parked' || state === 'refused'));
   const groups = useMemo(() => {
     const headings = {
-      parked: <Heading title="Couldn’t be sent" tone="warning"><LinkButton label="Try again" onPress={() => engine.retryParked()} /></Heading>,
+      parked: (
+        <Heading title="Couldn’t be sent" tone="warning">
+          <LinkButton label="Try again" onPress={() => engine.retryParked()} />
+        </Heading>
+      ),
       refused: <Heading title="Not accepted" tone="danger" />,
-      waiting: <Heading title="Waiting to send"><LinkButton label="Send now" onPress={() => engine.wake()} /></Heading>,
+      waiting: (
+        <Heading title="Waiting to send">
+          <LinkButton label="Send now" onPress={() => engine.wake()} />
+        </Heading>
+      ),
     };
     return Object.entries(headings).map(([key, heading]) => ({
       key,
@@ -66,7 +89,14 @@ export function ChangesPage(): ReactNode {
             onPress={entry.state === 'waiting' ? undefined : () => setOpenKey(entry.key)}
           />
         )}
-        empty={<EmptyView icon="cloud-done" hue="good" title="Everything has been sent" hint="Changes that you make offline wait here until you’re back." />}
+        empty={
+          <EmptyView
+            icon="cloud-done"
+            hue="good"
+            title="Everything has been sent"
+            hint="Changes that you make offline wait here until you’re back."
+          />
+        }
       />
       {open && <StuckChange entry={open} onClose={() => setOpenKey(undefined)} />}
     </Page>

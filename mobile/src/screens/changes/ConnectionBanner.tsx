@@ -15,7 +15,14 @@ import { useIsWide } from '../../theme/useIsWide';
 const useStyles = themed(({ hues }) => ({
   inset: { paddingHorizontal: space.lg, paddingTop: space.sm, marginBottom: -space.sm, zIndex: 1 },
   rounded: { borderRadius: radius.md },
-  banner: { ...layout.centred, flexDirection: 'row', gap: 6, minHeight: 38, padding: space.sm, backgroundColor: hues.warning.tint },
+  banner: {
+    ...layout.centred,
+    flexDirection: 'row',
+    gap: 6,
+    minHeight: 38,
+    padding: space.sm,
+    backgroundColor: hues.warning.tint,
+  },
 }));
 
 function useTrouble(): [IconName, string] | null {
@@ -36,9 +43,17 @@ export function ConnectionBanner({ canOpenChanges }: { canOpenChanges: boolean }
   const banner = (
     <View role="status" style={[styles.banner, !isWide && styles.rounded]}>
       <Icon name={icon} size={17} tone="warning" />
-      <Text type="label" tone="warning">{words}</Text>
+      <Text type="label" tone="warning">
+        {words}
+      </Text>
     </View>
   );
   const frame = !isWide && styles.inset;
-  return canOpenChanges ? <Tap label={words} onPress={() => go('Changes')} style={frame}>{banner}</Tap> : <View style={frame}>{banner}</View>;
+  return canOpenChanges ? (
+    <Tap label={words} onPress={() => go('Changes')} style={frame}>
+      {banner}
+    </Tap>
+  ) : (
+    <View style={frame}>{banner}</View>
+  );
 }

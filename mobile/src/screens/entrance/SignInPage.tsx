@@ -19,7 +19,16 @@ const WAYS: Option<Entrance>[] = [
 ];
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: 'center', alignSelf: 'center', width: '100%', maxWidth: 440, gap: space.lg, padding: space.lg, paddingBottom: space.huge * 2 },
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    gap: space.lg,
+    padding: space.lg,
+    paddingBottom: space.huge * 2,
+  },
   logo: { width: 76, height: 76, marginBottom: space.sm },
 });
 
@@ -43,13 +52,23 @@ export function SignInPage({ lapsed }: { lapsed?: Account }): ReactNode {
     <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
       <Stack gap="xs">
         <Image source={logo} aria-hidden style={styles.logo} />
-        <Text role="heading" aria-level={1} type="display">Porchlight</Text>
+        <Text role="heading" aria-level={1} type="display">
+          Porchlight
+        </Text>
         <Text tone="soft">Everything your household shares, in one place.</Text>
       </Stack>
-      {lapsed && <Callout kind="warning" lead="You’ve been signed out." text="Sign in again, and any changes waiting on this device will be sent." />}
+      {lapsed && (
+        <Callout
+          kind="warning"
+          lead="You’ve been signed out."
+          text="Sign in again, and any changes waiting on this device will be sent."
+        />
+      )}
       <Segments label="Sign in or create an account" options={WAYS} value={way} onChange={changeWay} />
       <EnterContext value={() => (form.values.password === '' ? password.current?.focus() : form.submit())}>
-        {isNew && <Field label="Your name" autoComplete="given-name" autoCapitalize="words" {...form.bind('displayName')} />}
+        {isNew && (
+          <Field label="Your name" autoComplete="given-name" autoCapitalize="words" {...form.bind('displayName')} />
+        )}
         <Field
           label="Email"
           placeholder="you@example.com"

@@ -42,7 +42,15 @@ function JoinSheet({ onGained, onClose }: SheetProps): ReactNode {
   const form = useForm({ code: '' }, (typed) => joinHousehold(engine, typed).then(onGained));
   return (
     <FormSheet title="Join a household" form={form} saveLabel="Join" onClose={onClose}>
-      <Field label="Invite code" hint="An administrator makes one under More, then Members." autoFocus autoCapitalize="characters" autoCorrect={false} autoComplete="off" {...form.bind('code')} />
+      <Field
+        label="Invite code"
+        hint="An administrator makes one under More, then Members."
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        {...form.bind('code')}
+      />
     </FormSheet>
   );
 }
@@ -81,11 +89,31 @@ export function HouseholdsPage(): ReactNode {
   return (
     <Page title={isNewcomer ? `Welcome, ${displayName}` : 'Your households'} subtitle={email} width="form">
       {!isKnown && <Skeleton />}
-      {isNewcomer && <Text tone="soft">A household is the people you share tasks, shopping and a calendar with. Start one, or join theirs.</Text>}
-      {joined.length > 0 && <Rows>{joined.map(({ id }) => <HouseholdRow key={id} id={id} isOpen={id === chosenId} onPress={() => open(id)} />)}</Rows>}
+      {isNewcomer && (
+        <Text tone="soft">
+          A household is the people you share tasks, shopping and a calendar with. Start one, or join theirs.
+        </Text>
+      )}
+      {joined.length > 0 && (
+        <Rows>
+          {joined.map(({ id }) => (
+            <HouseholdRow key={id} id={id} isOpen={id === chosenId} onPress={() => open(id)} />
+          ))}
+        </Rows>
+      )}
       <Rows>
-        <Row leading={<IconTile name="add" hue={hues.shopping} />} title="Create a household" detail="You’ll be its administrator" onPress={() => setSheet('create')} />
-        <Row leading={<IconTile name="key" hue={hues.notes} />} title="Join a household" detail="With an invite code" onPress={() => setSheet('join')} />
+        <Row
+          leading={<IconTile name="add" hue={hues.shopping} />}
+          title="Create a household"
+          detail="You’ll be its administrator"
+          onPress={() => setSheet('create')}
+        />
+        <Row
+          leading={<IconTile name="key" hue={hues.notes} />}
+          title="Join a household"
+          detail="With an invite code"
+          onPress={() => setSheet('join')}
+        />
       </Rows>
       <Button kind="plain" label="Sign out" onPress={signOut} />
       {sheet === 'create' && <CreateSheet onGained={open} onClose={() => setSheet(null)} />}

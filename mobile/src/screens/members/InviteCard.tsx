@@ -30,12 +30,25 @@ function InviteCode({ invite }: { invite: Invite }): ReactNode {
   return (
     <>
       <Stack gap="xs">
-        <Text type="title" isCentred selectable style={styles.code}>{code}</Text>
-        <Text type="small" tone="soft" isCentred>Works until {dates.fullDate(dayOf(invite.expiresAt, dates.zone), 'long')}</Text>
+        <Text type="title" isCentred selectable style={styles.code}>
+          {code}
+        </Text>
+        <Text type="small" tone="soft" isCentred>
+          Works until {dates.fullDate(dayOf(invite.expiresAt, dates.zone), 'long')}
+        </Text>
       </Stack>
       <Columns>
-        <Button kind={shareText ? 'quiet' : 'primary'} label="Copy" onPress={() => copy(code).then(() => toast('Code copied'))} />
-        {shareText && <Button label="Share" onPress={() => shareText(`Join ${household.name} on Porchlight with the code ${code}`)} />}
+        <Button
+          kind={shareText ? 'quiet' : 'primary'}
+          label="Copy"
+          onPress={() => copy(code).then(() => toast('Code copied'))}
+        />
+        {shareText && (
+          <Button
+            label="Share"
+            onPress={() => shareText(`Join ${household.name} on Porchlight with the code ${code}`)}
+          />
+        )}
       </Columns>
     </>
   );
@@ -45,13 +58,19 @@ export function InviteCard(): ReactNode {
   const engine = useEngine();
   const { household } = useHousehold();
   const [invites, setInvites] = useState<Invite[]>([]);
-  const form = useForm<Pick<Invite, 'role'>>({ role: 'member' }, async ({ role }) => setInvites([await createInvite(engine, household.id, role), ...invites]));
+  const form = useForm<Pick<Invite, 'role'>>({ role: 'member' }, async ({ role }) =>
+    setInvites([await createInvite(engine, household.id, role), ...invites]),
+  );
   const invite = invites.find(({ role }) => role === form.values.role);
   return (
     <Card>
       <Segments label="Invite" options={ROLES} {...form.bind('role')} />
       <Callout kind="danger" text={form.problem} />
-      {invite ? <InviteCode invite={invite} /> : <Button label="Make an invite code" isBusy={form.isSaving} onPress={form.submit} />}
+      {invite ? (
+        <InviteCode invite={invite} />
+      ) : (
+        <Button label="Make an invite code" isBusy={form.isSaving} onPress={form.submit} />
+      )}
     </Card>
   );
 }

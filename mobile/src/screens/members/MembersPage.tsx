@@ -14,7 +14,12 @@ export function MembersPage(): ReactNode {
     <Page title="Members" subtitle={household.name}>
       <Rows>
         {members.map((member) => (
-          <Row key={member.id} leading={<Avatar person={member} size={44} />} title={member === me ? `${member.displayName} (you)` : member.displayName} detail={ROLE_NAMES[member.role]} />
+          <Row
+            key={member.id}
+            leading={<Avatar person={member} size={44} />}
+            title={member === me ? `${member.displayName} (you)` : member.displayName}
+            detail={ROLE_NAMES[member.role]}
+          />
         ))}
       </Rows>
       {me.role === 'admin' && (

@@ -33,7 +33,9 @@ function SectionCard({ section }: { section: Section }): ReactNode {
       </View>
       <View>
         <Text type="strong">{section.title}</Text>
-        <Text type="small" tone="soft" lines={1}>{section.useSummary?.()}</Text>
+        <Text type="small" tone="soft" lines={1}>
+          {section.useSummary?.()}
+        </Text>
       </View>
     </Card>
   );
@@ -43,14 +45,35 @@ export function MorePage(): ReactNode {
   const { household, members } = useHousehold();
   const { underMore } = useMenu();
   const isWide = useIsWide();
-  const unsent = useStore(useEngine().outbox.entries, (entries) => entries.filter(({ state }) => state !== 'answered').length);
+  const unsent = useStore(
+    useEngine().outbox.entries,
+    (entries) => entries.filter(({ state }) => state !== 'answered').length,
+  );
   return (
     <Page title="More" subtitle={household.name}>
-      {underMore.length > 0 && <Grid columns={isWide ? 3 : 2}>{underMore.map((section) => <SectionCard key={section.title} section={section} />)}</Grid>}
+      {underMore.length > 0 && (
+        <Grid columns={isWide ? 3 : 2}>
+          {underMore.map((section) => (
+            <SectionCard key={section.title} section={section} />
+          ))}
+        </Grid>
+      )}
       <Rows>
-        <Row leading={<Avatars people={members} most={4} />} title="Members" label="Members" onPress={() => go('Members')} />
+        <Row
+          leading={<Avatars people={members} most={4} />}
+          title="Members"
+          label="Members"
+          onPress={() => go('Members')}
+        />
         <Row icon="swap-horizontal" title="Switch household" onPress={() => go('Households')} />
-        {unsent > 0 && <Row icon="cloud-upload-outline" title="Unsent changes" value={String(unsent)} onPress={() => go('Changes')} />}
+        {unsent > 0 && (
+          <Row
+            icon="cloud-upload-outline"
+            title="Unsent changes"
+            value={String(unsent)}
+            onPress={() => go('Changes')}
+          />
+        )}
       </Rows>
     </Page>
   );

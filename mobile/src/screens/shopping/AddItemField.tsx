@@ -22,7 +22,10 @@ export function AddItemField({ input }: { input: RefObject<TextInput | null> }):
   const remembered = useRecords(itemFavourites);
   const [query, { value: typed, onChange: setTyped }] = useQuery();
   const [error, setError] = useState<string>();
-  const suggestions = useMemo(() => suggestItems(remembered, parseTypedItems(query)[0]?.name ?? '', MOST_SUGGESTIONS), [remembered, query]);
+  const suggestions = useMemo(
+    () => suggestItems(remembered, parseTypedItems(query)[0]?.name ?? '', MOST_SUGGESTIONS),
+    [remembered, query],
+  );
 
   async function add(text: string, items: TypedItem[] = parseTypedItems(text)): Promise<void> {
     input.current?.focus();
@@ -56,12 +59,22 @@ export function AddItemField({ input }: { input: RefObject<TextInput | null> }):
         error={error}
         onChange={change}
         onEnter={() => add(typed)}
-        after={typed.trim() !== '' && <IconButton icon="arrow-up-circle" tone="accent" label="Add to the list" onPress={() => add(typed)} />}
+        after={
+          typed.trim() !== '' && (
+            <IconButton icon="arrow-up-circle" tone="accent" label="Add to the list" onPress={() => add(typed)} />
+          )
+        }
       />
       {suggestions.length > 0 && (
         <ChipStrip>
           {suggestions.map(({ id, name, starred }) => (
-            <Chip key={id} label={name} spokenLabel={`Add ${name}`} icon={starred ? 'star' : undefined} onPress={() => add(typed, [{ name, qty: parseTypedItems(typed)[0]?.qty ?? null }])} />
+            <Chip
+              key={id}
+              label={name}
+              spokenLabel={`Add ${name}`}
+              icon={starred ? 'star' : undefined}
+              onPress={() => add(typed, [{ name, qty: parseTypedItems(typed)[0]?.qty ?? null }])}
+            />
           ))}
         </ChipStrip>
       )}

@@ -24,7 +24,15 @@ const useStyles = themed(({ colours }) => ({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: colours.scrim },
   column: { flex: 1, width: '100%', maxWidth: pageWidth.form, pointerEvents: 'box-none' },
   panel: { backgroundColor: colours.card, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
-  handle: { alignSelf: 'center', width: 40, height: 4, marginTop: space.sm, marginBottom: -space.sm, borderRadius: radius.pill, backgroundColor: colours.line },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: space.sm,
+    marginBottom: -space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colours.line,
+  },
 }));
 
 function Handle(): ReactNode {
@@ -41,7 +49,13 @@ function FavouriteRow({ favourite, isListed }: { favourite: ItemFavourite; isLis
       title={name}
       label={`Add ${name}`}
       detail={<Facts facts={[store, category]} lines={1} />}
-      trailing={isListed ? <Pill label="On the list" icon="checkmark" hue={hues.good} /> : <Icon name="add-circle" tone="accent" size={28} />}
+      trailing={
+        isListed ? (
+          <Pill label="On the list" icon="checkmark" hue={hues.good} />
+        ) : (
+          <Icon name="add-circle" tone="accent" size={28} />
+        )
+      }
       onPress={isListed ? undefined : () => act(shoppingActions.create, { name })}
     />
   );
@@ -51,7 +65,11 @@ export function FavouritesSheet({ onClose }: { onClose(): void }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const remembered = useRecords(itemFavourites);
-  const listed = new Set(useRecords(shoppingItems).filter((item) => !item.bought).map(foldedName));
+  const listed = new Set(
+    useRecords(shoppingItems)
+      .filter((item) => !item.bought)
+      .map(foldedName),
+  );
   // One unstarred by a slip stays in view until the sheet closes, so that it can be starred again.
   const [starredAtFirst] = useState(() => new Set(remembered.filter((each) => each.starred).map((each) => each.id)));
   const favourites = remembered.filter((each) => each.starred || starredAtFirst.has(each.id)).sort(byName);
@@ -60,12 +78,32 @@ export function FavouritesSheet({ onClose }: { onClose(): void }): ReactNode {
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.column}>
-          <BottomSheet snapPoints={SNAP_POINTS} enableDynamicSizing={false} enablePanDownToClose onClose={onClose} accessible={false} accessibilityRole={null} accessibilityLabel={null} backgroundComponent={null} handleComponent={Handle} style={styles.panel}>
+          <BottomSheet
+            snapPoints={SNAP_POINTS}
+            enableDynamicSizing={false}
+            enablePanDownToClose
+            onClose={onClose}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={null}
+            handleComponent={Handle}
+            style={styles.panel}
+          >
             <SheetHead title="Favourites" onClose={onClose} />
             <BottomSheetFlatList
               data={favourites}
-              renderItem={({ item }: { item: ItemFavourite }) => <FavouriteRow favourite={item} isListed={listed.has(foldedName(item))} />}
-              ListEmptyComponent={<EmptyView icon="star" hue="notes" title="No favourites yet" hint="Star what you buy often, then add it here with one tap." />}
+              renderItem={({ item }: { item: ItemFavourite }) => (
+                <FavouriteRow favourite={item} isListed={listed.has(foldedName(item))} />
+              )}
+              ListEmptyComponent={
+                <EmptyView
+                  icon="star"
+                  hue="notes"
+                  title="No favourites yet"
+                  hint="Star what you buy often, then add it here with one tap."
+                />
+              }
               contentContainerStyle={{ paddingBottom: bottom + space.lg }}
             />
           </BottomSheet>

@@ -32,10 +32,14 @@ export const ItemRow = memo(function ItemRow({ item, isStarred, showsStore, onOp
   const { id, name, qty, bought, store } = item;
   return (
     <Row
-      before={<Tick label={name} value={bought} onChange={(value) => act(shoppingActions.edit, id, { bought: value })} />}
+      before={
+        <Tick label={name} value={bought} onChange={(value) => act(shoppingActions.edit, id, { bought: value })} />
+      }
       title={
         <Text lines={3}>
-          <Text type={bought ? 'body' : 'strong'} tone={bought ? 'faint' : 'ink'} isStruck={bought}>{name}</Text>
+          <Text type={bought ? 'body' : 'strong'} tone={bought ? 'faint' : 'ink'} isStruck={bought}>
+            {name}
+          </Text>
           {qty !== null && <Text type="small" tone="soft">{`  ${qty}`}</Text>}
         </Text>
       }

@@ -28,12 +28,21 @@ function useItemGroups(all: readonly ShoppingItem[], grouping: Grouping): Group<
   return useMemo(() => {
     const bought = all.filter((item) => item.bought).sort(byName);
     const clearable = bought.filter((item) => mayChange(me, shoppingItems, item)).slice(0, LIMITS.idsPerRequest);
-    const open = groupItems(all.filter((item) => !item.bought), grouping);
+    const open = groupItems(
+      all.filter((item) => !item.bought),
+      grouping,
+    );
     const boughtHeading = (
-      <Heading title={`Bought (${bought.length})`}>{clearable.length > 0 && <LinkButton label="Clear bought" onPress={() => clearBought(clearable)} />}</Heading>
+      <Heading title={`Bought (${bought.length})`}>
+        {clearable.length > 0 && <LinkButton label="Clear bought" onPress={() => clearBought(clearable)} />}
+      </Heading>
     );
     return [
-      ...open.map(({ label, items }) => ({ key: `open ${label ?? ''}`, heading: <Heading title={label ?? UNLABELLED[grouping]} />, items })),
+      ...open.map(({ label, items }) => ({
+        key: `open ${label ?? ''}`,
+        heading: <Heading title={label ?? UNLABELLED[grouping]} />,
+        items,
+      })),
       { key: 'bought', heading: boughtHeading, items: bought },
     ];
   }, [all, grouping, me, clearBought]);
@@ -50,19 +59,41 @@ export function ShoppingPage(): ReactNode {
   const starred = useMemo(() => new Set(remembered.filter((each) => each.starred).map(foldedName)), [remembered]);
 
   return (
-    <Page title="Shopping" subtitle={useShoppingSummary()} actions={<RoundButton icon="star-outline" label="Favourites" onPress={() => setShowsFavourites(true)} />} isFixed>
+    <Page
+      title="Shopping"
+      subtitle={useShoppingSummary()}
+      actions={<RoundButton icon="star-outline" label="Favourites" onPress={() => setShowsFavourites(true)} />}
+      isFixed
+    >
       <GroupedList
         header={
           <>
             <AddItemField input={input} />
-            {all.length > 0 && <Segments label="Group by" options={GROUPINGS} value={grouping} onChange={setGrouping} />}
+            {all.length > 0 && (
+              <Segments label="Group by" options={GROUPINGS} value={grouping} onChange={setGrouping} />
+            )}
           </>
         }
         groups={useItemGroups(all, grouping)}
-        renderItem={(item) => <ItemRow item={item} isStarred={starred.has(foldedName(item))} showsStore={grouping !== 'store'} onOpen={setEditing} />}
+        renderItem={(item) => (
+          <ItemRow
+            item={item}
+            isStarred={starred.has(foldedName(item))}
+            showsStore={grouping !== 'store'}
+            onOpen={setEditing}
+          />
+        )}
         empty={
-          isLoading ? <Skeleton /> : (
-            <EmptyView icon="cart" hue="shopping" title="The list is empty" hint="Type “2 milk”, or paste a whole list." action={{ label: 'Add item', onPress: () => input.current?.focus() }} />
+          isLoading ? (
+            <Skeleton />
+          ) : (
+            <EmptyView
+              icon="cart"
+              hue="shopping"
+              title="The list is empty"
+              hint="Type “2 milk”, or paste a whole list."
+              action={{ label: 'Add item', onPress: () => input.current?.focus() }}
+            />
           )
         }
       />

@@ -15,10 +15,14 @@ export function useRemoveItems(): Removals {
   const act = useAct();
   return useMemo(() => {
     const offerUndo = (message: string, items: readonly ShoppingItem[]): void =>
-      toast(message, { label: 'Undo', onPress: () => items.map((item) => act(shoppingActions.create, itemFields.parse(item))) });
+      toast(message, {
+        label: 'Undo',
+        onPress: () => items.map((item) => act(shoppingActions.create, itemFields.parse(item))),
+      });
     return {
       async removeOne(item) {
-        if ((await act(shoppingActions.delete, item.id)) === null) offerUndo(`Removed: ${shorten(item.name, 40)}`, [item]);
+        if ((await act(shoppingActions.delete, item.id)) === null)
+          offerUndo(`Removed: ${shorten(item.name, 40)}`, [item]);
       },
       async clearBought(items) {
         const result = await act(shoppingActions.clearBought, { ids: items.map((item) => item.id) });

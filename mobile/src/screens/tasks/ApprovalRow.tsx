@@ -21,11 +21,17 @@ export function ApprovalRow({ task }: { task: Task }): ReactNode {
   const author = useHousehold().person(task.createdBy);
   const facts = useTaskFacts(task);
   async function reject(): Promise<void> {
-    if (await confirmFirst('Reject this task?', `“${task.title}” will be deleted.`, 'Reject')) await act(taskActions.reject, task.id);
+    if (await confirmFirst('Reject this task?', `“${task.title}” will be deleted.`, 'Reject'))
+      await act(taskActions.reject, task.id);
   }
   return (
     <View role="group" aria-label={task.title}>
-      <Row leading={author && <Avatar person={author} size={40} />} title={task.title} detail={<Facts facts={[author && `From ${author.displayName}`, ...facts]} />} onPress={() => go('Task', { id: task.id })} />
+      <Row
+        leading={author && <Avatar person={author} size={40} />}
+        title={task.title}
+        detail={<Facts facts={[author && `From ${author.displayName}`, ...facts]} />}
+        onPress={() => go('Task', { id: task.id })}
+      />
       <View style={styles.answers}>
         <Columns>
           <Button kind="quiet" label="Reject" onPress={reject} />

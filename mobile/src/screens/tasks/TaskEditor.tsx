@@ -35,14 +35,18 @@ function useExits(task: Task | undefined, isDirty: boolean): (Exit | false)[] {
   const remove = async (): Promise<unknown> => {
     // Adding it again could not bring back who did it and when, or that it awaits approval.
     const canUndo = task.status === 'active';
-    if (!canUndo && !(await confirmFirst('Delete this task?', `“${task.title}” will go for everyone.`, 'Delete'))) return false;
+    if (!canUndo && !(await confirmFirst('Delete this task?', `“${task.title}” will go for everyone.`, 'Delete')))
+      return false;
     const result = await act(taskActions.delete, task.id);
     const putBack = (): unknown => act(taskActions.create, { ...taskFields.parse(task), rrule: remainingRepeat(task) });
     if (canUndo && result === null) toast(`Deleted: ${shorten(task.title, 40)}`, { label: 'Undo', onPress: putBack });
     return result;
   };
   const canSkip = !isDirty && task.status === 'active' && mayTick(me, task) && nextDue(task) !== null;
-  return [canSkip && { label: 'Skip this time', icon: 'play-skip-forward-outline', kind: 'quiet', run: skip }, { label: 'Delete task', run: remove }];
+  return [
+    canSkip && { label: 'Skip this time', icon: 'play-skip-forward-outline', kind: 'quiet', run: skip },
+    { label: 'Delete task', run: remove },
+  ];
 }
 
 export function TaskEditor({ task }: { task?: Task }): ReactNode {
@@ -64,30 +68,61 @@ export function TaskEditor({ task }: { task?: Task }): ReactNode {
   const { dueAt, rrule, reminderMinutes } = form.values;
   const day = dueAt && dayOf(dueAt, zone);
   const time = dueAt && timeOf(dueAt, zone);
-  const anchor = task?.repeatsFrom && task.dueAt === dueAt && task.rrule === rrule ? dayOf(task.repeatsFrom, zone) : day;
+  const anchor =
+    task?.repeatsFrom && task.dueAt === dueAt && task.rrule === rrule ? dayOf(task.repeatsFrom, zone) : day;
 
   // The person chose the time on their own clock, so that is the clock that it repeats by.
   const setDue = (newDay: Day, newTime: string | null): void =>
-    form.set({ dueAt: momentOn(newDay, newTime, zone), timeZone: region.timeZone, rrule: rrule && followStart(rrule, day ?? newDay, newDay) });
+    form.set({
+      dueAt: momentOn(newDay, newTime, zone),
+      timeZone: region.timeZone,
+      rrule: rrule && followStart(rrule, day ?? newDay, newDay),
+    });
 
   return (
     <EditorPage title={task ? 'Edit task' : 'New task'} form={form} exits={useExits(task, form.isDirty)}>
       {me.role === 'child' && household.childTaskApproval && (
-        <Callout kind="warning" icon="hourglass-outline" text={task?.status === 'pending_approval' ? 'This task is waiting for an administrator.' : 'An administrator will check this once you save it.'} />
+        <Callout
+          kind="warning"
+          icon="hourglass-outline"
+          text={
+            task?.status === 'pending_approval'
+              ? 'This task is waiting for an administrator.'
+              : 'An administrator will check this once you save it.'
+          }
+        />
       )}
       <Field label="Title" placeholder="What needs doing?" autoFocus={!task} {...form.bind('title')} />
       <PeoplePicker label="Who" {...form.bind('assignees')} />
       <Columns>
-        <DateField label="Due" value={day} error={form.errors.dueAt} onChange={(picked) => setDue(picked, time)} onClear={() => form.set({ dueAt: null, rrule: null, reminderMinutes: null })} />
-        <TimeField label="Time" placeholder="Any time" value={time} onChange={(picked) => setDue(day ?? today, picked)} onClear={() => setDue(day ?? today, null)} />
+        <DateField
+          label="Due"
+          value={day}
+          error={form.errors.dueAt}
+          onChange={(picked) => setDue(picked, time)}
+          onClear={() => form.set({ dueAt: null, rrule: null, reminderMinutes: null })}
+        />
+        <TimeField
+          label="Time"
+          placeholder="Any time"
+          value={time}
+          onChange={(picked) => setDue(day ?? today, picked)}
+          onClear={() => setDue(day ?? today, null)}
+        />
       </Columns>
       <Rows>
-        <RepeatPicker {...form.bind('rrule')} start={anchor ?? today} onChange={(rule) => form.set({ rrule: rule, dueAt: dueAt ?? (rule && today) })} />
+        <RepeatPicker
+          {...form.bind('rrule')}
+          start={anchor ?? today}
+          onChange={(rule) => form.set({ rrule: rule, dueAt: dueAt ?? (rule && today) })}
+        />
         <ReminderPicker
           isSingle
           isDateOnly={time === null}
           value={reminderMinutes === null ? [] : [reminderMinutes]}
-          onChange={([minutes = null]) => form.set({ reminderMinutes: minutes, dueAt: dueAt ?? (minutes === null ? null : today) })}
+          onChange={([minutes = null]) =>
+            form.set({ reminderMinutes: minutes, dueAt: dueAt ?? (minutes === null ? null : today) })
+          }
         />
       </Rows>
       <Field label="Notes" multiline {...form.bind('notes')} />

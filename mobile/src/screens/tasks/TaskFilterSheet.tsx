@@ -47,11 +47,22 @@ export function TaskFilterSheet({ filter, onChange, onClose }: Props): ReactNode
   );
   return (
     <Sheet title="Filter tasks" onClose={onClose} footer={buttons}>
-      <ChipPicker label="Assigned to" options={people} value={filter.assignee} onChange={(assignee) => set({ assignee })} />
+      <ChipPicker
+        label="Assigned to"
+        options={people}
+        value={filter.assignee}
+        onChange={(assignee) => set({ assignee })}
+      />
       <ChipPicker label="Status" options={STATUSES} value={filter.status} onChange={(status) => set({ status })} />
       <ChipPicker label="Due" options={ranges} value={range} onChange={set} />
       <Columns>
-        <DateField label="Due from" placeholder="Any day" value={dueFrom ?? null} onChange={(day) => set({ dueFrom: day })} onClear={() => set({ dueFrom: undefined })} />
+        <DateField
+          label="Due from"
+          placeholder="Any day"
+          value={dueFrom ?? null}
+          onChange={(day) => set({ dueFrom: day })}
+          onClear={() => set({ dueFrom: undefined })}
+        />
         <DateField
           label="Due by"
           placeholder="Any day"

@@ -20,11 +20,23 @@ function TaskDetails({ task }: { task: Task }): ReactNode {
   return (
     <Page title="Task" width="form">
       <Rows>
-        <Row before={<TaskTick task={task} />} title={<Text type="subheading">{task.title}</Text>} detail={<Facts facts={useTaskFacts(task)} />} />
+        <Row
+          before={<TaskTick task={task} />}
+          title={<Text type="subheading">{task.title}</Text>}
+          detail={<Facts facts={useTaskFacts(task)} />}
+        />
         <Row icon="people-outline" title="Who" value={listed(names) || 'Anyone'} />
       </Rows>
-      {task.notes !== null && <Card><Text selectable>{task.notes}</Text></Card>}
-      <Callout kind="quiet" icon="lock-closed-outline" text={`${person(task.createdBy)?.displayName ?? 'Someone else'} added this. Ask an adult if it needs changing.`} />
+      {task.notes !== null && (
+        <Card>
+          <Text selectable>{task.notes}</Text>
+        </Card>
+      )}
+      <Callout
+        kind="quiet"
+        icon="lock-closed-outline"
+        text={`${person(task.createdBy)?.displayName ?? 'Someone else'} added this. Ask an adult if it needs changing.`}
+      />
     </Page>
   );
 }

@@ -22,14 +22,22 @@ export function useTaskFacts(task: Task): Fact[] {
   const dates = useDates();
   const { person } = useHousehold();
   const { dueAt, rrule, reminderMinutes, completedAt } = task;
-  if (completedAt !== null) return [`Done by ${person(task.completedBy)?.displayName ?? 'someone'}`, dates.day(completedAt)];
+  if (completedAt !== null)
+    return [`Done by ${person(task.completedBy)?.displayName ?? 'someone'}`, dates.day(completedAt)];
   if (dueAt === null) return [];
   const isLaterToday = !isDay(dueAt) && dayOf(dueAt, dates.zone) === dates.today;
   const isLate = isOverdue(task, dates);
   return [
-    { text: isLaterToday && !isLate ? dates.time(dueAt) : dates.dayAndTime(dueAt), tone: isLate ? 'danger' : undefined },
+    {
+      text: isLaterToday && !isLate ? dates.time(dueAt) : dates.dayAndTime(dueAt),
+      tone: isLate ? 'danger' : undefined,
+    },
     rrule && { icon: 'repeat', text: repeatInBrief(rrule) },
-    !rrule && reminderMinutes !== null && { icon: 'notifications-outline', text: reminderInWords(reminderMinutes, isDay(dueAt)) },
+    !rrule &&
+      reminderMinutes !== null && {
+        icon: 'notifications-outline',
+        text: reminderInWords(reminderMinutes, isDay(dueAt)),
+      },
   ];
 }
 
@@ -43,7 +51,14 @@ export function TaskTick({ task }: { task: Task }): ReactNode {
     if (done) toast(`Done: ${shorten(task.title, 40)}`, { label: 'Undo', onPress: reopen });
   }
   const isDisabled = task.status === 'pending_approval' || !mayTick(me, task);
-  return <Tick label={task.title} value={task.status === 'done'} isDisabled={isDisabled} onChange={(isDone) => (isDone ? complete() : reopen())} />;
+  return (
+    <Tick
+      label={task.title}
+      value={task.status === 'done'}
+      isDisabled={isDisabled}
+      onChange={(isDone) => (isDone ? complete() : reopen())}
+    />
+  );
 }
 
 export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNode {
@@ -53,7 +68,11 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNod
   return (
     <Row
       before={<TaskTick task={task} />}
-      title={<Text type={isDone ? 'body' : 'strong'} tone={isDone ? 'faint' : 'ink'} isStruck={isDone} lines={2}>{task.title}</Text>}
+      title={
+        <Text type={isDone ? 'body' : 'strong'} tone={isDone ? 'faint' : 'ink'} isStruck={isDone} lines={2}>
+          {task.title}
+        </Text>
+      }
       detail={<Facts facts={facts} />}
       trailing={<Avatars people={task.assignees.flatMap((id) => person(id) ?? [])} />}
       onPress={() => go('Task', { id: task.id })}

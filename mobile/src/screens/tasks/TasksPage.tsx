@@ -20,7 +20,14 @@ import { TaskFilterSheet } from './TaskFilterSheet';
 import { TaskRow } from './TaskRow';
 import { useTaskSummary } from './useTaskSummary';
 
-const GROUP_TITLES: Record<TaskGroup, string> = { overdue: 'Overdue', today: 'Today', week: 'This week', later: 'Later', undated: 'No date', done: 'Completed' };
+const GROUP_TITLES: Record<TaskGroup, string> = {
+  overdue: 'Overdue',
+  today: 'Today',
+  week: 'This week',
+  later: 'Later',
+  undated: 'No date',
+  done: 'Completed',
+};
 const ADD = { label: 'Add task', onPress: () => go('NewTask') };
 const isPending = (task: Task): boolean => task.status === 'pending_approval';
 
@@ -28,11 +35,22 @@ function useTaskGroups(filter: TaskFilter, query: string, hidesCompleted: boolea
   const all = useRecords(tasks);
   const dates = useDates();
   const { me } = useHousehold();
-  const sorted = useMemo(() => groupTasks(all.filter((task) => !isPending(task) && !(hidesCompleted && task.status === 'done')), dates), [all, dates, hidesCompleted]);
+  const sorted = useMemo(
+    () =>
+      groupTasks(
+        all.filter((task) => !isPending(task) && !(hidesCompleted && task.status === 'done')),
+        dates,
+      ),
+    [all, dates, hidesCompleted],
+  );
   return useMemo(() => {
     const shown = (some: readonly Task[]): Task[] => filterTasks(some, { ...filter, query }, dates);
     return [
-      { key: 'waiting', heading: <Heading title="Waiting for approval" tone="warning" />, items: shown(all.filter((task) => isPending(task) && task.createdBy === me.id)) },
+      {
+        key: 'waiting',
+        heading: <Heading title="Waiting for approval" tone="warning" />,
+        items: shown(all.filter((task) => isPending(task) && task.createdBy === me.id)),
+      },
       ...sorted.map(({ group, tasks: items }) => ({
         key: group,
         heading: <Heading title={GROUP_TITLES[group]} tone={group === 'overdue' ? 'danger' : 'ink'} />,
@@ -57,12 +75,32 @@ export function TasksPage({ show }: { show?: 'pending' }): ReactNode {
   const hasApprovals = me.role === 'admin' && (household.childTaskApproval || pending.length > 0);
   const showsApprovals = hasApprovals && wantsApprovals;
   const isFiltered = Object.values(filter).some(Boolean);
-  const views = [{ value: false, label: 'Tasks' }, { value: true, label: 'Pending approval', count: pending.length }];
+  const views = [
+    { value: false, label: 'Tasks' },
+    { value: true, label: 'Pending approval', count: pending.length },
+  ];
 
   function empty(): ReactNode {
     if (isLoading) return <Skeleton />;
-    if (showsApprovals) return <EmptyView icon="checkmark-done" hue="tasks" title="Nothing to approve" hint="Tasks that children add will wait here." />;
-    if (all.length === 0) return <EmptyView icon="checkbox" hue="tasks" title="No tasks yet" hint="Add what needs doing, and who will do it." action={ADD} />;
+    if (showsApprovals)
+      return (
+        <EmptyView
+          icon="checkmark-done"
+          hue="tasks"
+          title="Nothing to approve"
+          hint="Tasks that children add will wait here."
+        />
+      );
+    if (all.length === 0)
+      return (
+        <EmptyView
+          icon="checkbox"
+          hue="tasks"
+          title="No tasks yet"
+          hint="Add what needs doing, and who will do it."
+          action={ADD}
+        />
+      );
     if (query || isFiltered) return <NoMatches hint={isFiltered ? 'No task fits these filters.' : undefined} />;
     return <EmptyView icon="checkmark-done" hue="good" title="All done" hint="Nothing is left on the list." />;
   }
@@ -74,9 +112,24 @@ export function TasksPage({ show }: { show?: 'pending' }): ReactNode {
         <>
           <SearchField label="Search tasks" {...search} />
           <ChipStrip>
-            <Chip role="radio" label="Everyone" isChosen={!filter.assignee} onPress={() => setFilter({ ...filter, assignee: undefined })} />
-            <Chip role="radio" label="Mine" isChosen={filter.assignee === me.id} onPress={() => setFilter({ ...filter, assignee: me.id })} />
-            <Chip label="Hide completed" icon={hidesCompleted ? 'checkmark' : undefined} isChosen={hidesCompleted} onPress={() => setHidesCompleted(!hidesCompleted)} />
+            <Chip
+              role="radio"
+              label="Everyone"
+              isChosen={!filter.assignee}
+              onPress={() => setFilter({ ...filter, assignee: undefined })}
+            />
+            <Chip
+              role="radio"
+              label="Mine"
+              isChosen={filter.assignee === me.id}
+              onPress={() => setFilter({ ...filter, assignee: me.id })}
+            />
+            <Chip
+              label="Hide completed"
+              icon={hidesCompleted ? 'checkmark' : undefined}
+              isChosen={hidesCompleted}
+              onPress={() => setHidesCompleted(!hidesCompleted)}
+            />
           </ChipStrip>
         </>
       )}
@@ -87,7 +140,17 @@ export function TasksPage({ show }: { show?: 'pending' }): ReactNode {
     <Page
       title="Tasks"
       subtitle={useTaskSummary()}
-      actions={all.length > 0 && !showsApprovals && <RoundButton icon={isFiltered ? 'funnel' : 'funnel-outline'} tone={isFiltered ? 'accent' : 'ink'} label="Filter tasks" onPress={() => setFiltering(true)} />}
+      actions={
+        all.length > 0 &&
+        !showsApprovals && (
+          <RoundButton
+            icon={isFiltered ? 'funnel' : 'funnel-outline'}
+            tone={isFiltered ? 'accent' : 'ink'}
+            label="Filter tasks"
+            onPress={() => setFiltering(true)}
+          />
+        )
+      }
       add={all.length > 0 && !showsApprovals && ADD}
       isFixed
     >
@@ -96,7 +159,9 @@ export function TasksPage({ show }: { show?: 'pending' }): ReactNode {
         groups={showsApprovals ? [{ key: 'pending', items: pending }] : groups}
         renderItem={(task) => (showsApprovals ? <ApprovalRow task={task} /> : <TaskRow task={task} />)}
         empty={empty()}
-        footer={isFiltered && !showsApprovals && <Button kind="plain" label="Clear filters" onPress={() => setFilter({})} />}
+        footer={
+          isFiltered && !showsApprovals && <Button kind="plain" label="Clear filters" onPress={() => setFilter({})} />
+        }
       />
       {isFiltering && <TaskFilterSheet filter={filter} onChange={setFilter} onClose={() => setFiltering(false)} />}
     </Page>

@@ -27,10 +27,21 @@ export function TodaysTasksTile(): ReactNode {
       <Heading title="Today’s tasks">
         <LinkButton label={due.length > 0 ? `${due.length} left` : 'All tasks'} onPress={() => go('Tasks')} />
       </Heading>
-      {isLoading ? <Skeleton /> : (
+      {isLoading ? (
+        <Skeleton />
+      ) : (
         <Rows>
-          {due.slice(0, MOST_SHOWN).map((task) => <TaskRow key={task.id} task={task} />)}
-          {due.length === 0 && <Row leading={<IconTile name="checkmark-done" hue={hues.tasks} />} title="Nothing due today" detail="Add a task" onPress={() => go('NewTask')} />}
+          {due.slice(0, MOST_SHOWN).map((task) => (
+            <TaskRow key={task.id} task={task} />
+          ))}
+          {due.length === 0 && (
+            <Row
+              leading={<IconTile name="checkmark-done" hue={hues.tasks} />}
+              title="Nothing due today"
+              detail="Add a task"
+              onPress={() => go('NewTask')}
+            />
+          )}
         </Rows>
       )}
     </Stack>

@@ -1,0 +1,109 @@
+import { derivedId } from '../src/core/ids';
+import { favouriteActions, shoppingActions } from '../src/shopping/actions';
+import { guessCategory } from '../src/shopping/categories';
+import { parseTypedItems } from '../src/shopping/entry';
+import { itemFavourites, shoppingItems } from '../src/shopping/item';
+import { groupItems, suggestItems } from '../src/shopping/listing';
+import { combineQuantities } from '../src/shopping/quantities';
+import { testHousehold } from './support/household';
+
+let home = testHousehold();
+beforeEach(() => void (home = testHousehold()));
+const add = (name: string, fields = {}) => home.run(shoppingActions.create, { name, ...fields });
+const tick = (id: string, bought = true) => home.run(shoppingActions.edit, id, { bought });
+
+it.each([
+  ['2 milk', 'Milk', '2'],
+  ['500 g flour', 'Flour', '500 g'],
+  ['1,5kg of potatoes', 'Potatoes', '1,5kg'],
+  ['2 lemons', 'Lemons', '2'],
+  ['3x  yoghurt', 'Yoghurt', '3'],
+  ['eggs x12', 'Eggs', '12'],
+  ['7up', '7up', null],
+  ['2% milk', '2% milk', null],
+  ['00 flour', '00 flour', null],
+  ['iPhone cable', 'iPhone cable', null],
+])('reads “%s” as %s with the quantity %s', (typed, name, qty) =>
+  expect(parseTypedItems(typed)).toEqual([{ name, qty }]),
+);
+
+it('reads a pasted list as an item a line, without its bullets', () => {
+  expect(parseTypedItems('- [ ] tea\r\n\r\n• 2 jam\n3. rice\n').map((item) => item.name)).toEqual([
+    'Tea',
+    'Jam',
+    'Rice',
+  ]);
+});
+
+it.each([
+  ['Strawberries', 'Fruit and veg'],
+  ['orange juice', 'Drinks'],
+  ['Peanut butter', 'Cupboard'],
+  ['frozen peas', 'Frozen'],
+  ['Widget', null],
+])('files %s under %s', (name, category) => expect(guessCategory(name)).toBe(category));
+
+it.each([
+  ['500 g', '500g', '1000 g'],
+  ['1 tin', '2 tins', '3 tins'],
+  ['½', '1 1/2', '2'],
+  ['500 g', '2 cups', '500 g + 2 cups'],
+  ['a pinch', 'a pinch', 'a pinch'],
+  [null, '2', '2'],
+])('adds %s and %s up to %s', (first, second, both) => expect(combineQuantities(first, second)).toBe(both));
+
+it('keeps one open line for a name and store, and applies later changes made against either id', async () => {
+  const [first, second] = [derivedId('first'), derivedId('second')];
+  await add('Milk', { id: first, store: 'Grocer' });
+  await add('milk ', { id: second, store: ' GROCER' });
+  await add('Milk', { store: 'Market' });
+  expect(home.all(shoppingItems)).toHaveLength(2);
+  expect(await tick(second)).toMatchObject({ id: first, bought: true });
+});
+
+it('starts a new line for something that has been bought', async () => {
+  await tick((await add('Milk')).id);
+  await add('Milk');
+  expect(home.all(shoppingItems).map((item) => item.bought)).toEqual([true, false]);
+});
+
+it('clears only what that person saw ticked and is still ticked', async () => {
+  const [seen, unticked, later] = [await add('Tea'), await add('Jam'), await add('Rice')];
+  for (const { id } of [seen, unticked, later]) await tick(id);
+  await tick(unticked.id, false);
+  await home.run(shoppingActions.clearBought, { ids: [seen.id, unticked.id] });
+  expect(home.all(shoppingItems).map((item) => item.name)).toEqual(['Jam', 'Rice']);
+});
+
+it('remembers an item’s place and how often it was added after it is cleared', async () => {
+  await add('Mince');
+  const { id } = await add('Mint tea');
+  await home.run(shoppingActions.edit, id, { store: 'Grocer', room: 'Kitchen', bought: true });
+  await home.run(shoppingActions.clearBought, { ids: [id] });
+  expect(await add('mint TEA')).toMatchObject({ store: 'Grocer', room: 'Kitchen', category: 'Drinks' });
+  expect(suggestItems(home.all(itemFavourites), 'mi', 5).map((each) => each.name)).toEqual(['Mint tea', 'Mince']);
+});
+
+it('keeps one favourite for a name that two people star', async () => {
+  await home.run(favouriteActions.create, { name: 'Crème fraîche' });
+  await home.as(home.member)(favouriteActions.create, { name: 'creme fraiche' });
+  expect(home.all(itemFavourites)).toMatchObject([{ starred: true }]);
+});
+
+it('groups whatever the case, with unlabelled items last', async () => {
+  await add('Tea');
+  await add('Jam', { store: 'Grocer' });
+  await add('Rice', { store: 'grocer' });
+  expect(groupItems(home.all(shoppingItems), 'store').map(({ label, items }) => [label, items.length])).toEqual([
+    ['Grocer', 2],
+    [null, 1],
+  ]);
+});
+
+it('lets a child tick anyone’s item but not rename it', async () => {
+  const { id } = await add('Sprouts');
+  expect(await home.as(home.child)(shoppingActions.edit, id, { bought: true })).toMatchObject({ bought: true });
+  await expect(home.as(home.child)(shoppingActions.edit, id, { name: 'Sweets' })).rejects.toMatchObject({
+    status: 403,
+  });
+});
