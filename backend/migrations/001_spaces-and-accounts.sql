@@ -70,6 +70,8 @@ CREATE TABLE households (
   name short_name NOT NULL,
   time_zone text NOT NULL,
   child_task_approval boolean NOT NULL,
+  holiday_country text,
+  holiday_region text,
   created_by uuid NOT NULL
 );
 

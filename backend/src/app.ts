@@ -19,9 +19,12 @@ import { routeHouseholds } from './routes/households';
 import { routeRecords } from './routes/records';
 import { webBuildRouter } from './routes/webBuild';
 import { Ledger } from './services/ledger';
+import { routeHolidays } from './routes/holidays';
+import { routeNotices } from './routes/notices';
+import { routeMedia } from './routes/media';
 
 const PRIVATE_PATHS = ['/households', '/me', '/media'];
-const ROUTES = [routeAccount, routeHouseholds, routeCalendar, routeRecords];
+const ROUTES = [routeAccount, routeHouseholds, routeCalendar, routeHolidays, routeNotices, routeMedia, routeRecords];
 const SHUTDOWN_GRACE_MS = 10_000;
 
 const noSuchRoute: RequestHandler = (_request, _response, next) => next(notFound('There is nothing at that address.'));

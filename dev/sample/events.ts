@@ -11,8 +11,8 @@ export async function addEvents({ priya, dan, on, toWeekday }: SampleFamily): Pr
     ...between(toWeekday(weekday), from, to),
     rrule: 'FREQ=WEEKLY',
   });
-  await priya.post('events', { title: 'Violin, Nell', colour: VIOLET, ...weekly(1, '16:30', '17:15') });
-  await dan.post('events', { title: 'Judo, Arlo', colour: JADE, reminders: [30], ...weekly(3, '17:30', '18:30') });
+  await priya.post('events', { title: 'Violin lesson', colour: VIOLET, ...weekly(1, '16:30', '17:15') });
+  await dan.post('events', { title: 'Judo club', colour: JADE, reminders: [30], ...weekly(3, '17:30', '18:30') });
   await dan.post('events', {
     title: 'Fun run',
     colour: ORANGE,
@@ -20,7 +20,7 @@ export async function addEvents({ priya, dan, on, toWeekday }: SampleFamily): Pr
     ...weekly(12, '09:00', '10:00'),
   });
   await priya.post('events', {
-    title: 'Optician, Nell',
+    title: 'Optician for Nell',
     location: 'Market Street Eyecare',
     reminders: [60],
     ...between(0, '17:00', '18:00'),

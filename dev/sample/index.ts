@@ -2,12 +2,31 @@ import { addEvents } from './events';
 import { gatherFamily, type SampleFamily } from './family';
 import { addShopping } from './shopping';
 import { addTasks } from './tasks';
+import { addMoods } from './moods';
+import { addHolidays } from './holidays';
+import { addChat } from './chat';
+import { addNotes } from './notes';
+import { addMedication } from './medication';
+import { addBins } from './bins';
+import { addPets } from './pets';
+import { addRecipes } from './recipes';
+import { addCards } from './cards';
+import { addParcels } from './parcels';
 
-// prettier-ignore
 const MODULES = [
   addTasks,
   addShopping,
   addEvents,
+  addMoods,
+  addHolidays,
+  addChat,
+  addNotes,
+  addMedication,
+  addBins,
+  addPets,
+  addRecipes,
+  addCards,
+  addParcels,
 ];
 
 /** Fills a household through the API, as its people would have. */

@@ -11,6 +11,16 @@ import { favouriteActions, shoppingActions } from './shopping/actions';
 import { itemFavourites, shoppingItems } from './shopping/item';
 import { taskActions } from './tasks/actions';
 import { tasks } from './tasks/task';
+import { noticeDeclarations } from './alerts/declarations';
+import { moodDeclarations } from './mood/declarations';
+import { chatDeclarations } from './chat/declarations';
+import { noteDeclarations } from './notes/declarations';
+import { medicationDeclarations } from './medication/declarations';
+import { binDeclarations } from './bins/declarations';
+import { petDeclarations } from './pets/declarations';
+import { recipeDeclarations } from './recipes/declarations';
+import { cardDeclarations } from './cards/declarations';
+import { parcelDeclarations } from './parcels/declarations';
 
 /** Every collection, with the actions that a device can queue for it. */
 const REGISTRY = new Map<Collection, Record<string, Action>>([
@@ -23,6 +33,16 @@ const REGISTRY = new Map<Collection, Record<string, Action>>([
   [itemFavourites, favouriteActions],
   [calendarFeeds, feedActions],
   [events, eventActions],
+  ...noticeDeclarations,
+  ...moodDeclarations,
+  ...chatDeclarations,
+  ...noteDeclarations,
+  ...medicationDeclarations,
+  ...binDeclarations,
+  ...petDeclarations,
+  ...recipeDeclarations,
+  ...cardDeclarations,
+  ...parcelDeclarations,
 ]);
 
 export const COLLECTIONS: readonly Collection[] = [...REGISTRY.keys()];

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildApi } from '../../backend/src/app';
 import type { Surroundings } from '../../backend/src/backend';
@@ -23,8 +25,10 @@ export type ServerOptions = Partial<Omit<Surroundings, 'settings' | 'clock'>> & 
 export async function startServer({ settings: given, clock = new TestClock(), ...standIns }: ServerOptions = {}) {
   const database =
     standIns.storage || given?.DATABASE_URL ? null : await throwawayDatabase(process.env.TEMPLATE_DATABASE_URL);
+  const mediaFolder = path.join(tmpdir(), `porchlight-${randomUUID()}`);
   const settings = readSettings({
     DATABASE_URL: database?.url ?? 'postgres://unused',
+    MEDIA_DIR: mediaFolder,
     HOST: '127.0.0.1',
     PORT: '0',
     RATE_LIMIT_FACTOR: '1000',
@@ -66,6 +70,7 @@ export async function startServer({ settings: given, clock = new TestClock(), ..
       await api.close();
       await surroundings.storage.close();
       await database?.drop();
+      await rm(mediaFolder, { recursive: true, force: true });
     },
   };
 }

@@ -28,6 +28,7 @@ const settingsSchema = z.object({
     z.array(z.url('must list origins such as https://home.example').transform((url) => new URL(url).origin)),
   ),
   FEED_ALLOWED_ADDRESSES: commaSeparated.refine((list) => list.every(isIP), 'must list IP addresses'),
+  PARCEL_TRACKER_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).optional(),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number above 0').positive().default(1),
 });
 

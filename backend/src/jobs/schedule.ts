@@ -3,12 +3,22 @@ import { HOUR, MINUTE } from '@porchlight/domain/time/zones';
 import type { Backend } from '../backend';
 import { refreshDueFeeds } from './refreshFeeds';
 import { tidyUp } from './tidyUp';
+import { closePolls } from './closePolls';
+import { sendNotices } from './sendNotices';
+import { logMissedDoses } from './logMissedDoses';
+import { pollParcels } from './pollParcels';
+import { sweepPhotos } from './sweepPhotos';
 
 /** Does whatever is due by the backend's clock. It must be safe to run on two servers at once. */
 export type Job = (backend: Backend, stopping?: AbortSignal) => Promise<void>;
 
 const SCHEDULE: [job: Job, everyMs: number][] = [
   [refreshDueFeeds, MINUTE],
+  [closePolls, 2000],
+  [sendNotices, MINUTE],
+  [logMissedDoses, MINUTE],
+  [pollParcels, MINUTE],
+  [sweepPhotos, HOUR],
   [tidyUp, 6 * HOUR],
 ];
 

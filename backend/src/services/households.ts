@@ -70,6 +70,8 @@ export function createHousehold({ ledger }: Backend, userId: string, body: unkno
     id: randomUUID(),
     createdBy: userId,
     childTaskApproval: false,
+    holidayCountry: null,
+    holidayRegion: null,
   };
   return ledger.write([ownSpace(userId)], async (write) => {
     const space = write.open(householdSpace(household.id));

@@ -4,13 +4,19 @@ import type { Collection } from '../core/collection';
 import * as field from '../core/fields';
 import { unique } from '../core/lists';
 import { MODULES } from '../core/modules';
+import { ALERT_KINDS } from '../alerts/alert';
+
+const someModules = z.array(z.enum(MODULES)).max(100).overwrite(unique);
 
 const prefsSchema = z.object({
   theme: z.enum(['light', 'dark', 'system']),
   accent: field.colour,
   font: z.enum(['rounded', 'system', 'legible', 'serif']),
   fontScale: z.number().min(0.85).max(1.4),
-  menuOrder: z.array(z.enum(MODULES)).max(100).overwrite(unique),
+  menuOrder: someModules,
+  tileOrder: someModules,
+  hiddenTiles: someModules,
+  mutedAlerts: z.array(z.enum(ALERT_KINDS)).max(100).overwrite(unique),
 });
 export type Prefs = z.output<typeof prefsSchema>;
 
@@ -20,6 +26,9 @@ export const DEFAULT_PREFS: Prefs = {
   font: 'rounded',
   fontScale: 1,
   menuOrder: [],
+  tileOrder: [],
+  hiddenTiles: [],
+  mutedAlerts: [],
 };
 
 const profileSchema = z.object({

@@ -1,5 +1,6 @@
 import type { Collection, Row } from './collection';
 import { entryOf, sameValue } from './lists';
+import type { Alert } from '../alerts/alert';
 
 /** One space's records: PostgreSQL on the server, the local copy on a device. */
 export interface RowSource {
@@ -33,6 +34,8 @@ export async function resolveRecord<R extends Row>(
 
 /** The changes that a rule wants, laid over the records that it can look up. Nothing is stored until it returns. */
 export class Draft implements RowSource {
+  /** The server sends these once the write has been committed. A device ignores them. */
+  readonly notices: (Alert & { userId: string })[] = [];
   private readonly originals = new Map<Collection, Map<string, Row>>();
   private readonly written = new Map<Collection, Map<string, Row | null>>();
 
@@ -78,7 +81,12 @@ export class Draft implements RowSource {
     return changes;
   }
 
+  notify(userIds: readonly string[], notice: Alert): void {
+    for (const userId of userIds) this.notices.push({ ...notice, userId });
+  }
+
   discard(): void {
+    this.notices.length = 0;
     this.written.clear();
   }
 

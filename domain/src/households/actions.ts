@@ -22,9 +22,11 @@ function mustBeHere(member: Member): void {
 }
 
 export const householdActions = {
-  edit: new ActionsOn(households).edit(householdFields.partial(), (edited, _before, context) => {
+  edit: new ActionsOn(households).edit(householdFields.partial(), (edited, before, context) => {
     mustBeAdmin(context);
-    return edited;
+    const isRegionStale =
+      edited.holidayCountry !== before.holidayCountry && edited.holidayRegion === before.holidayRegion;
+    return isRegionStale ? { ...edited, holidayRegion: null } : edited;
   }),
 };
 

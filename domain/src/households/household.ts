@@ -8,6 +8,13 @@ export const householdFields = z.object({
   name: field.name('Give the household a name.'),
   timeZone: field.timeZone,
   childTaskApproval: z.boolean(),
+  holidayCountry: field.orNull(
+    field
+      .line()
+      .toUpperCase()
+      .regex(/^([A-Z]{2})?$/, 'Give a country’s two-letter code.'),
+  ),
+  holidayRegion: field.orNull(field.line(20)),
 });
 
 export const newHousehold = z.object({ name: householdFields.shape.name, timeZone: field.timeZone.default('UTC') });

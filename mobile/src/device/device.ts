@@ -1,5 +1,10 @@
 import type { Transport } from '../api/transport';
 import type { CacheClaim, Clock, KeyValue } from '../offline/ports';
+import type { Notifier } from './notifier/port';
+import type { PhoneCalendar } from './phoneCalendar/port';
+import type { Printer } from './printer/port';
+import type { Photos } from './photos/port';
+import type { Display } from './display/port';
 
 /** The session, where the platform keeps it most safely. */
 export interface Secret {
@@ -44,5 +49,10 @@ export interface Device {
   copy(text: string): Promise<unknown>;
   /** Absent in a browser that has no share sheet. */
   shareText?: (text: string) => Promise<unknown>;
+  notifier: Notifier;
+  phoneCalendar: PhoneCalendar;
+  printer: Printer;
+  photos: Photos;
+  display: Display;
   chooseFile(): Promise<ChosenFile | null>;
 }

@@ -9,6 +9,11 @@ import { watchPresence } from './presence';
 import { region } from './region';
 import { defaultServer } from './serverAddress';
 import { claimCache, secret, store } from './storage';
+import { notifier } from './notifier';
+import { phoneCalendar } from './phoneCalendar';
+import { printer } from './printer';
+import { photos } from './photos';
+import { display } from './display';
 
 const canShare = Platform.OS !== 'web' || 'share' in navigator;
 
@@ -32,5 +37,10 @@ export const thisDevice: Device = {
   copy: (text) => setStringAsync(text),
   // A browser rejects when the person closes its sheet.
   shareText: canShare ? (message) => Share.share({ message }).catch(() => undefined) : undefined,
+  notifier,
+  phoneCalendar,
+  printer,
+  photos,
+  display,
   chooseFile,
 };

@@ -7,6 +7,7 @@ import { HouseholdContext, useChosenHouseholdId, useHouseholdById } from '../sta
 import { useProfile } from '../state/spaceRecords';
 import { LookProvider } from '../theme/LookProvider';
 import { HouseholdApp } from './HouseholdApp';
+import { Keepers } from './Keepers';
 
 /** The last household opened or, if there is none or it has gone, the picker. */
 export function SignedInApp(): ReactNode {
@@ -19,6 +20,7 @@ export function SignedInApp(): ReactNode {
         <AppFrame>
           <ConnectionBanner canOpenChanges={open !== null} />
           <HouseholdContext value={open}>{open ? <HouseholdApp /> : <HouseholdsPage />}</HouseholdContext>
+          <Keepers />
         </AppFrame>
       </DatesProvider>
     </LookProvider>

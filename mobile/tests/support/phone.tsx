@@ -9,6 +9,11 @@ import { Unreachable } from '../../src/api/transport';
 import type { Device } from '../../src/device/device';
 import { go } from '../../src/navigation/go';
 import { Porchlight } from '../../src/Porchlight';
+import { standInNotifier } from './standInNotifier';
+import { standInPhoneCalendar } from './standInPhoneCalendar';
+import { standInPrinter } from './standInPrinter';
+import { standInPhotos } from './standInPhotos';
+import { standInDisplay } from './standInDisplay';
 
 const script = path.join(__dirname, '../../../test/samplePulls.ts');
 const pulls = JSON.parse(
@@ -37,6 +42,11 @@ export function standInDevice(): Device & { store: MemoryStore; clock: TestClock
     watchPresence: () => () => undefined,
     region: () => ({ timeZone: 'Europe/London', uses24Hours: true, isMonthFirst: false, firstWeekday: 0 }),
     copy: async () => undefined,
+    notifier: standInNotifier(),
+    phoneCalendar: standInPhoneCalendar(),
+    printer: standInPrinter(),
+    photos: standInPhotos(),
+    display: standInDisplay(),
     chooseFile: async () => null,
   };
 }

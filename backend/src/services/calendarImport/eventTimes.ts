@@ -12,15 +12,16 @@ import { BrokenEvent } from './problems';
 import { readLength, readTime, type WrittenTime } from './values';
 
 /** `place` is null for a floating time, which takes its event's zone. */
-export type PlacedTime = WrittenTime & { place: FileZone | null };
-export type Start = WrittenTime & { place: FileZone };
+export type PlacedTime = Omit<WrittenTime, 'isUtc'> & { place: FileZone | null };
+export type Start = PlacedTime & { place: FileZone };
 
 const END_OF_TIME = Date.UTC(9999, 0, 1);
 
 export function placedTime({ value, parameters }: Property, zones: FileZones, what: string): PlacedTime {
   const time = readTime(value);
   if (!time) throw new BrokenEvent(`Its ${what} isn’t a real date.`);
-  return { ...time, place: time.isDate ? null : time.isUtc ? IN_UTC : zones.find(parameters.tzid) };
+  const { wall, isDate, isUtc } = time;
+  return { wall, isDate, place: isDate ? null : isUtc ? IN_UTC : zones.find(parameters.tzid) };
 }
 
 export function readStart(event: Component, zones: FileZones): Start {
@@ -28,7 +29,7 @@ export function readStart(event: Component, zones: FileZones): Start {
   if (!written) throw new BrokenEvent('It has no start date.');
   const start = placedTime(written, zones, 'start');
   if (start.wall >= END_OF_TIME - 2 * DAY) throw new BrokenEvent('Its start is too far in the future.');
-  return { ...start, place: start.place ?? zones.floating };
+  return { wall: start.wall, isDate: start.isDate, place: start.place ?? zones.floating };
 }
 
 const instantOf = (time: PlacedTime, start: Start): number => toInstant(time.wall, (time.place ?? start.place).zone);
@@ -104,18 +105,17 @@ export type EventTimes = Pick<CalendarEvent, 'allDay' | 'startAt' | 'endAt' | 'e
 
 export function readTimes(event: Component, start: Start, zones: FileZones): EventTimes {
   const { DTEND, DURATION, EXDATE, RDATE } = event.properties;
-  const single = {
+  // Some programs copy a series' rule and dates into each of its changed occurrences.
+  const isOverride = event.properties['RECURRENCE-ID'] !== undefined;
+  return {
     allDay: start.isDate,
     startAt: momentAt(start.wall, start.isDate, start.place.zone),
     endAt: endAfter(start, (DTEND ?? DURATION)?.[0], zones),
-  };
-  // Some programs copy a series' rule into each of its changed occurrences.
-  if (event.properties['RECURRENCE-ID']) return { ...single, rules: [], excludedDates: [], extraDates: [] };
-  return {
-    ...single,
-    rules: rulesOf(event, start),
-    excludedDates: eachValue(EXDATE).map((date) => occurrenceAt(placedTime(date, zones, 'excluded date'), start)),
-    extraDates: eachValue(RDATE)
+    rules: isOverride ? [] : rulesOf(event, start),
+    excludedDates: eachValue(isOverride ? [] : EXDATE).map((date) =>
+      occurrenceAt(placedTime(date, zones, 'excluded date'), start),
+    ),
+    extraDates: eachValue(isOverride ? [] : RDATE)
       .map((date) => extraDate(date, start, zones))
       .sort((a, b) => compareText(a.start, b.start)),
   };

@@ -22,9 +22,7 @@ function asRecord(
   marked: CalendarEvent | undefined,
 ): CalendarEvent {
   const isChosen = marked?.remindersFrom === 'person';
-  return dressedBy(feed, {
-    ...PLAIN_EVENT,
-    ...source,
+  const ours = {
     id,
     householdId: feed.householdId,
     ownerId: feed.ownerId,
@@ -34,7 +32,9 @@ function asRecord(
     isBirthday: marked?.isBirthday ?? false,
     reminders: isChosen ? marked.reminders : source.reminders,
     remindersFrom: isChosen ? 'person' : source.reminders.length > 0 ? 'source' : 'calendar',
-  });
+  } as const;
+  // Several times faster than spreading, which tells over 50,000 events.
+  return dressedBy(feed, Object.assign({}, PLAIN_EVENT, source, ours));
 }
 
 /** Makes a calendar's events match its source, writing only those that differ. Returns its updated record. */

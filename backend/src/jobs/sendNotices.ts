@@ -1,0 +1,3 @@
+import type { Backend } from '../backend';
+
+export async function sendNotices(_backend: Backend): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Backend } from '../backend';
+
+export async function sweepPhotos(_backend: Backend): Promise<void> {}

@@ -1,0 +1,4 @@
+import type { Router } from 'express';
+import type { Backend } from '../backend';
+
+export function routeNotices(_router: Router, _backend: Backend): void {}

@@ -1,0 +1,5 @@
+export type CarrierTracker = object;
+
+export function trackerAt(_url: string): CarrierTracker {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { SampleFamily } from './family';
+
+export async function addBins(_family: SampleFamily): Promise<void> {}

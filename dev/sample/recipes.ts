@@ -1,0 +1,3 @@
+import type { SampleFamily } from './family';
+
+export async function addRecipes(_family: SampleFamily): Promise<void> {}

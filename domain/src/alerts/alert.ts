@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+/** Everything that can interrupt a person. Each can be turned off. */
+export const ALERT_KINDS = [
+  'task',
+  'event',
+  'dose',
+  'bin',
+  'vaccine',
+  'message',
+  'assigned',
+  'approval',
+  'verdict',
+  'parcel',
+  'refill',
+] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+/** Where a tap leads: one of the app's pages, in a household or, with null, in whichever is open. */
+export const linkSchema = z.object({
+  householdId: z.string().nullable(),
+  page: z.string(),
+  params: z.record(z.string(), z.string()),
+});
+export type Link = z.output<typeof linkSchema>;
+
+export interface Alert {
+  kind: AlertKind;
+  title: string;
+  body: string;
+  link: Link;
+}

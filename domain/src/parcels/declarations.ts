@@ -1,0 +1,3 @@
+import type { Declarations } from '../core/action';
+
+export const parcelDeclarations: Declarations = [];

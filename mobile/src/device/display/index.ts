@@ -1,0 +1,3 @@
+import type { Display } from './port';
+
+export const display: Display = {};

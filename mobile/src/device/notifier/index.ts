@@ -1,0 +1,3 @@
+import type { Notifier } from './port';
+
+export const notifier: Notifier = { show: async () => undefined };

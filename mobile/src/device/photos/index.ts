@@ -1,0 +1,3 @@
+import type { Photos } from './port';
+
+export const photos: Photos = {};

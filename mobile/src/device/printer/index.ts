@@ -1,0 +1,3 @@
+import type { Printer } from './port';
+
+export const printer: Printer = {};

@@ -1,0 +1,5 @@
+import type { Display } from '../../src/device/display/port';
+
+export function standInDisplay(): Display {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Photos } from '../../src/device/photos/port';
+
+export function standInPhotos(): Photos {
+  return {};
+}

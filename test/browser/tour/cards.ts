@@ -1,0 +1,3 @@
+import type { Stop } from './stop';
+
+export const CARDS_STOPS: Stop[] = [];

@@ -1,0 +1,3 @@
+import type { Stop } from './stop';
+
+export const NOTES_STOPS: Stop[] = [];
