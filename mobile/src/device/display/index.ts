@@ -1,3 +1,35 @@
-import type { Display } from './port';
+import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
+import type { Display, ScreenHold } from './port';
 
-export const display: Display = {};
+type Undo = () => Promise<void>;
+
+/** Steps run in turn, so that a hold which starts as another ends can't take the other's setting for the usual one. */
+function holding(start: () => Promise<Undo>): ScreenHold {
+  let latest: Promise<unknown> = Promise.resolve();
+  // A browser on plain HTTP, or a phone saving its battery, refuses. The page is still of use.
+  const inTurn = (step: () => unknown): void => void (latest = latest.then(step).catch(() => undefined));
+  return () => {
+    let undo: Undo | undefined;
+    inTurn(async () => (undo = await start()));
+    return () => inTurn(() => undo?.());
+  };
+}
+
+async function stayAwake(): Promise<Undo> {
+  await activateKeepAwakeAsync();
+  return () => deactivateKeepAwake();
+}
+
+async function turnUp(): Promise<Undo> {
+  const usual = await getBrightnessAsync();
+  await setBrightnessAsync(1);
+  // Android overrides the window's brightness, and iOS moves the phone's own slider.
+  return Platform.OS === 'android' ? restoreSystemBrightnessAsync : () => setBrightnessAsync(usual);
+}
+
+export const display: Display = {
+  keepAwake: holding(stayAwake),
+  brighten: Platform.OS === 'web' ? undefined : holding(turnUp),
+};
