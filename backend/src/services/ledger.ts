@@ -1,8 +1,10 @@
+import type { Change } from '@porchlight/domain/core/draft';
 import { households, members } from '@porchlight/domain/households/household';
 import { isoInstant } from '@porchlight/domain/time/moments';
-import type { Surroundings } from '../backend';
 import { OneOf, type Reader, type Transaction } from '../models/storage';
 import { spaces, tableOf } from '../models/tables';
+import { deliverPending, stageNotices, type NoticeWorld } from './notices/pending';
+import { outlivedBy, withdrawNotices } from './notices/withdrawal';
 import type { SpaceRef } from './spaces';
 import { stageChanges } from './staging';
 import { Write } from './write';
@@ -13,27 +15,44 @@ export type SpacesToLock = readonly SpaceRef[] | ((reader: Reader) => Promise<re
 /** The one path by which records change: for requests, jobs and imports alike. */
 export class Ledger {
   private readonly lastInLine = new Map<string, Promise<unknown>>();
+  private noticeWork: Promise<void> = Promise.resolve();
 
-  constructor(private readonly world: Pick<Surroundings, 'storage' | 'clock'>) {}
+  constructor(private readonly world: NoticeWorld) {}
 
   /** Locks spaces, lets `work` fill their drafts, commits, and then tells the devices. `work` must not use the network. */
   async write<Result>(wanted: SpacesToLock, work: (write: Write) => Promise<Result> | Result): Promise<Result> {
     const { storage } = this.world;
     const refs = typeof wanted === 'function' ? await wanted(storage) : wanted;
-    let finished: { write: Write; result: Result } | undefined;
+    let finished: { write: Write; result: Result; changes: Change[]; hasNotices: boolean } | undefined;
     await this.inTurn(refs, () =>
       storage.transaction(async (transaction) => {
         const write = await this.lock(transaction, refs);
         const needed = typeof wanted === 'function' ? await wanted(transaction) : [];
         if (needed.some(({ id }) => !refs.some((ref) => ref.id === id))) return [];
-        finished = { write, result: await work(write) };
-        for (const space of write.spaces.values()) stageChanges(write, space);
+        const result = await work(write);
+        const changes = [...write.spaces.values()].flatMap((space) => stageChanges(write, space));
+        finished = { write, result, changes, hasNotices: stageNotices(write) };
         return write.edits;
       }),
     );
     if (!finished) return this.write(wanted, work);
     storage.publish(finished.write.signals);
+    if (finished.hasNotices) this.afterwards(() => deliverPending(this.world));
+    for (const outlived of outlivedBy(finished.changes))
+      this.afterwards(() => withdrawNotices(storage, this, outlived));
     return finished.result;
+  }
+
+  /** Resolves once the notices that follow from the writes so far have been dealt with. */
+  settled(): Promise<void> {
+    return this.noticeWork;
+  }
+
+  /** In order, and without keeping the write's answer waiting. */
+  private afterwards(work: () => Promise<void>): void {
+    this.noticeWork = this.noticeWork
+      .then(work)
+      .catch((fault: unknown) => this.world.log.error({ fault }, 'Notices were left for later'));
   }
 
   private async lock(transaction: Transaction, refs: readonly SpaceRef[]): Promise<Write> {

@@ -73,9 +73,9 @@ function signalsFor(space: OpenSpace, changes: readonly Change[]): Signal[] {
 }
 
 /** Turns a space's draft into edits under its next version, and into the events that will follow the commit. */
-export function stageChanges({ edits, signals, now }: Write, space: OpenSpace): void {
+export function stageChanges({ edits, signals, now }: Write, space: OpenSpace): Change[] {
   const changes = space.draft.changes();
-  if (changes.length === 0) return;
+  if (changes.length === 0) return changes;
   const { id, head } = space;
   const version = (head?.version ?? 0) + 1;
   edits.push(
@@ -88,4 +88,5 @@ export function stageChanges({ edits, signals, now }: Write, space: OpenSpace): 
   );
   if (head) edits.push(add(pastVersions, { spaceId: id, version: head.version, stamp: head.stamp, endedAt: now }));
   signals.push(...signalsFor(space, changes));
+  return changes;
 }

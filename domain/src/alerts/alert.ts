@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ModuleName } from '../core/modules';
 
 /** Everything that can interrupt a person. Each can be turned off. */
 export const ALERT_KINDS = [
@@ -15,6 +16,20 @@ export const ALERT_KINDS = [
   'refill',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export const MODULE_OF_ALERT: Record<AlertKind, ModuleName> = {
+  task: 'tasks',
+  event: 'calendar',
+  dose: 'medication',
+  bin: 'bins',
+  vaccine: 'pets',
+  message: 'chat',
+  assigned: 'tasks',
+  approval: 'tasks',
+  verdict: 'tasks',
+  parcel: 'parcels',
+  refill: 'medication',
+};
 
 /** Where a tap leads: one of the app's pages, in a household or, with null, in whichever is open. */
 export const linkSchema = z.object({

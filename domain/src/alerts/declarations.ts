@@ -1,3 +1,4 @@
 import type { Declarations } from '../core/action';
+import { noticeActions, notices } from './notice';
 
-export const noticeDeclarations: Declarations = [];
+export const noticeDeclarations: Declarations = [[notices, noticeActions]];

@@ -1,9 +1,23 @@
 import type { Section } from '../../navigation/section';
+import { AlertSettingsPage } from './AlertSettingsPage';
 import { HomePage } from './HomePage';
+import { HomeTilesPage } from './HomeTilesPage';
+
+declare module '../../navigation/section' {
+  interface RouteParams {
+    HomeTiles: undefined;
+    AlertSettings: undefined;
+  }
+}
 
 export const homeSection: Section = {
   module: null,
   title: 'Home',
   icon: 'home',
-  pages: [{ name: 'Home', path: '', page: () => HomePage }],
+  pages: [
+    { name: 'Home', path: '', page: () => HomePage },
+    // Above the tabs, so that Back returns to Settings or to Home, whichever led here.
+    { name: 'HomeTiles', path: 'home-tiles', page: () => HomeTilesPage, coversTabs: true },
+    { name: 'AlertSettings', path: 'notifications', page: () => AlertSettingsPage, coversTabs: true },
+  ],
 };

@@ -1,5 +1,7 @@
-import type { ModuleName } from '@porchlight/domain/core/modules';
+import { unique } from '@porchlight/domain/core/lists';
+import { mayOpen, type Actor, type ModuleName } from '@porchlight/domain/core/modules';
 import type { ComponentType } from 'react';
+import type { IconName } from '../../components/Icon';
 import { NextEventsTile } from '../calendar/NextEventsTile';
 import { TodaysTasksTile } from '../tasks/TodaysTasksTile';
 import { BinDutyTile } from '../bins/BinDutyTile';
@@ -10,6 +12,7 @@ export interface HomeTile {
   /** Its id too: a module has one tile at most. */
   module: ModuleName;
   title: string;
+  icon: IconName;
   Tile: ComponentType;
   /** Two small tiles that come together share a row. */
   isSmall?: boolean;
@@ -17,9 +20,15 @@ export interface HomeTile {
 
 /** In their default order. */
 export const HOME_TILES: readonly HomeTile[] = [
-  { module: 'tasks', title: 'Today’s tasks', Tile: TodaysTasksTile },
-  { module: 'calendar', title: 'Next up', Tile: NextEventsTile },
-  { module: 'bins', title: 'Bin duty', Tile: BinDutyTile, isSmall: true },
-  { module: 'parcels', title: 'Parcels', Tile: ParcelsTile, isSmall: true },
-  { module: 'medication', title: 'Medication due', Tile: DosesDueTile },
+  { module: 'tasks', title: 'Today’s tasks', icon: 'checkbox', Tile: TodaysTasksTile },
+  { module: 'calendar', title: 'Next up', icon: 'calendar', Tile: NextEventsTile },
+  { module: 'bins', title: 'Bin duty', icon: 'trash', Tile: BinDutyTile, isSmall: true },
+  { module: 'parcels', title: 'Parcels', icon: 'cube', Tile: ParcelsTile, isSmall: true },
+  { module: 'medication', title: 'Medication due', icon: 'medkit', Tile: DosesDueTile },
 ];
+
+/** The tiles that this person may see, hidden ones too, in their order. */
+export function arrangeTiles(order: readonly ModuleName[], me: Actor): HomeTile[] {
+  const placed = order.flatMap((module) => HOME_TILES.filter((tile) => tile.module === module));
+  return unique([...placed, ...HOME_TILES]).filter((tile) => mayOpen(me, tile.module));
+}
