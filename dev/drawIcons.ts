@@ -8,6 +8,8 @@ const ICONS: [file: string, size: number, radius: number | null, share: number][
   ['assets/icon.png', 1024, 0, 1],
   ['assets/adaptive-icon.png', 1024, null, 0.625],
   ['assets/logo.png', 384, 24, 1],
+  ['web/icon-192.png', 192, 24, 1],
+  ['web/icon-512.png', 512, 0, 0.875],
 ];
 
 for (const [file, size, radius, share] of ICONS) {

@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { constants } from 'node:zlib';
 import { notFound } from '@porchlight/domain/core/refusal';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import type { Backend, Surroundings } from './backend';
+import { httpServerFor } from './httpServer';
 import { answerFailures } from './middleware/failures';
 import { neverCached, safetyHeaders } from './middleware/headers';
 import { signedInOnly } from './middleware/signedIn';
@@ -62,8 +63,7 @@ export interface Api {
 
 export function buildApi(surroundings: Surroundings): Api {
   const backend: Backend = { ...surroundings, ledger: new Ledger(surroundings) };
-  // Longer than a proxy keeps an idle connection, so that it never sends a request down one that we are closing.
-  const server = createServer({ keepAliveTimeout: 125_000 }, buildRoutes(backend));
+  const server = httpServerFor(buildRoutes(backend));
   const closeSockets = serveSockets(server, backend);
   return {
     backend,

@@ -9,7 +9,10 @@ const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 interface Fixtures {
   server: TestServer;
   family: Awaited<ReturnType<TestServer['family']>>;
-  /** A separate browser, on the server's clock. With a user, it is signed in and at Home. Any console error fails the test. */
+  /**
+   * A separate browser, on the server's clock. With a user, it is signed in and at Home.
+   * A console error, or a request to another host, fails the test.
+   */
   device(user?: ApiUser, options?: BrowserContextOptions): Promise<Page>;
   /** Moves the server's clock and every device's. */
   passTime(span: number): Promise<void>;
@@ -27,7 +30,19 @@ export const test = base.extend<Fixtures>({
   device: async ({ browser, server, pages }, provide) => {
     const errors: string[] = [];
     await provide(async (user, options) => {
-      const context = await browser.newContext({ ...PHONE_IN_LONDON, baseURL: server.origin, ...options });
+      const context = await browser.newContext({
+        ...PHONE_IN_LONDON,
+        baseURL: server.origin,
+        serviceWorkers: 'block',
+        ...options,
+      });
+      context.on(
+        'request',
+        (request) =>
+          /^http/.test(request.url()) &&
+          !request.url().startsWith(server.origin) &&
+          errors.push(`Requested ${request.url()}`),
+      );
       context.on('weberror', (error) => errors.push(String(error.error().stack)));
       context.on(
         'console',

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { entryOf } from '@porchlight/domain/core/lists';
 import pg, { type Pool, type PoolClient } from 'pg';
 import { openBus } from './bus';
@@ -13,6 +14,13 @@ function rethrow(error: unknown): never {
     throw new StorageDown('The database did not answer.', { cause: error });
   }
   throw error.code === '23505' ? new KeyTaken() : error;
+}
+
+/** pg corks its socket around each statement. Uncorking a tick later sends those asked for together as one packet. */
+class GatheringSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
 }
 
 const preparedNames = new Map<string, string>();
@@ -34,7 +42,13 @@ function readerOn(connection: Pool | PoolClient): Transaction {
 export async function openPostgres(databaseUrl: string): Promise<Storage> {
   const bus = await openBus(connectionTo(databaseUrl));
   // Pipelined, so that statements asked for together share one round trip.
-  const pool = new pg.Pool({ ...connectionTo(databaseUrl), max: 12, idleTimeoutMillis: 300_000, pipeline: true });
+  const pool = new pg.Pool({
+    ...connectionTo(databaseUrl),
+    max: 12,
+    idleTimeoutMillis: 300_000,
+    pipeline: true,
+    stream: () => new GatheringSocket(),
+  });
   // A broken connection fails its own queries, which is where it is dealt with.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
 

@@ -5,7 +5,7 @@ import * as field from '@porchlight/domain/core/fields';
 import { parseInput } from '@porchlight/domain/core/refusal';
 import { endpointOf, spacePath } from '@porchlight/domain/protocol';
 import { actionsOf, COLLECTIONS } from '@porchlight/domain/registry';
-import type { Router } from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 import type { Backend } from '../backend';
 import { recordsOf } from '../models/tables';
@@ -18,23 +18,26 @@ const LIST_SIZE = 2000;
 const listQuery = z.object({ after: field.id.optional() });
 const pullQuery = z.object({ since: z.string('Give one cursor.').default('') });
 
-function routeCollection(router: Router, backend: Backend, collection: Collection): void {
+/** Each has a router of its own, so that a request is tried against a few routes and not all of them. */
+function routeCollection(parent: Router, backend: Backend, collection: Collection): void {
+  const list = `${spacePath(collection.space, ':householdId')}/${collection.name}`;
+  const router = Router({ mergeParams: true });
+  parent.use(list, router);
   for (const action of actionsOf(collection)) {
     const { method, path } = endpointOf(action, ':householdId', ':id');
-    router[method](path, async (request, response) => {
+    router[method](path.slice(list.length), async (request, response) => {
       const record = await runCommand(backend, commandFrom(request, action));
       response.status(action.name === 'create' ? 201 : 200).json({ record });
     });
   }
-  const list = `${spacePath(collection.space, ':householdId')}/${collection.name}`;
   const { module } = collection;
-  router.get(list, async (request, response) => {
+  router.get('/', async (request, response) => {
     const page = await visiting(backend, { ...askerOf(request), module }, (visit) =>
       readPage(visit, collection, parseInput(listQuery, request.query).after, LIST_SIZE),
     );
     response.json(page);
   });
-  router.get(`${list}/:id`, async (request, response) => {
+  router.get('/:id', async (request, response) => {
     const record = await visiting(backend, { ...askerOf(request), module }, ({ reader, space, actor }) =>
       mustFind({ actor, draft: new Draft(recordsOf(reader, space.id)) }, collection, recordIdOf(request)),
     );

@@ -1,0 +1,28 @@
+services:
+  porchlight:
+    build: .
+    restart: unless-stopped
+    env_file: .env
+    environment:
+      DATABASE_URL: postgres://porchlight@database/porchlight
+      PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
+    ports: ['4000:4000']
+    volumes: ['photos:/photos']
+    depends_on:
+      database: { condition: service_healthy }
+
+  database:
+    image: postgres:17
+    restart: unless-stopped
+    environment:
+      POSTGRES_USER: porchlight
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
+    volumes: ['database:/var/lib/postgresql/data']
+    healthcheck:
+      test: pg_isready --host 127.0.0.1 --username porchlight
+      interval: 2s
+      retries: 30
+
+volumes:
+  photos:
+  database:
