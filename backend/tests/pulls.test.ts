@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { tasks, type Task } from '@porchlight/domain/tasks/task';
 import { DAY } from '@porchlight/domain/time/zones';
 import type { ApiUser } from '../../dev/apiUser';
+import { START } from '../../test/support/clock';
 import { serverPerFile } from '../../test/support/serverPerFile';
 import { tidyUp } from '../src/jobs/tidyUp';
 import { receipts } from '../src/models/tables';
@@ -37,6 +38,7 @@ it('starts with everything, and then gives only what changed', async () => {
     reset: false,
     more: false,
     cursor: expect.any(String),
+    now: START,
   });
   expect(await pull(admin, second)).toEqual({ ...second, changed: {}, removed: {} });
 });

@@ -49,8 +49,8 @@ export async function releaseMember(draft: Draft, userId: string): Promise<void>
   for (const collection of collectionsIn('household')) {
     if (!collection.privateTo && !collection.withoutMember) continue;
     for (const row of await draft.where(collection, {})) {
-      const released = collection.withoutMember?.(row, userId) ?? row;
-      if (collection.privateTo?.(row) === userId) await removeWithChildren(draft, collection, row);
+      const released = collection.withoutMember ? collection.withoutMember(row, userId) : row;
+      if (!released || collection.privateTo?.(row) === userId) await removeWithChildren(draft, collection, row);
       else if (released !== row) draft.put(collection, released);
     }
   }

@@ -16,6 +16,8 @@ export const changesReply = z.object({
   cursor: z.string(),
   more: z.boolean(),
   reset: z.boolean(),
+  /** The server's time. */
+  now: z.iso.datetime().optional(),
 });
 export type ChangesPage = z.output<typeof changesReply>;
 

@@ -5,7 +5,12 @@ import * as field from '@porchlight/domain/core/fields';
 import { parseInput } from '@porchlight/domain/core/refusal';
 import { endpointOf, spacePath } from '@porchlight/domain/protocol';
 import { actionsOf, COLLECTIONS } from '@porchlight/domain/registry';
+<<<<<<< ours
 import { Router } from 'express';
+=======
+import { isoInstant } from '@porchlight/domain/time/moments';
+import type { Router } from 'express';
+>>>>>>> theirs
 import { z } from 'zod';
 import type { Backend } from '../backend';
 import { recordsOf } from '../models/tables';
@@ -48,9 +53,10 @@ function routeCollection(parent: Router, backend: Backend, collection: Collectio
 /** Pulls, and the routes that follow from each collection's declaration. */
 export function routeRecords(router: Router, backend: Backend): void {
   router.get([`${HOUSEHOLD}/changes`, '/me/changes'], async (request, response) => {
-    response.json(
-      await visiting(backend, askerOf(request), (visit) => pull(visit, parseInput(pullQuery, request.query).since)),
+    const page = await visiting(backend, askerOf(request), (visit) =>
+      pull(visit, parseInput(pullQuery, request.query).since),
     );
+    response.json({ ...page, now: isoInstant(backend.clock.now()) });
   });
   for (const collection of COLLECTIONS) if (!collection.isRoot) routeCollection(router, backend, collection);
 }

@@ -34,8 +34,8 @@ export interface Collection<R extends Row = Row> {
   author?(row: R): string;
   /** Ids that were merged into a record, and still lead to it. */
   aliases?(row: R): readonly string[];
-  /** A shared record as it should be once someone has left, or the same object if that changes nothing. */
-  withoutMember?(row: R, userId: string): R;
+  /** A shared record once someone has left: the same object if that changes nothing, or null if it goes. */
+  withoutMember?(row: R, userId: string): R | null;
 }
 
 export const inHousehold = { id: field.id, householdId: field.id };

@@ -16,6 +16,7 @@ import { Spaces } from './spaces';
 import { within } from './stored';
 import { labelOf } from './typedText';
 
+export const CACHE_KEYS = 'cache/';
 export const OUTBOX_KEYS = 'outbox/';
 const MOST_TOUCHES_NOTED = 200;
 
@@ -62,6 +63,7 @@ export class SyncEngine {
   private loop: Promise<void> | null = null;
   private isRunning = false;
   private failures = 0;
+  private serverIsAheadBy = 0;
   private cancelRetry: (() => void) | null = null;
 
   constructor(private readonly options: EngineOptions) {
@@ -70,7 +72,7 @@ export class SyncEngine {
     this.outbox = new Outbox(within(store, OUTBOX_KEYS));
     this.spaces = new Spaces({
       ...options,
-      store: within(store, 'cache/'),
+      store: within(store, CACHE_KEYS),
       outbox: this.outbox,
       onNeedsPull: (id) => this.markStale(id),
     });
@@ -124,6 +126,11 @@ export class SyncEngine {
     return new Promise((resolve) => this.markStale(spaceId, resolve));
   }
 
+  /** The server's time as the last pull told it, so that a wrong clock here neither closes a poll nor holds a lock. */
+  serverNow(): number {
+    return this.options.clock.now() + this.serverIsAheadBy;
+  }
+
   async idle(): Promise<void> {
     while (this.loop) await this.loop;
   }
@@ -163,7 +170,7 @@ export class SyncEngine {
       key: newKey(),
       recordId,
       input: JSON.parse(JSON.stringify(given)) as unknown,
-      at: isoInstant(clock.now()),
+      at: isoInstant(this.serverNow()),
     };
     let stored = Promise.resolve(true);
     const result = await replica.perform({ ...change, action }, change.at, ({ record, changes }) => {
@@ -280,6 +287,7 @@ export class SyncEngine {
       pages.push(page);
     } while (page.more && cache.isWhole);
     if (!this.isRunning) return;
+    if (page.now) this.serverIsAheadBy = Date.parse(page.now) - this.options.clock.now();
 
     await replica.absorb(since, pages, page.more ? [] : answered.map((entry) => entry.key));
     const isOwn = replica === this.spaces.own;

@@ -7,7 +7,7 @@ import type { Spaces } from './spaces';
 import { typedText } from './typedText';
 
 /** Statuses that say this change can never succeed. */
-const FINAL = [400, 403, 404, 409, 413, 422];
+export const FINAL = [400, 403, 404, 409, 413, 422];
 const TRIES_BEFORE_PARKING = 4;
 const REPLY_FIELDS = ['record', 'user', 'household'];
 

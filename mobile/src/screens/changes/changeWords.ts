@@ -10,6 +10,12 @@ const VERBS: Record<string, string> = {
   create: 'add',
   'edit-occurrence': 'edit',
   'cancel-occurrence': 'delete',
+  react: 'react to',
+  vote: 'vote in',
+  lock: 'open',
+  unlock: 'close',
+  'put-item': 'edit',
+  'remove-item': 'edit',
 };
 
 /** "Add task “Book the vet”" */
@@ -19,6 +25,10 @@ export function changeInWords({ action, collection, label }: OutboxEntry): strin
 }
 
 export function announceRefusal(entry: OutboxEntry, reason: string): void {
-  const review = typedText(entry.input).length > 0 ? { label: 'Review', onPress: () => go('Changes') } : undefined;
+  // Losing the race for a note's lock undoes nothing, and its page says who won.
+  if (entry.action === 'lock') return;
+  // Notes offers to save refused text as a copy.
+  const page = entry.collection === 'notes' ? 'Notes' : 'Changes';
+  const review = typedText(entry.input).length > 0 ? { label: 'Review', onPress: () => go(page) } : undefined;
   warn(`${entry.label ? `Your change to “${entry.label}”` : 'A change'} was undone. ${reason}`, review);
 }
