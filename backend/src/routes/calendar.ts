@@ -4,6 +4,7 @@ import type { Backend } from '../backend';
 import { byPerson, throttle } from '../middleware/throttle';
 import { addFeed, importFile, refreshFeed } from '../services/calendarImport/feeds';
 import { tooLarge } from '../services/calendarImport/problems';
+import { takeSnapshot } from '../services/calendarImport/snapshots';
 import { listOccurrences } from '../services/occurrences';
 import { askerOf, HOUSEHOLD, recordIdOf } from './requests';
 
@@ -15,6 +16,7 @@ const calendarFile: RequestHandler = (request, response, next) =>
 export function routeCalendar(router: Router, backend: Backend): void {
   const feeds = `${HOUSEHOLD}/calendar-feeds`;
   const importing = throttle(backend, { limit: 120, minutes: 15, by: byPerson });
+  const filling = throttle(backend, { limit: 600, minutes: 15, by: byPerson });
 
   router.get(`${HOUSEHOLD}/occurrences`, async (request, response) => {
     const { userId, space } = askerOf(request);
@@ -29,5 +31,8 @@ export function routeCalendar(router: Router, backend: Backend): void {
   });
   router.post(`${feeds}/:id/refresh`, importing, async (request, response) => {
     response.json(await refreshFeed(backend, askerOf(request), recordIdOf(request), request.body));
+  });
+  router.post(`${feeds}/:id/snapshot`, filling, async (request, response) => {
+    response.json(await takeSnapshot(backend, askerOf(request), recordIdOf(request), request.body));
   });
 }

@@ -32,9 +32,11 @@ export type Skip = z.output<typeof skipSchema>;
 const feedSchema = feedFields.extend({
   ...inHousehold,
   ownerId: field.id,
-  kind: z.enum(['address', 'file']),
+  kind: z.enum(['address', 'file', 'device']),
   /** A digest of the name that the calendar gives itself, by which a file is known again. */
   sourceKey: z.string().nullable(),
+  /** For a phone's calendar, the phone that sends its events. */
+  filledBy: field.id.nullable(),
   refreshedAt: field.instant,
   eventCount: z.int(),
   summary: importSummary,

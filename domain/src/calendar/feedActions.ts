@@ -22,7 +22,7 @@ export function mustOwnFeed(feed: CalendarFeed, actor: Actor): void {
 
 const on = new ActionsOn(calendarFeeds);
 
-/** Adding and refreshing need the network, so the server's import service does those. */
+/** Adding, refreshing and a phone's snapshot need the network, so the server's import service does those. */
 export const feedActions = {
   edit: on.edit(feedChoices, async (feed, _before, { actor, draft }) => {
     mustOwnFeed(feed, actor);

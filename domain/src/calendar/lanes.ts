@@ -1,21 +1,24 @@
 import type { Day } from '../time/moments';
-import type { Occurrence } from './occurrences';
 
-export interface DayLanes {
+export interface DayLanes<Shown> {
   /** From the top. A bar is listed on its first day alone; null keeps a lane's place. */
-  bars: ({ occurrence: Occurrence; days: number } | null)[];
+  bars: ({ occurrence: Shown; days: number } | null)[];
   /** How many found no lane. */
   hidden: number;
 }
 
-/** Lays a week's occurrences out in lanes, so that one that lasts several days is one unbroken bar. */
-export function laneWeek(week: readonly Day[], byDay: Map<Day, Occurrence[]>, laneCount: number): Map<Day, DayLanes> {
+/** Lays a week's events and holidays out in lanes, so that one that lasts several days is one unbroken bar. */
+export function laneWeek<Shown>(
+  week: readonly Day[],
+  byDay: Map<Day, Shown[]>,
+  laneCount: number,
+): Map<Day, DayLanes<Shown>> {
   const freeFrom = Array.from({ length: laneCount }, () => 0);
   const lastColumn = new Map(
-    week.flatMap((day, column) => (byDay.get(day) ?? []).map((each): [Occurrence, number] => [each, column])),
+    week.flatMap((day, column) => (byDay.get(day) ?? []).map((each): [Shown, number] => [each, column])),
   );
-  const placed = new Set<Occurrence>();
-  const lanes = new Map<Day, DayLanes>();
+  const placed = new Set<Shown>();
+  const lanes = new Map<Day, DayLanes<Shown>>();
   week.forEach((day, column) => {
     const waiting = (byDay.get(day) ?? [])
       .filter((occurrence) => !placed.has(occurrence))

@@ -1,5 +1,5 @@
-import { entryOf } from '../core/lists';
-import { compareText } from '../core/text';
+import { entryOf, groupBy } from '../core/lists';
+import { compareText, fold } from '../core/text';
 import {
   addDays,
   dayOf,
@@ -125,25 +125,45 @@ function invitationKey({ event, start }: Occurrence): string {
   return `${id}\n${start}\n${id.length >= SHORTEST_UNIQUE_ID ? '' : event.title}`;
 }
 
-/** In time order, with an invitation that came in several calendars shown once: the viewer's own copy if they have one. */
-export function inShowingOrder(all: readonly Occurrence[], viewerId: string): Occurrence[] {
-  const rank = ({ event }: Occurrence): string => `${event.ownerId === viewerId ? 0 : 1}${event.feedId}`;
-  const shown = new Map<string, Occurrence>();
-  for (const occurrence of all) {
-    if (occurrence.event.feedId === null) continue;
-    const key = invitationKey(occurrence);
-    const rival = shown.get(key);
-    if (!rival || rank(occurrence) < rank(rival)) shown.set(key, occurrence);
+/** A phone tells us no UID, so its copy of an event is known by title and start. */
+export function likenessOf(title: string, start: Moment): string {
+  return `${start}\n${fold(title)}`;
+}
+
+const isFromPhone = ({ event }: Occurrence): boolean => event.source === 'device';
+
+/** Of the imported occurrences that share a key, keeps one calendar's: the viewer's own first, and a phone's last. */
+function withoutCopies(
+  all: readonly Occurrence[],
+  viewerId: string,
+  keyOf: (occurrence: Occurrence) => string,
+  areCopies: (a: Occurrence, b: Occurrence) => boolean = () => true,
+): Occurrence[] {
+  const rank = (each: Occurrence): string =>
+    `${each.event.ownerId === viewerId ? 0 : 1}${isFromPhone(each) ? 1 : 0}${each.event.feedId}`;
+  const imported = all.filter(({ event }) => event.feedId !== null);
+  const copies = new Set<Occurrence>();
+  for (const group of groupBy(imported, keyOf).values()) {
+    const shown = group.reduce((best, each) => (rank(each) < rank(best) ? each : best));
+    for (const each of group) if (each.event.feedId !== shown.event.feedId && areCopies(each, shown)) copies.add(each);
   }
-  return all
-    .filter((each) => each.event.feedId === null || shown.get(invitationKey(each))?.event.feedId === each.event.feedId)
-    .sort(
-      (a, b) =>
-        a.startsAt - b.startsAt ||
-        b.endsAt - a.endsAt ||
-        compareText(a.event.title, b.event.title) ||
-        compareText(a.event.id, b.event.id),
-    );
+  return all.filter((each) => !copies.has(each));
+}
+
+/** In time order, with an event that came in several calendars shown once. */
+export function inShowingOrder(all: readonly Occurrence[], viewerId: string): Occurrence[] {
+  let shown = withoutCopies(all, viewerId, invitationKey);
+  if (shown.some(isFromPhone)) {
+    const likeness = ({ event, start }: Occurrence): string => likenessOf(event.title, start);
+    shown = withoutCopies(shown, viewerId, likeness, (a, b) => isFromPhone(a) || isFromPhone(b));
+  }
+  return shown.sort(
+    (a, b) =>
+      a.startsAt - b.startsAt ||
+      b.endsAt - a.endsAt ||
+      compareText(a.event.title, b.event.title) ||
+      compareText(a.event.id, b.event.id),
+  );
 }
 
 export function occurrencesIn(all: readonly CalendarEvent[], window: TimeWindow, viewerId: string): Occurrence[] {

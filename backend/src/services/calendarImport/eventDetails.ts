@@ -11,7 +11,11 @@ import { readLength, readTime } from './values';
 
 export const oneLine = (text: string, max: number): string => shorten(text.replace(/[\r\n\t]+/g, ' '), max);
 
-export const titleOf = (event: Component): string => oneLine(valueOf(event, 'SUMMARY'), LIMITS.name) || '(No title)';
+export const tidyTitle = (text: string): string => oneLine(text, LIMITS.name) || '(No title)';
+
+export const tidyLocation = (text: string): string | null => oneLine(text.replace(/,?\n+/g, ', '), 500) || null;
+
+export const titleOf = (event: Component): string => tidyTitle(valueOf(event, 'SUMMARY'));
 
 /** The standard has a class that we don't know treated as private. */
 export function isPrivate(event: Component): boolean {
@@ -47,8 +51,8 @@ const htmlAsText = compile({
   ],
 });
 
-function notesOf(event: Component): string | null {
-  const written = shorten(valueOf(event, 'DESCRIPTION'), LIMITS.notes * 8);
+export function tidyNotes(description: string): string | null {
+  const written = shorten(description, LIMITS.notes * 8);
   const text = HTML_TAG.test(written)
     ? htmlAsText(written)
         .replace(/\n{3,}/g, '\n\n')
@@ -79,8 +83,8 @@ export function readDetails(event: Component, times: EventTimes, start: Start): 
     .filter((minutes) => minutes >= 0 && minutes <= LIMITS.reminderMinutes);
   return {
     title: titleOf(event),
-    location: oneLine(valueOf(event, 'LOCATION').replace(/,?\n+/g, ', '), 500) || null,
-    notes: notesOf(event),
+    location: tidyLocation(valueOf(event, 'LOCATION')),
+    notes: tidyNotes(valueOf(event, 'DESCRIPTION')),
     reminders: unique(reminders)
       .sort((a, b) => a - b)
       .slice(0, LIMITS.reminders),

@@ -32,6 +32,15 @@ export type SourceEvent = EventDetails &
     part: string;
   };
 
+export const ONE_OFF: Omit<SeriesFields, 'timeZone'> = {
+  rrule: null,
+  excludedDates: [],
+  extraDates: [],
+  definedZone: null,
+  repeatsFrom: null,
+  repeatsBefore: null,
+};
+
 function single({ uid, start, times, details }: Entry, recurrenceId: Moment | null): SourceEvent {
   return {
     externalId: uid,
@@ -41,12 +50,7 @@ function single({ uid, start, times, details }: Entry, recurrenceId: Moment | nu
     startAt: times.startAt,
     endAt: times.endAt,
     timeZone: start.place.timeZone,
-    rrule: null,
-    excludedDates: [],
-    extraDates: [],
-    definedZone: null,
-    repeatsFrom: null,
-    repeatsBefore: null,
+    ...ONE_OFF,
     ...details,
   };
 }

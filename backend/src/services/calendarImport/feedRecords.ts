@@ -36,6 +36,7 @@ export async function newFeed(
     visibility: 'personal',
     defaultReminder: null,
     sourceKey: kind === 'file' ? sourceKeyOf(source) : null,
+    filledBy: null,
     refreshedAt: write.now,
     eventCount: 0,
     summary: { added: 0, updated: 0, removed: 0, unchanged: 0, skipped: 0 },

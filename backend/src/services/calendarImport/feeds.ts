@@ -32,6 +32,7 @@ const hasNoAddress = refusal(
   'feed_has_no_address',
   'That calendar has no address to refresh from. Import its file again.',
 );
+const comesFromAPhone = refusal(409, 'feed_from_phone', 'That calendar comes from a phone, which keeps it up to date.');
 const addressInUse = refusal(409, 'feed_address_in_use', 'Another of your calendars already has that address.');
 
 const addRequest = feedChoices.extend({ url: feedAddress });
@@ -54,14 +55,14 @@ function prepare<Found>(
   });
 }
 
-async function ownFeed(context: Pick<RuleContext, 'actor' | 'draft'>, id: string | null): Promise<CalendarFeed> {
+export async function ownFeed(context: Pick<RuleContext, 'actor' | 'draft'>, id: string | null): Promise<CalendarFeed> {
   const feed = await mustFind(context, calendarFeeds, id);
   mustOwnFeed(feed, context.actor);
   return feed;
 }
 
 /** The asker's own space is locked too, since their number of calendars is counted across households. */
-function underLock<Result>(
+export function underLock<Result>(
   { ledger }: Backend,
   { userId, space }: Asker,
   work: (write: Write, context: Omit<RuleContext, 'newId'>) => Promise<Result>,
@@ -86,7 +87,7 @@ async function download({ fetchFeed }: Backend, url: string, hints: ReadingHints
   return readCalendar(await fetchFeed(url), { ...hints, owner: ownerNamedIn(url) });
 }
 
-const replyWith = (record: CalendarFeed): ImportReply => ({ record, summary: record.summary });
+export const replyWith = (record: CalendarFeed): ImportReply => ({ record, summary: record.summary });
 
 /** The answer when a newer fetch has already been stored. */
 function overtaken(record: CalendarFeed): ImportReply {
@@ -123,7 +124,7 @@ export async function refreshFeed(
   const [hints, { url, isNew }] = await prepare(backend, asker, async ({ reader, actor }) => {
     const feed = await ownFeed({ actor, draft: new Draft(recordsOf(reader, asker.space.id)) }, id);
     const [stored] = await reader.find(feedAddresses, { feedId: feed.id });
-    if (!stored) throw hasNoAddress();
+    if (!stored) throw feed.kind === 'device' ? comesFromAPhone() : hasNoAddress();
     const address = tidyAddress(parseInput(refreshRequest, body).url ?? stored.url);
     return { url: address, isNew: address !== stored.url };
   });
@@ -162,6 +163,7 @@ export async function importFile(backend: Backend, asker: Asker, bytes: Buffer, 
   return underLock(backend, asker, async (write, context) => {
     const earlier =
       id === undefined ? await earlierImportOf(context.draft, asker.userId, source) : await ownFeed(context, id);
+    if (earlier?.kind === 'device') throw comesFromAPhone();
     const feed = earlier ?? (await newFeed(write, asker, 'file', source));
     return replyWith(await reconcile(context.draft, { ...feed, ...choices, refreshedAt: write.now }, source));
   });

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import type { CalendarEvent } from '@porchlight/domain/calendar/event';
 import { LIMITS } from '@porchlight/domain/core/limits';
 import { entryOf } from '@porchlight/domain/core/lists';
 import { Pacer } from '../pacing';
@@ -21,6 +22,8 @@ export interface SourceCalendar {
   name: string | null;
   events: SourceEvent[];
   skipped: SkippedEvent[];
+  /** For a part of a calendar: whether a stored event is in that part, and so has gone if it isn't listed. */
+  covers?(event: CalendarEvent): boolean;
 }
 
 export interface ReadingHints {

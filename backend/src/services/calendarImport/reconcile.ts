@@ -27,7 +27,7 @@ function asRecord(
     householdId: feed.householdId,
     ownerId: feed.ownerId,
     feedId: feed.id,
-    source: 'google',
+    source: feed.kind === 'device' ? 'device' : 'google',
     seriesId: part === '' ? null : derivedId(feed.id, source.externalId, ''),
     isBirthday: marked?.isBirthday ?? false,
     reminders: isChosen ? marked.reminders : source.reminders,
@@ -50,7 +50,7 @@ export async function reconcile(draft: Draft, feed: CalendarFeed, source: Source
   const kept: CalendarEvent[] = [];
   for (const event of stored.values()) {
     if (incoming.has(event.id)) continue;
-    if (brokenUids.has(event.externalId) || brokenTitles.has(event.title)) {
+    if (source.covers?.(event) === false || brokenUids.has(event.externalId) || brokenTitles.has(event.title)) {
       kept.push(event);
     } else {
       draft.remove(events, event);

@@ -9,9 +9,10 @@ import { Row } from '../../components/Row';
 import { go } from '../../navigation/go';
 import { useRecords } from '../../state/records';
 import { useLook } from '../../theme/look';
+import { HolidaySetting } from './HolidaySetting';
 
 export function CalendarSettingsPage(): ReactNode {
-  const feeds = useRecords(calendarFeeds);
+  const feeds = useRecords(calendarFeeds).filter((feed) => feed.kind !== 'device');
   const failing = feeds.filter((feed) => feed.problem).length;
   const state = feeds.length === 0 ? 'It stays up to date by itself' : counted(feeds.length, 'calendar');
   return (
@@ -24,6 +25,7 @@ export function CalendarSettingsPage(): ReactNode {
           onPress={() => go('ImportedCalendars')}
         />
       </Rows>
+      <HolidaySetting />
     </Page>
   );
 }

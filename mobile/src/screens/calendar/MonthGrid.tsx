@@ -1,6 +1,8 @@
+import type { Holiday } from '@porchlight/domain/calendar/holidays';
 import { laneWeek, type DayLanes } from '@porchlight/domain/calendar/lanes';
 import type { Occurrence } from '@porchlight/domain/calendar/occurrences';
 import { counted } from '@porchlight/domain/core/text';
+import type { MemberMood } from '@porchlight/domain/mood/mood';
 import type { Day } from '@porchlight/domain/time/moments';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +15,8 @@ import { requiredContext } from '../../state/requiredContext';
 import { themed, useLook } from '../../theme/look';
 import { radius, space } from '../../theme/scale';
 import { useIsWide } from '../../theme/useIsWide';
+import { Faces } from '../mood/Face';
+import { moodsInWords } from '../mood/moodWords';
 import { DayNumber } from './DayNumber';
 import { daysFrom } from './useOccurrences';
 
@@ -21,11 +25,15 @@ interface Props {
   /** The whole weeks that the month touches. */
   days: Day[];
   byDay: Map<Day, Occurrence[]>;
+  holidays: Map<Day, Holiday[]>;
+  moods: Map<Day, MemberMood[]>;
   onChoose(day: Day): void;
 }
 
+type Lanes = Map<Day, DayLanes<Occurrence | Holiday>>;
+
 // The library redraws a day only when its own props change, so the cells read from a context.
-const [GridContext, useGrid] = requiredContext<Props & { lanes: Map<Day, DayLanes>; isWide: boolean }>('month');
+const [GridContext, useGrid] = requiredContext<Props & { lanes: Lanes; isWide: boolean }>('month');
 
 const SEE_THROUGH: CalendarProps['theme'] = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
@@ -75,23 +83,27 @@ function Weekdays(): ReactNode {
 function DayCell({ date }: { date?: DateData }): ReactNode {
   const styles = useStyles();
   const dates = useDates();
-  const { hueOf, type } = useLook();
-  const { chosen, byDay, lanes, isWide, onChoose } = useGrid();
+  const { hueOf, hues, type } = useLook();
+  const { chosen, byDay, holidays, moods, lanes, isWide, onChoose } = useGrid();
   const day = date?.dateString ?? chosen;
   const { bars = [], hidden = 0 } = lanes.get(day) ?? {};
   const size = isWide ? 'tag' : 'micro';
+  const felt = moods.get(day);
+  const spoken = [
+    dates.fullDate(day, 'long'),
+    counted(byDay.get(day)?.length ?? 0, 'event'),
+    ...(holidays.get(day) ?? []).map(({ name }) => name),
+    ...(felt ? [moodsInWords(felt)] : []),
+  ];
   return (
-    <Tap
-      label={`${dates.fullDate(day, 'long')}, ${counted(byDay.get(day)?.length ?? 0, 'event')}`}
-      onPress={() => onChoose(day)}
-      style={[styles.cell, isWide && styles.roomy]}
-    >
+    <Tap label={spoken.join(', ')} onPress={() => onChoose(day)} style={[styles.cell, isWide && styles.roomy]}>
       {day === chosen && <View style={styles.chosen} />}
       <DayNumber day={day} isFaint={day.slice(0, 7) !== chosen.slice(0, 7)} />
       {bars.map((bar, lane) => {
         if (!bar) return <View key={lane} style={{ height: type[size].lineHeight + 2 }} />;
-        const { title, colour } = bar.occurrence.event;
-        const { strong, tint } = hueOf(colour);
+        const shown = bar.occurrence;
+        const [title, { strong, tint }] =
+          'event' in shown ? [shown.event.title, hueOf(shown.event.colour)] : [shown.name, hues.quiet];
         return (
           <View key={lane} style={[styles.lane, { width: `${bar.days * 100}%` }]}>
             <View style={[styles.bar, { backgroundColor: tint }]}>
@@ -114,17 +126,19 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
           +{hidden}
         </Text>
       )}
+      {felt && <Faces felt={felt} size={isWide ? 'small' : 'micro'} />}
     </Tap>
   );
 }
 
 export function MonthGrid(props: Props): ReactNode {
-  const { chosen, days, byDay } = props;
+  const { chosen, days, byDay, holidays } = props;
   const isWide = useIsWide();
   const lanes = useMemo(() => {
+    const shown = new Map(days.map((day) => [day, [...(holidays.get(day) ?? []), ...(byDay.get(day) ?? [])]]));
     const weekStarts = days.filter((_, index) => index % 7 === 0);
-    return new Map(weekStarts.flatMap((first) => [...laneWeek(daysFrom(first, 7), byDay, isWide ? 4 : 3)]));
-  }, [days, byDay, isWide]);
+    return new Map(weekStarts.flatMap((first) => [...laneWeek(daysFrom(first, 7), shown, isWide ? 4 : 3)]));
+  }, [days, byDay, holidays, isWide]);
   return (
     <GridContext value={{ ...props, lanes, isWide }}>
       <Calendar

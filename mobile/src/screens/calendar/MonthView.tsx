@@ -7,9 +7,14 @@ import { layout, Stack } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useDates } from '../../state/dates';
+import { DayMoods } from '../mood/DayMoods';
+import { MoodRows } from '../mood/MoodRows';
+import { useMoodsByDay } from '../mood/useMoodsByDay';
 import { EventRow } from './EventRow';
 import { timesOn } from './eventWords';
+import { HolidayNames } from './HolidayNames';
 import { LazyMonthGrid } from './lazyParts';
+import { useHolidaysByDay } from './useHolidays';
 import { daysFrom, keyOf, useOccurrencesByDay } from './useOccurrences';
 
 const SIX_WEEKS = 42;
@@ -17,27 +22,34 @@ const SIDE_BY_SIDE_FROM = 1040;
 
 const styles = StyleSheet.create({ grid: { minHeight: 360 }, aside: { width: 320 } });
 
-/** The month, and the chosen day's events. */
+/** The month, and the chosen day's holidays, events and moods. */
 export function MonthView({ day, onChoose }: { day: Day; onChoose(day: Day): void }): ReactNode {
   const dates = useDates();
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
   const first = dates.startOfWeek(`${day.slice(0, 7)}-01`);
   const days = useMemo(() => daysFrom(first, SIX_WEEKS), [first]);
   const byDay = useOccurrencesByDay(first, SIX_WEEKS);
+  const holidays = useHolidaysByDay(first, SIX_WEEKS);
+  const moods = useMoodsByDay(first, SIX_WEEKS);
   const chosen = byDay.get(day) ?? [];
+  const explained = moods.get(day)?.filter(({ note }) => note !== null) ?? [];
   return (
     <Stack gap={isSideBySide ? 'xl' : 'sm'} style={isSideBySide && layout.across}>
       <View style={[styles.grid, isSideBySide && layout.fill]}>
-        <LazyMonthGrid chosen={day} days={days} byDay={byDay} onChoose={onChoose} />
+        <LazyMonthGrid chosen={day} days={days} byDay={byDay} holidays={holidays} moods={moods} onChoose={onChoose} />
       </View>
       <Stack style={isSideBySide && styles.aside}>
-        <Heading title={`${dates.weekday(day)} ${Number(day.slice(8))}`} />
+        <Heading title={`${dates.weekday(day)} ${Number(day.slice(8))}`}>
+          <DayMoods felt={moods.get(day)} shows="people" />
+        </Heading>
+        <HolidayNames holidays={holidays.get(day)} />
         <Rows>
           {chosen.map((occurrence) => (
             <EventRow key={keyOf(occurrence)} occurrence={occurrence} when={timesOn(day, occurrence, dates)} />
           ))}
           {chosen.length === 0 && <Row title={<Text tone="soft">Nothing planned</Text>} />}
         </Rows>
+        {explained.length > 0 && <MoodRows felt={explained} />}
       </Stack>
     </Stack>
   );

@@ -6,9 +6,13 @@ import { layout } from '../../components/layout';
 import { useDates } from '../../state/dates';
 import { themed } from '../../theme/look';
 import { radius, space } from '../../theme/scale';
+import { DayMoods } from '../mood/DayMoods';
+import { useMoodsByDay } from '../mood/useMoodsByDay';
 import { DayHead } from './DayNumber';
 import { EventChip } from './EventChip';
+import { HolidayNames } from './HolidayNames';
 import { LazyDayTimeline } from './lazyParts';
+import { useHolidaysByDay } from './useHolidays';
 import { daysFrom, keyOf, useOccurrencesByDay } from './useOccurrences';
 
 /** The width of the column of hours. */
@@ -41,6 +45,8 @@ export function TimelineView({
   const styles = useStyles();
   const { zone } = useDates();
   const byDay = useOccurrencesByDay(first, count);
+  const holidays = useHolidaysByDay(first, count);
+  const moods = useMoodsByDay(first, count);
   const [width, setWidth] = useState(0);
   const isWeek = count > 1;
   const columns = useMemo(
@@ -60,11 +66,19 @@ export function TimelineView({
         contentContainerStyle={[layout.across, isWeek && { paddingLeft: GUTTER, paddingVertical: space.xs }]}
       >
         {columns.map(({ day, wholeDay }) => (
-          <View key={day} style={[styles.column, !isWeek && wholeDay.length > 0 && styles.padded]}>
+          <View
+            key={day}
+            style={[
+              styles.column,
+              !isWeek && (wholeDay.length > 0 || holidays.has(day) || moods.has(day)) && styles.padded,
+            ]}
+          >
             {isWeek && <DayHead day={day} onPress={onOpenDay} />}
+            <HolidayNames holidays={holidays.get(day)} isNarrow={isWeek} />
             {wholeDay.map((occurrence) => (
               <EventChip key={keyOf(occurrence)} occurrence={occurrence} day={day} isNarrow={isWeek} />
             ))}
+            <DayMoods felt={moods.get(day)} shows={isWeek ? 'faces' : 'notes'} />
           </View>
         ))}
       </ScrollView>

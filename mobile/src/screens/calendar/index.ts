@@ -7,6 +7,7 @@ import { ImportedCalendarsPage } from '../calendarImport/ImportedCalendarsPage';
 import { CalendarPage } from './CalendarPage';
 import { CalendarSettingsPage } from './CalendarSettingsPage';
 import { EventPage, NewEventPage } from './EventPage';
+import { HolidayPlacePage } from './HolidayPlacePage';
 import { LazyDayTimeline, LazyMonthGrid } from './lazyParts';
 import { useUpcoming } from './useOccurrences';
 
@@ -17,6 +18,7 @@ declare module '../../navigation/section' {
     /** `start` picks one occurrence of a series. */
     Event: { id: string; start?: Moment };
     CalendarSettings: undefined;
+    HolidayPlace: undefined;
     ImportedCalendars: undefined;
     AddCalendar: { from?: 'file' } | undefined;
     CalendarOptions: { id: string };
@@ -32,6 +34,7 @@ export const calendarSection: Section = {
     { name: 'NewEvent', path: 'calendar/events/new', page: () => NewEventPage, coversTabs: true },
     { name: 'Event', path: 'calendar/events/:id', page: () => EventPage, coversTabs: true },
     { name: 'CalendarSettings', path: 'calendar/settings', page: () => CalendarSettingsPage },
+    { name: 'HolidayPlace', path: 'calendar/holidays', page: () => HolidayPlacePage, coversTabs: true },
     { name: 'ImportedCalendars', path: 'calendar/imports', page: () => ImportedCalendarsPage },
     { name: 'AddCalendar', path: 'calendar/imports/new', page: () => AddCalendarPage, coversTabs: true },
     { name: 'CalendarOptions', path: 'calendar/imports/:id', page: () => CalendarOptionsPage, coversTabs: true },
