@@ -5,12 +5,8 @@ import * as field from '@porchlight/domain/core/fields';
 import { parseInput } from '@porchlight/domain/core/refusal';
 import { endpointOf, spacePath } from '@porchlight/domain/protocol';
 import { actionsOf, COLLECTIONS } from '@porchlight/domain/registry';
-<<<<<<< ours
 import { Router } from 'express';
-=======
 import { isoInstant } from '@porchlight/domain/time/moments';
-import type { Router } from 'express';
->>>>>>> theirs
 import { z } from 'zod';
 import type { Backend } from '../backend';
 import { recordsOf } from '../models/tables';
