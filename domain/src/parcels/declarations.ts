@@ -1,3 +1,5 @@
 import type { Declarations } from '../core/action';
+import { parcelActions } from './actions';
+import { parcels } from './parcel';
 
-export const parcelDeclarations: Declarations = [];
+export const parcelDeclarations: Declarations = [[parcels, parcelActions]];

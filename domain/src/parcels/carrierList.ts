@@ -1,0 +1,236 @@
+export interface Carrier {
+  id: string;
+  name: string;
+  place: string;
+  /** Other words that someone may search for it by. */
+  keywords?: string;
+  /** Its own tracking page, with `{}` for the number. */
+  page: string;
+  /** The numbers that are its alone. A plain run of digits could be anyone's. */
+  numbers?: RegExp[];
+}
+
+/** The Universal Postal Union's form, which ends in the country where the parcel was posted. */
+const postal = (country: string): RegExp => new RegExp(`^[A-Z]{2}\\d{9}${country}$`);
+
+export const CARRIERS: readonly Carrier[] = [
+  {
+    id: 'royal_mail',
+    name: 'Royal Mail',
+    place: 'United Kingdom',
+    keywords: 'UK',
+    page: 'https://www.royalmail.com/track-your-item#/tracking-results/{}',
+    numbers: [postal('GB')],
+  },
+  {
+    id: 'parcelforce',
+    name: 'Parcelforce',
+    place: 'United Kingdom',
+    keywords: 'UK',
+    page: 'https://www.royalmail.com/track-your-item#/tracking-results/{}',
+  },
+  {
+    id: 'evri',
+    name: 'Evri',
+    place: 'United Kingdom',
+    keywords: 'UK Hermes',
+    page: 'https://www.evri.com/track/parcel/{}/details',
+    numbers: [/^H[\dA-Z]{15}$/],
+  },
+  { id: 'dpd_uk', name: 'DPD UK', place: 'United Kingdom', page: 'https://track.dpd.co.uk/search?reference={}' },
+  {
+    id: 'yodel',
+    name: 'Yodel',
+    place: 'United Kingdom',
+    keywords: 'UK',
+    page: 'https://www.yodel.co.uk/tracking/{}',
+    numbers: [/^JJ?D\d{16}$/],
+  },
+  { id: 'dx', name: 'DX', place: 'United Kingdom', keywords: 'UK', page: 'https://my.dxdelivery.com/t/{}' },
+  {
+    id: 'amazon_uk',
+    name: 'Amazon UK',
+    place: 'United Kingdom',
+    keywords: 'Logistics Shipping',
+    page: 'https://track.amazon.co.uk/tracking/{}',
+  },
+  {
+    id: 'dhl',
+    name: 'DHL',
+    place: 'Worldwide',
+    keywords: 'Express',
+    page: 'https://www.dhl.com/gb-en/home/tracking.html?tracking-id={}&submit=1',
+    numbers: [/^JJD\d{9,10}$/, /^JVGL\d{10,20}$/, /^GM\d{16,18}$/],
+  },
+  {
+    id: 'fedex',
+    name: 'FedEx',
+    place: 'Worldwide',
+    page: 'https://www.fedex.com/fedextrack/?trknbr={}',
+    numbers: [/^96(\d{20}|\d{32})$/],
+  },
+  {
+    id: 'ups',
+    name: 'UPS',
+    place: 'Worldwide',
+    page: 'https://www.ups.com/track?tracknum={}',
+    numbers: [/^1Z[\dA-Z]{16}$/],
+  },
+  {
+    id: 'cainiao',
+    name: 'Cainiao',
+    place: 'Worldwide',
+    keywords: 'AliExpress',
+    page: 'https://global.cainiao.com/newDetail.htm?mailNoList={}',
+    numbers: [/^LP\d{14}$/],
+  },
+  {
+    id: 'yunexpress',
+    name: 'YunExpress',
+    place: 'Worldwide',
+    page: 'https://www.yuntrack.com/parcelTracking?id={}',
+    numbers: [/^YT\d{16}$/],
+  },
+  { id: 'dpd', name: 'DPD', place: 'Europe', page: 'https://tracking.dpd.de/status/en_US/parcel/{}' },
+  { id: 'gls', name: 'GLS', place: 'Europe', page: 'https://gls-group.com/GROUP/en/parcel-tracking/?match={}' },
+  {
+    id: 'an_post',
+    name: 'An Post',
+    place: 'Ireland',
+    page: 'https://www.anpost.com/Post-Parcels/Track/Search?item={}',
+    numbers: [postal('IE')],
+  },
+  {
+    id: 'dpd_ireland',
+    name: 'DPD Ireland',
+    place: 'Ireland',
+    page: 'https://www.dpd.ie/tracking/?consignmentNumber={}',
+  },
+  {
+    id: 'la_poste',
+    name: 'La Poste',
+    place: 'France',
+    keywords: 'Colissimo',
+    page: 'https://www.laposte.fr/outils/suivre-vos-envois?code={}',
+    numbers: [postal('FR')],
+  },
+  {
+    id: 'chronopost',
+    name: 'Chronopost',
+    place: 'France',
+    page: 'https://www.chronopost.fr/tracking-no-cms/suivi-page?listeNumerosLT={}',
+  },
+  {
+    id: 'dhl_paket',
+    name: 'DHL Paket',
+    place: 'Germany',
+    keywords: 'Deutsche Post',
+    page: 'https://www.dhl.de/en/privatkunden/pakete-empfangen/verfolgen.html?piececode={}',
+    numbers: [postal('DE'), /^00340434\d{12}$/],
+  },
+  {
+    id: 'postnl',
+    name: 'PostNL',
+    place: 'Netherlands',
+    page: 'https://jouw.postnl.nl/track-and-trace/{}',
+    numbers: [postal('NL'), /^3S[A-Z]{4}\d{6,9}$/],
+  },
+  {
+    id: 'bpost',
+    name: 'bpost',
+    place: 'Belgium',
+    page: 'https://track.bpost.cloud/btr/web/#/search?itemCode={}',
+    numbers: [postal('BE'), /^3232\d{20}$/],
+  },
+  {
+    id: 'swiss_post',
+    name: 'Swiss Post',
+    place: 'Switzerland',
+    page: 'https://service.post.ch/ekp-web/ui/entry/search/{}',
+    numbers: [postal('CH'), /^99\.?\d{2}\.?\d{6}\.?\d{8}$/],
+  },
+  {
+    id: 'austrian_post',
+    name: 'Austrian Post',
+    place: 'Austria',
+    keywords: 'Österreichische',
+    page: 'https://www.post.at/sv/sendungsdetails?snr={}',
+    numbers: [postal('AT')],
+  },
+  {
+    id: 'correos',
+    name: 'Correos',
+    place: 'Spain',
+    page: 'https://www.correos.es/es/en/tools/track/status?tracking-number={}',
+    numbers: [postal('ES')],
+  },
+  {
+    id: 'postnord',
+    name: 'PostNord',
+    place: 'Sweden and Denmark',
+    page: 'https://www.postnord.se/en/our-tools/track-and-trace?shipmentId={}',
+    numbers: [postal('SE'), postal('DK')],
+  },
+  {
+    id: 'posten',
+    name: 'Posten',
+    place: 'Norway',
+    keywords: 'Bring',
+    page: 'https://sporing.posten.no/sporing/{}',
+    numbers: [postal('NO')],
+  },
+  { id: 'inpost', name: 'InPost', place: 'Poland', page: 'https://inpost.pl/sledzenie-przesylek?number={}' },
+  {
+    id: 'usps',
+    name: 'USPS',
+    place: 'United States',
+    keywords: 'USA Postal Service',
+    page: 'https://tools.usps.com/go/TrackConfirmAction?tLabels={}',
+    numbers: [postal('US'), /^(420\d{5}(\d{4})?)?9[1-5]\d{20}(\d{4})?$/],
+  },
+  {
+    id: 'amazon_us',
+    name: 'Amazon US',
+    place: 'United States',
+    keywords: 'USA Logistics Shipping',
+    page: 'https://track.amazon.com/tracking/{}',
+    numbers: [/^TB[ACM]\d{12}$/],
+  },
+  {
+    id: 'ontrac',
+    name: 'OnTrac',
+    place: 'United States',
+    keywords: 'USA LaserShip',
+    page: 'https://www.ontrac.com/tracking/?number={}',
+    numbers: [/^[CD]\d{14}$/],
+  },
+  {
+    id: 'canada_post',
+    name: 'Canada Post',
+    place: 'Canada',
+    page: 'https://www.canadapost-postescanada.ca/track-reperage/en#/search?searchFor={}',
+    numbers: [postal('CA')],
+  },
+  {
+    id: 'purolator',
+    name: 'Purolator',
+    place: 'Canada',
+    page: 'https://www.purolator.com/en/shipping/tracker?searchValue={}',
+  },
+  {
+    id: 'australia_post',
+    name: 'Australia Post',
+    place: 'Australia',
+    keywords: 'AusPost',
+    page: 'https://auspost.com.au/mypost/track/#/details/{}',
+    numbers: [postal('AU')],
+  },
+  { id: 'startrack', name: 'StarTrack', place: 'Australia', page: 'https://startrack.com.au/track/details/{}' },
+  {
+    id: 'nz_post',
+    name: 'NZ Post',
+    place: 'New Zealand',
+    page: 'https://www.nzpost.co.nz/tools/tracking/item/{}',
+    numbers: [postal('NZ')],
+  },
+];
