@@ -161,7 +161,7 @@ export const CARRIERS: readonly Carrier[] = [
     id: 'correos',
     name: 'Correos',
     place: 'Spain',
-    page: 'https://www.correos.es/es/en/tools/track/status?tracking-number={}',
+    page: 'https://www.correos.es/es/en/tools/tracker/items/details?tracking-number={}',
     numbers: [postal('ES')],
   },
   {
