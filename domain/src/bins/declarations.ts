@@ -1,3 +1,5 @@
 import type { Declarations } from '../core/action';
+import { binActions } from './actions';
+import { binTypes } from './binType';
 
-export const binDeclarations: Declarations = [];
+export const binDeclarations: Declarations = [[binTypes, binActions]];

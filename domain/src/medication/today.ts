@@ -1,0 +1,76 @@
+import { groupBy } from '../core/lists';
+import { byName, compareText } from '../core/text';
+import { addDays, dayOf, instantOf, isoInstant } from '../time/moments';
+import type { Zone } from '../time/zones';
+import { isAnswered, type DoseAction, type DoseLog, type Medication } from './medication';
+import { doseTimesBetween, MISSED_AFTER, type DoseTime } from './schedule';
+
+/** `unlogged` is a time that had passed when it was added: it can be logged, but isn't missed. */
+export type DoseState = DoseAction | 'later' | 'due' | 'unlogged';
+
+export interface Dose {
+  id: string;
+  medication: Medication;
+  scheduledAt: string;
+  state: DoseState;
+  log?: DoseLog;
+}
+
+export function doseKey(medicationId: string, scheduledAt: string): string {
+  return `${medicationId}@${scheduledAt}`;
+}
+
+export function loggedDose(medication: Medication, log: DoseLog): Required<Dose> {
+  const { scheduledAt, action } = log;
+  return { id: doseKey(medication.id, scheduledAt), medication, scheduledAt, state: action, log };
+}
+
+export function byDoseTime(a: Dose, b: Dose): number {
+  return compareText(a.scheduledAt, b.scheduledAt) || byName(a.medication, b.medication);
+}
+
+function stateWithoutLog({ at, isExpected }: DoseTime, now: number): DoseState {
+  if (now < at) return 'later';
+  if (now < at + MISSED_AFTER) return 'due';
+  return isExpected ? 'missed' : 'unlogged';
+}
+
+/** The day's doses by the device's clock, in order. Just after midnight, last night's stay for their two hours. */
+export function dosesToday(
+  all: readonly Medication[],
+  logs: readonly DoseLog[],
+  { now, zone }: { now: number; zone: Zone },
+): Dose[] {
+  const today = dayOf(now, zone);
+  const from = Math.min(instantOf(today, zone), now - MISSED_AFTER + 1);
+  const to = instantOf(addDays(today, 1), zone) - 1;
+  const doses = new Map<string, Dose>();
+  for (const medication of all) {
+    for (const time of doseTimesBetween(medication, from, to)) {
+      const scheduledAt = isoInstant(time.at);
+      const id = doseKey(medication.id, scheduledAt);
+      doses.set(id, { id, medication, scheduledAt, state: stateWithoutLog(time, now) });
+    }
+  }
+  const [first, last] = [isoInstant(from), isoInstant(to)];
+  for (const log of logs) {
+    if (log.scheduledAt < first || log.scheduledAt > last) continue;
+    const medication = all.find(({ id }) => id === log.medicationId);
+    if (medication) doses.set(doseKey(medication.id, log.scheduledAt), loggedDose(medication, log));
+  }
+  return [...doses.values()].sort(byDoseTime);
+}
+
+/**
+ * The doses to ask about: those that are due, and each medication's nearest in time if it has no answer. So answering
+ * the morning's never puts the evening's under the same finger. Of those still to come, only the soonest are asked.
+ */
+export function dosesToAsk(doses: readonly Dose[], now: number): Dose[] {
+  const distance = (dose: Dose): number => Math.abs(Date.parse(dose.scheduledAt) - now);
+  const nearest = [...groupBy(doses, (dose) => dose.medication.id).values()].map((own) =>
+    own.reduce((best, dose) => (distance(dose) < distance(best) ? dose : best)),
+  );
+  const open = doses.filter((dose) => dose.state === 'due' || (nearest.includes(dose) && !isAnswered(dose.log)));
+  const soonest = open.find(({ state }) => state === 'due' || state === 'later');
+  return open.filter(({ state, scheduledAt }) => state !== 'later' || scheduledAt === soonest?.scheduledAt);
+}
