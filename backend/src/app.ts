@@ -23,9 +23,21 @@ import { Ledger } from './services/ledger';
 import { routeHolidays } from './routes/holidays';
 import { routeNotices } from './routes/notices';
 import { routeMedia } from './routes/media';
+import { routeMedication } from './routes/medication';
+import { routeParcels } from './routes/parcels';
 
 const PRIVATE_PATHS = ['/households', '/me', '/media'];
-const ROUTES = [routeAccount, routeHouseholds, routeCalendar, routeHolidays, routeNotices, routeMedia, routeRecords];
+const ROUTES = [
+  routeAccount,
+  routeHouseholds,
+  routeCalendar,
+  routeHolidays,
+  routeNotices,
+  routeMedia,
+  routeMedication,
+  routeParcels,
+  routeRecords,
+];
 const SHUTDOWN_GRACE_MS = 10_000;
 
 const noSuchRoute: RequestHandler = (_request, _response, next) => next(notFound('There is nothing at that address.'));

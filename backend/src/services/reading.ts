@@ -1,9 +1,10 @@
 import { mayRead, type Collection, type Row } from '@porchlight/domain/core/collection';
 import { mayOpen, type Actor, type ModuleName } from '@porchlight/domain/core/modules';
 import { moduleOff } from '@porchlight/domain/core/refusal';
+import { mustHaveMedicationOpen } from '@porchlight/domain/medication/access';
 import type { Backend } from '../backend';
 import type { Reader } from '../models/storage';
-import { inSpace, tableOf } from '../models/tables';
+import { inSpace, recordsOf, tableOf } from '../models/tables';
 import { enterSpace, type Asker, type SpaceRef } from './spaces';
 
 /** Someone looking at one space, at one moment. */
@@ -21,6 +22,7 @@ export function visiting<Result>(
   return storage.snapshot(async (reader) => {
     const actor = await enterSpace(reader, space, userId);
     if (!mayOpen(actor, module)) throw moduleOff();
+    if (module === 'medication') await mustHaveMedicationOpen(recordsOf(reader, userId));
     return look({ reader, space, actor });
   });
 }

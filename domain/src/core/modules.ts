@@ -22,6 +22,8 @@ export interface Actor {
   userId: string;
   role: Role;
   allowedModules: readonly ModuleName[];
+  /** What another household has closed to them, and so is closed here too. */
+  closedElsewhere?: readonly ModuleName[];
 }
 
 export function actorInOwnSpace(userId: string): Actor {
@@ -29,5 +31,6 @@ export function actorInOwnSpace(userId: string): Actor {
 }
 
 export function mayOpen(actor: Actor, module: ModuleName | null): boolean {
-  return module === null || actor.role !== 'child' || actor.allowedModules.includes(module);
+  if (module === null) return true;
+  return !actor.closedElsewhere?.includes(module) && (actor.role !== 'child' || actor.allowedModules.includes(module));
 }
