@@ -6,7 +6,7 @@ const { dependencies } = JSON.parse(readFileSync(new URL('package.json', import.
 // The shared rules are TypeScript source, so they are compiled in. Every other dependency stays a package.
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/server.ts'],
+  entryPoints: ['src/server.ts', 'src/recoveryCode.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -36,13 +36,15 @@ CREATE TABLE profiles (
   id uuid PRIMARY KEY REFERENCES spaces,
   display_name short_name NOT NULL,
   email text NOT NULL,
-  prefs jsonb NOT NULL
+  prefs jsonb NOT NULL,
+  has_recovery_code boolean NOT NULL
 );
 
 CREATE TABLE credentials (
   email text PRIMARY KEY,
   user_id uuid NOT NULL UNIQUE REFERENCES profiles,
-  password_hash text NOT NULL
+  password_hash text NOT NULL,
+  recovery_hash text
 );
 
 CREATE TABLE sessions (

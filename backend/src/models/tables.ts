@@ -57,8 +57,9 @@ export interface Credential {
   email: string;
   userId: string;
   passwordHash: string;
+  recoveryHash: string | null;
 }
-export const credentials = table<Credential>('credentials', ['email'], ['userId', 'passwordHash']);
+export const credentials = table<Credential>('credentials', ['email'], ['userId', 'passwordHash', 'recoveryHash']);
 
 export interface Session {
   tokenHash: string;

@@ -1,29 +1,33 @@
-import { signInRequest } from '@porchlight/domain/account/credentials';
-import { json, Router, type Request } from 'express';
+import { withEmail } from '@porchlight/domain/account/credentials';
+import { json, Router, type Request, type RequestHandler } from 'express';
 import type { Backend } from '../backend';
 import { sessionOf, signedInOnly } from '../middleware/signedIn';
 import { byAddress, throttle } from '../middleware/throttle';
 import { signIn, signOut, signUp } from '../services/accounts';
+import { recoverAccount } from '../services/passwords';
 
-const byEmail = (request: Request): string => signInRequest.safeParse(request.body).data?.email ?? '';
+const byEmail = (request: Request): string => withEmail.safeParse(request.body).data?.email ?? '';
 
 /** `/auth` */
 export function entranceRouter(backend: Backend): Router {
-  const guessing = { minutes: 15, failuresOnly: true };
+  const failures = { minutes: 15, failuresOnly: true };
+  // Each route counts for itself: someone who has forgotten their password has usually just run out of tries at it.
+  const guessing = (): RequestHandler[] => [
+    throttle(backend, { ...failures, limit: 100, by: byAddress }),
+    throttle(backend, { ...failures, limit: 10, by: (request) => `${byAddress(request)} ${byEmail(request)}` }),
+    throttle(backend, { ...failures, limit: 100, by: byEmail }),
+  ];
   return Router()
     .use(json({ limit: '10kb' }))
     .post('/signup', throttle(backend, { limit: 60, minutes: 60, by: byAddress }), async (request, response) => {
       response.status(201).json(await signUp(backend, request.body));
     })
-    .post(
-      '/login',
-      throttle(backend, { ...guessing, limit: 100, by: byAddress }),
-      throttle(backend, { ...guessing, limit: 10, by: (request) => `${byAddress(request)} ${byEmail(request)}` }),
-      throttle(backend, { ...guessing, limit: 100, by: byEmail }),
-      async (request, response) => {
-        response.json(await signIn(backend, request.body));
-      },
-    )
+    .post('/login', ...guessing(), async (request, response) => {
+      response.json(await signIn(backend, request.body));
+    })
+    .post('/recover', ...guessing(), async (request, response) => {
+      response.json(await recoverAccount(backend, request.body));
+    })
     .post('/logout', signedInOnly(backend), async (request, response) => {
       await signOut(backend, sessionOf(request));
       response.json({});

@@ -5,7 +5,8 @@ import type { Backend } from '../backend';
 import { sessionOf } from '../middleware/signedIn';
 import { byAddress, byPerson, throttle } from '../middleware/throttle';
 import { runCommand } from '../services/commands';
-import { createHousehold, createInvite, householdsOf, joinHousehold } from '../services/households';
+import { createHousehold, deleteHousehold, householdsOf, joinHousehold } from '../services/households';
+import { createInvite, listInvites, revokeInvite } from '../services/invites';
 import { changeMember } from '../services/members';
 import { readAll, visiting } from '../services/reading';
 import { askerOf, commandFrom, HOUSEHOLD } from './requests';
@@ -33,9 +34,20 @@ export function routeHouseholds(router: Router, backend: Backend): void {
   router.patch(HOUSEHOLD, async (request, response) => {
     response.json({ household: await runCommand(backend, commandFrom(request, householdActions.edit)) });
   });
+  router.delete(HOUSEHOLD, async (request, response) => {
+    await deleteHousehold(backend, askerOf(request));
+    response.json({ household: null });
+  });
+
+  router.get(`${HOUSEHOLD}/invites`, async (request, response) => {
+    response.json({ invites: await listInvites(backend, askerOf(request)) });
+  });
   router.post(`${HOUSEHOLD}/invites`, async (request, response) => {
-    const { userId, space } = askerOf(request);
-    response.status(201).json({ invite: await createInvite(backend, userId, space, request.body) });
+    response.status(201).json({ invite: await createInvite(backend, askerOf(request), request.body) });
+  });
+  router.delete(`${HOUSEHOLD}/invites/:code`, async (request, response) => {
+    await revokeInvite(backend, askerOf(request), request.params);
+    response.json({ invite: null });
   });
 
   router.get(`${HOUSEHOLD}/members`, async (request, response) => {

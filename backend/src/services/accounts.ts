@@ -9,6 +9,7 @@ import type { Backend } from '../backend';
 import { add, KeyTaken, type Reader } from '../models/storage';
 import { credentials, recordsOf, type Session } from '../models/tables';
 import { runCommand, type CommandRequest } from './commands';
+import { prove } from './proof';
 import { closeSessions, openSession } from './sessions';
 import { householdSpace, ownSpace, type SpaceRef } from './spaces';
 
@@ -19,7 +20,7 @@ const badCredentials = refusal(
 );
 const EMAIL_TAKEN = 'That address already has an account. Sign in instead.';
 
-interface SignedIn {
+export interface SignedIn {
   token: string;
   user: Profile;
 }
@@ -33,11 +34,11 @@ export async function profileIn(ownRecords: RowSource): Promise<Profile> {
 export async function signUp({ ledger }: Backend, body: unknown): Promise<SignedIn> {
   const { email, password, displayName } = parseInput(signUpRequest, body);
   const passwordHash = await argon2.hash(password);
-  const user: Profile = { id: randomUUID(), displayName, email, prefs: DEFAULT_PREFS };
+  const user: Profile = { id: randomUUID(), displayName, email, prefs: DEFAULT_PREFS, hasRecoveryCode: false };
   try {
     return await ledger.write([], (write) => {
       write.open(ownSpace(user.id)).draft.put(profiles, user);
-      write.edits.push(add(credentials, { email, userId: user.id, passwordHash }));
+      write.edits.push(add(credentials, { email, userId: user.id, passwordHash, recoveryHash: null }));
       return { token: openSession(write, user.id), user };
     });
   } catch (error) {
@@ -47,17 +48,11 @@ export async function signUp({ ledger }: Backend, body: unknown): Promise<Signed
 
 export async function signIn({ ledger, storage }: Backend, body: unknown): Promise<SignedIn> {
   const { email, password } = parseInput(signInRequest, body);
-  const [known] = await storage.find(credentials, { email });
-  // An unknown address takes as long to refuse as a wrong password.
-  const matches = known ? await argon2.verify(known.passwordHash, password) : await argon2.hash(password);
-  if (!known || !matches) throw badCredentials();
-  return ledger.write([ownSpace(known.userId)], async (write) => {
-    const [unchanged] = await write.reader.find(credentials, { email, passwordHash: known.passwordHash });
-    if (!unchanged) throw badCredentials();
-    return {
-      token: openSession(write, known.userId),
-      user: await profileIn(write.space(ownSpace(known.userId)).draft),
-    };
+  const proof = await prove(storage, { email }, 'passwordHash', password, badCredentials);
+  const own = ownSpace(proof.userId);
+  return ledger.write([own], async (write) => {
+    await proof.confirm(write);
+    return { token: openSession(write, own.id), user: await profileIn(write.space(own).draft) };
   });
 }
 

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mustBeAdmin } from '@porchlight/domain/core/action';
 import { LIMITS } from '@porchlight/domain/core/limits';
 import type { Role } from '@porchlight/domain/core/modules';
@@ -14,21 +14,14 @@ import {
   startingModules,
   type Household,
 } from '@porchlight/domain/households/household';
-import {
-  INVITE_ALPHABET,
-  INVITE_LENGTH,
-  INVITE_LIFETIME,
-  inviteRequest,
-  joinRequest,
-  type Invite,
-} from '@porchlight/domain/households/invites';
-import { isoInstant } from '@porchlight/domain/time/moments';
+import { joinRequest } from '@porchlight/domain/households/invites';
 import type { Backend } from '../backend';
-import { add, OneOf, type Reader } from '../models/storage';
+import { OneOf, type Reader } from '../models/storage';
 import { invites, recordsOf, tableOf } from '../models/tables';
 import { profileIn } from './accounts';
+import { eraseHousehold } from './erasure';
 import { mirrorMembership } from './members';
-import { householdSpace, ownSpace, type SpaceRef } from './spaces';
+import { householdSpace, ownSpace, type Asker, type SpaceRef } from './spaces';
 import type { OpenSpace, Write } from './write';
 
 const unknownInvite = refusal(
@@ -104,16 +97,16 @@ export function householdsOf({ storage }: Backend, userId: string): Promise<Hous
   });
 }
 
-export function createInvite({ ledger }: Backend, userId: string, space: SpaceRef, body: unknown): Promise<Invite> {
-  return ledger.write([space], (write) => {
-    mustBeAdmin(write.contextFor(space, userId));
-    const invite = {
-      ...parseInput(inviteRequest, body ?? {}),
-      code: Array.from({ length: INVITE_LENGTH }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join(''),
-      householdId: space.id,
-      expiresAt: isoInstant(Date.parse(write.now) + INVITE_LIFETIME),
-    };
-    write.edits.push(add(invites, invite));
-    return invite;
+export function deleteHousehold({ ledger }: Backend, { userId, space }: Asker): Promise<void> {
+  const spacesToLock = async (reader: Reader): Promise<SpaceRef[]> => [
+    space,
+    ...(await recordsOf(reader, space.id).where(members, { leftAt: null })).map(({ id }) => ownSpace(id)),
+  ];
+  return ledger.write(spacesToLock, async (write) => {
+    const context = write.contextFor(space, userId);
+    mustBeAdmin(context);
+    for (const member of currentMembers(context.members))
+      await mirrorMembership(write, { ...member, leftAt: write.now });
+    await eraseHousehold(write, write.space(space));
   });
 }

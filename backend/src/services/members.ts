@@ -1,11 +1,12 @@
+import { calendarFeeds } from '@porchlight/domain/calendar/feed';
 import { releaseMember } from '@porchlight/domain/execute';
 import { memberships, type Member } from '@porchlight/domain/households/household';
 import type { Backend } from '../backend';
-import { remove } from '../models/storage';
-import { invites } from '../models/tables';
+import { OneOf, remove } from '../models/storage';
+import { feedAddresses, invites } from '../models/tables';
 import { runCommand, type CommandRequest } from './commands';
 import { ownSpace } from './spaces';
-import type { Write } from './write';
+import type { OpenSpace, Write } from './write';
 
 /** Keeps a person's own list of households in step with their record in one of them. */
 export async function mirrorMembership(write: Write, member: Member): Promise<void> {
@@ -16,6 +17,17 @@ export async function mirrorMembership(write: Write, member: Member): Promise<vo
   else if (before) draft.remove(memberships, before);
 }
 
+/** Clears a household of what belonged to someone who has left it. What they shared stays. */
+export async function clearUpAfter(write: Write, { id: householdId, draft }: OpenSpace, userId: string): Promise<void> {
+  await releaseMember(draft, userId);
+  const sharedCalendars = await draft.where(calendarFeeds, { ownerId: userId });
+  write.edits.push(
+    remove(feedAddresses, { feedId: new OneOf(sharedCalendars.map(({ id }) => id)) }),
+    // They may have seen any code that is still open.
+    remove(invites, { householdId }),
+  );
+}
+
 /** Changes a member's access, or takes them out of the household. */
 export function changeMember(backend: Backend, request: CommandRequest<Member>): Promise<Member | null> {
   const { space, recordId } = request;
@@ -24,10 +36,7 @@ export function changeMember(backend: Backend, request: CommandRequest<Member>):
     async follow(write, member) {
       if (!member) return;
       await mirrorMembership(write, member);
-      if (member.leftAt === null) return;
-      await releaseMember(write.space(space).draft, member.id);
-      // They may have seen any code that is still open.
-      write.edits.push(remove(invites, { householdId: space.id }));
+      if (member.leftAt !== null) await clearUpAfter(write, write.space(space), member.id);
     },
   });
 }

@@ -23,6 +23,15 @@ export function closeSessions(write: Write, closing: readonly Session[]): void {
   for (const { id, userId } of closing) write.signals.push({ kind: 'signed-out', userId, sessionId: id });
 }
 
+/** Signs a person out everywhere, but for the session that is kept. */
+export async function closeSessionsOf(write: Write, userId: string, kept?: Session): Promise<void> {
+  const all = await write.reader.find(sessions, { userId });
+  closeSessions(
+    write,
+    all.filter(({ id }) => id !== kept?.id),
+  );
+}
+
 export async function sessionFor({ storage, clock }: Backend, token: string | undefined): Promise<Session> {
   const [session] = token ? await storage.find(sessions, { tokenHash: hash('sha256', token) }) : [];
   const timeLeft = session ? Date.parse(session.expiresAt) - clock.now() : 0;

@@ -36,6 +36,7 @@ const profileSchema = z.object({
   displayName: field.name('Enter your name.'),
   email: z.string(),
   prefs: prefsSchema,
+  hasRecoveryCode: z.boolean(),
 });
 export type Profile = z.output<typeof profileSchema>;
 

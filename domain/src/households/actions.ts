@@ -1,20 +1,12 @@
 import { ActionsOn, mustBeAdmin, noInput, type RuleContext } from '../core/action';
 import { notFound, refusal } from '../core/refusal';
-import {
-  accessFields,
-  currentMembers,
-  householdFields,
-  households,
-  members,
-  startingModules,
-  type Member,
-} from './household';
+import { isLastAdmin } from './departure';
+import { accessFields, householdFields, households, members, startingModules, type Member } from './household';
 
 const lastAdmin = refusal(409, 'last_admin', 'A household needs an administrator. Make someone else one first.');
 
 function mustLeaveAnAdmin(without: Member, context: RuleContext): void {
-  const others = currentMembers(context.members).filter((member) => member.id !== without.id);
-  if (!others.some((member) => member.role === 'admin')) throw lastAdmin();
+  if (isLastAdmin(context.members, without.id)) throw lastAdmin();
 }
 
 function mustBeHere(member: Member): void {

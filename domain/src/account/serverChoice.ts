@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import * as field from '../core/fields';
+
+/** A server's origin, from its name or from any address copied out of its browser app. HTTPS, unless it says otherwise. */
+export const serverChoice = z.object({
+  address: field
+    .line(300)
+    .overwrite((typed) => (typed.includes('://') ? typed : `https://${typed}`))
+    .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address like porchlight.example.com.' }))
+    .transform((address) => new URL(address).origin),
+});
