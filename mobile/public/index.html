@@ -8,6 +8,7 @@
     />
     <meta name="theme-color" content="#faf7f2" />
     <title>%WEB_TITLE%</title>
+    <script src="/theme.js"></script>
     <style>
       html {
         background: #faf7f2;

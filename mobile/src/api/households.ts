@@ -1,6 +1,7 @@
 import { parseInput } from '@porchlight/domain/core/refusal';
-import { newHousehold } from '@porchlight/domain/households/household';
+import { newHousehold, type Member } from '@porchlight/domain/households/household';
 import { inviteSchema, joinRequest, type Invite } from '@porchlight/domain/households/invites';
+import { spacePath } from '@porchlight/domain/protocol';
 import { z } from 'zod';
 import type { SyncEngine } from '../offline/engine';
 import { callFor } from './online';
@@ -23,7 +24,50 @@ export async function joinHousehold(engine: SyncEngine, typed: z.input<typeof jo
   return gain(engine, '/households/join', parseInput(joinRequest, typed));
 }
 
-export async function createInvite(engine: SyncEngine, householdId: string, role: Invite['role']): Promise<Invite> {
-  const path = `/households/${householdId}/invites`;
-  return (await callFor(z.object({ invite: inviteSchema }), engine, { method: 'post', path, body: { role } })).invite;
+export type Access = Partial<Pick<Member, 'role' | 'allowedModules'>>;
+
+/** Managing a household's people, which needs a connection. */
+export class HouseholdDesk {
+  private readonly path: string;
+
+  constructor(
+    private readonly engine: SyncEngine,
+    private readonly householdId: string,
+  ) {
+    this.path = spacePath('household', householdId);
+  }
+
+  async invites(): Promise<Invite[]> {
+    const reply = z.object({ invites: z.array(inviteSchema) });
+    return (await callFor(reply, this.engine, { method: 'get', path: `${this.path}/invites` })).invites;
+  }
+
+  async invite(role: Invite['role']): Promise<Invite> {
+    const reply = z.object({ invite: inviteSchema });
+    return (await callFor(reply, this.engine, { method: 'post', path: `${this.path}/invites`, body: { role } })).invite;
+  }
+
+  async revoke(code: string): Promise<void> {
+    await this.engine.call({ method: 'delete', path: `${this.path}/invites/${code}` });
+  }
+
+  async setAccess(userId: string, body: Access): Promise<void> {
+    await this.engine.call({ method: 'patch', path: `${this.path}/members/${userId}`, body });
+    await this.engine.refresh(this.householdId);
+  }
+
+  async remove(userId: string): Promise<void> {
+    await this.engine.call({ method: 'delete', path: `${this.path}/members/${userId}` });
+    await this.engine.refresh(this.householdId);
+  }
+
+  /** Anything unsent goes first, while it can still be taken. */
+  async leave(): Promise<void> {
+    await this.engine.syncNow();
+    await this.engine.call({ method: 'delete', path: `${this.path}/members/${this.engine.userId}` });
+  }
+
+  async delete(): Promise<void> {
+    await this.engine.call({ method: 'delete', path: this.path });
+  }
 }

@@ -2,14 +2,15 @@ import { signedInReply } from '@porchlight/domain/account/credentials';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../device/device';
-import { OUTBOX_KEYS, SyncEngine, type EngineOptions } from '../offline/engine';
+import { CACHE_KEYS, OUTBOX_KEYS, SyncEngine, type EngineOptions } from '../offline/engine';
 import type { KeyValue } from '../offline/ports';
 import { openRemembered, type Remembered } from '../offline/remembered';
-import { erase, readJson, within } from '../offline/stored';
+import { erase, oneAtATime, readJson, within } from '../offline/stored';
 
 const PEOPLE_KEYS = 'people/';
+const SERVER_KEY = 'server';
 
-const accountSchema = signedInReply.extend({ server: z.string() });
+const accountSchema = signedInReply.extend({ server: z.string(), hasLapsed: z.boolean().optional() });
 export type Account = z.output<typeof accountSchema>;
 
 /** All that belongs to the person who is signed in. */
@@ -30,6 +31,10 @@ type GateState =
 /** Who is signed in on this device. */
 export class Gate {
   readonly state = createStore<GateState>(() => ({ phase: 'opening' }));
+  /** The server that a family who run their own have pointed this phone at. */
+  readonly chosenServer = createStore<string | null>(() => null);
+  /** Deleting an account signs out here just as the server ends the session. */
+  private readonly inTurn = oneAtATime();
   private endVisit: (() => void) | undefined;
 
   constructor(
@@ -39,9 +44,17 @@ export class Gate {
 
   /** Takes up the stored session, without the network. */
   async open(): Promise<void> {
-    const account = readJson(accountSchema, await this.device.secret.read());
-    if (account) await this.begin(account);
-    else this.leave();
+    const [account, [server]] = await Promise.all([this.storedAccount(), this.device.store.getMany([SERVER_KEY])]);
+    this.chosenServer.setState(server ?? null);
+    if (account && !account.hasLapsed) await this.begin(account);
+    else this.leave(account);
+  }
+
+  /** Null goes back to the server that the app was built for. */
+  async chooseServer(server: string | null): Promise<void> {
+    const { store } = this.device;
+    await (server === null ? store.removeMany([SERVER_KEY]) : store.set(SERVER_KEY, server));
+    this.chosenServer.setState(server);
   }
 
   /** Keeps a session that the server has just granted. */
@@ -58,13 +71,31 @@ export class Gate {
   async signOut({ account, engine }: Visit): Promise<void> {
     this.endVisit?.();
     engine.call({ method: 'post', path: '/auth/logout' }).catch(() => undefined);
-    await erase(this.device.store, `${PEOPLE_KEYS}${account.user.id}/`);
-    await this.device.secret.write(null);
-    this.leave();
+    await this.inTurn(async () => {
+      await erase(this.device.store, `${PEOPLE_KEYS}${account.user.id}/`);
+      await this.device.secret.write(null);
+      this.leave();
+    });
   }
 
   close(): void {
     this.endVisit?.();
+  }
+
+  private async storedAccount(): Promise<Account | undefined> {
+    return readJson(accountSchema, await this.device.secret.read());
+  }
+
+  /** The session may have been ended because this device was lost, so it must show nothing when reopened offline. */
+  private async lapse(account: Account): Promise<void> {
+    const { store, secret } = this.device;
+    if ((await this.storedAccount())?.token !== account.token) return;
+    this.endVisit?.();
+    await Promise.allSettled([
+      secret.write(JSON.stringify({ ...account, hasLapsed: true })),
+      erase(store, `${PEOPLE_KEYS}${account.user.id}/${CACHE_KEYS}`),
+    ]);
+    this.leave(account);
   }
 
   private leave(lapsed?: Account): void {
@@ -100,7 +131,8 @@ export class Gate {
     const stops = [
       device.watchPresence({ onReturn: () => void engine.wake(), onNetworkLost: () => engine.noteNetworkLost() }),
       engine.health.subscribe(
-        ({ isSignedOut }) => isSignedOut && void engine.outbox.stored().then(() => this.leave(account)),
+        ({ isSignedOut }) =>
+          isSignedOut && void engine.outbox.stored().then(() => this.inTurn(() => this.lapse(account))),
       ),
       () => engine.stop(),
       () => claim.release(),

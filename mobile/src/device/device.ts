@@ -34,6 +34,12 @@ export interface ChosenFile {
   bytes(): Promise<ArrayBuffer>;
 }
 
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
 /** All that the app takes from the phone or browser. Tests hand in their own. */
 export interface Device {
   store: KeyValue;
@@ -55,4 +61,6 @@ export interface Device {
   photos: Photos;
   display: Display;
   chooseFile(): Promise<ChosenFile | null>;
+  /** A download in a browser, and the share sheet on a phone. */
+  saveFile(file: TextFile): Promise<void>;
 }

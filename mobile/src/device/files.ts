@@ -1,10 +1,19 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
-import type { ChosenFile } from './device';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { ChosenFile, TextFile } from './device';
 
 export async function chooseFile(): Promise<ChosenFile | null> {
   const [asset] = (await getDocumentAsync()).assets ?? [];
   if (!asset) return null;
   const file = new File(asset.uri);
   return { name: asset.name, size: file.size, bytes: () => file.arrayBuffer() };
+}
+
+/** The file stays in the cache, since Android's chosen app may read it after the sheet has closed. */
+export async function saveFile({ name, mimeType, text }: TextFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType });
 }

@@ -8,7 +8,7 @@ import { composeLook, LookContext } from './look';
 import { dressSystem } from './system';
 
 /** The last font to have loaded, so that text is never drawn in one that hasn't. */
-function useLoadedFont(wanted: FontName): FontName | null {
+export function useLoadedFont(wanted: FontName): FontName | null {
   const [loaded, setLoaded] = useState<FontName | null>(null);
   useEffect(() => {
     let isWanted = true;

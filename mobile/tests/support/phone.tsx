@@ -48,6 +48,7 @@ export function standInDevice(): Device & { store: MemoryStore; clock: TestClock
     photos: standInPhotos(),
     display: standInDisplay(),
     chooseFile: async () => null,
+    saveFile: async () => undefined,
   };
 }
 

@@ -1,25 +1,27 @@
 import { compareText, counted } from '@porchlight/domain/core/text';
 import { memberships } from '@porchlight/domain/households/household';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { createHousehold, joinHousehold } from '../../api/households';
-import { Button } from '../../components/Button';
+import { Button, RoundButton } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
 import { Skeleton } from '../../components/EmptyView';
 import { Field } from '../../components/Field';
 import { FormSheet } from '../../components/FormSheet';
 import { Icon, IconTile } from '../../components/Icon';
-import { Page } from '../../components/Page';
+import { BackContext, Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { startAfresh } from '../../navigation/go';
 import { useEngine } from '../../state/contexts';
 import { useDates } from '../../state/dates';
-import { useChosenHouseholdId, useHouseholdById } from '../../state/household';
+import { HouseholdContext, useChosenHouseholdId, useHouseholdById } from '../../state/household';
 import { useIsWhole, useProfile, useRecordsIn } from '../../state/spaceRecords';
 import { useForm } from '../../state/useForm';
 import { useLook } from '../../theme/look';
 import { useSignOut } from '../entrance/useSignOut';
 import { ROLE_NAMES } from '../members/roleNames';
+import { AccountPage } from '../settings/AccountPage';
 
 interface SheetProps {
   onGained(householdId: string): void;
@@ -80,15 +82,40 @@ export function HouseholdsPage(): ReactNode {
   const [sheet, setSheet] = useState<'create' | 'join' | null>(null);
   const signOut = useSignOut();
   const isNewcomer = isKnown && joined.length === 0;
+  const hasLostOne = isKnown && chosenId !== '' && !joined.some(({ id }) => id === chosenId);
+  // With no household open there is no navigator and no Settings, yet the account must be within reach.
+  const isOnItsOwn = use(HouseholdContext) === null;
+  const [showsAccount, setShowsAccount] = useState(false);
 
   function open(id: string): void {
     choose(id);
     startAfresh();
   }
 
+  if (showsAccount) {
+    return (
+      <BackContext value={() => setShowsAccount(false)}>
+        <AccountPage />
+      </BackContext>
+    );
+  }
   return (
-    <Page title={isNewcomer ? `Welcome, ${displayName}` : 'Your households'} subtitle={email} width="form">
+    <Page
+      title={isNewcomer ? `Welcome, ${displayName}` : 'Your households'}
+      subtitle={email}
+      width="form"
+      actions={
+        isOnItsOwn && <RoundButton icon="person-outline" label="Account" onPress={() => setShowsAccount(true)} />
+      }
+    >
       {!isKnown && <Skeleton />}
+      {hasLostOne && (
+        <Callout
+          kind="quiet"
+          icon="information-circle-outline"
+          text="You’re no longer in the household that was open, so it has been cleared from this device."
+        />
+      )}
       {isNewcomer && (
         <Text tone="soft">
           A household is the people you share tasks, shopping and a calendar with. Start one, or join theirs.

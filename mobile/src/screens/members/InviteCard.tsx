@@ -1,19 +1,21 @@
-import { spacedCode, type Invite } from '@porchlight/domain/households/invites';
+import { spacedCode } from '@porchlight/domain/account/codes';
+import type { Invite } from '@porchlight/domain/households/invites';
 import { dayOf } from '@porchlight/domain/time/moments';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { createInvite } from '../../api/households';
-import { Button } from '../../components/Button';
+import { Button, LinkButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
 import { Columns, Stack } from '../../components/layout';
 import { Segments, type Option } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
-import { useDevice, useEngine } from '../../state/contexts';
+import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
 import { useForm } from '../../state/useForm';
+import type { Invites } from './useInvites';
 
 const ROLES: Option<Invite['role']>[] = [
   { value: 'member', label: 'As a member' },
@@ -54,23 +56,25 @@ function InviteCode({ invite }: { invite: Invite }): ReactNode {
   );
 }
 
-export function InviteCard(): ReactNode {
-  const engine = useEngine();
-  const { household } = useHousehold();
-  const [invites, setInvites] = useState<Invite[]>([]);
-  const form = useForm<Pick<Invite, 'role'>>({ role: 'member' }, async ({ role }) =>
-    setInvites([await createInvite(engine, household.id, role), ...invites]),
-  );
-  const invite = invites.find(({ role }) => role === form.values.role);
+export function InviteCard({ open, make }: Invites): ReactNode {
+  const form = useForm<Pick<Invite, 'role'>>({ role: 'member' }, ({ role }) => make(role));
+  const invite = open.find(({ role }) => role === form.values.role);
+  // A form saves once until it is changed.
+  const makeCode = async (): Promise<unknown> => (await form.submit()) && form.set({});
   return (
-    <Card>
-      <Segments label="Invite" options={ROLES} {...form.bind('role')} />
-      <Callout kind="danger" text={form.problem} />
-      {invite ? (
-        <InviteCode invite={invite} />
-      ) : (
-        <Button label="Make an invite code" isBusy={form.isSaving} onPress={form.submit} />
-      )}
-    </Card>
+    <>
+      <Heading title="Invite someone">
+        {invite && <LinkButton icon="add" label="New code" onPress={makeCode} />}
+      </Heading>
+      <Card>
+        <Segments label="Invite" options={ROLES} {...form.bind('role')} />
+        <Callout kind="danger" text={form.problem} />
+        {invite ? (
+          <InviteCode invite={invite} />
+        ) : (
+          <Button label="Make an invite code" isBusy={form.isSaving} onPress={makeCode} />
+        )}
+      </Card>
+    </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Avatars } from '../../components/Avatar';
+import { RoundButton } from '../../components/Button';
 import { Card, Rows } from '../../components/Card';
 import { Badge } from '../../components/Chip';
 import { IconTile } from '../../components/Icon';
@@ -50,7 +51,11 @@ export function MorePage(): ReactNode {
     (entries) => entries.filter(({ state }) => state !== 'answered').length,
   );
   return (
-    <Page title="More" subtitle={household.name}>
+    <Page
+      title="More"
+      subtitle={household.name}
+      actions={<RoundButton icon="settings-outline" label="Settings" onPress={() => go('Settings')} />}
+    >
       {underMore.length > 0 && (
         <Grid columns={isWide ? 3 : 2}>
           {underMore.map((section) => (

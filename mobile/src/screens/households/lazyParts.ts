@@ -1,0 +1,3 @@
+import { lazyPart } from '../../components/lazyPart';
+
+export const LazyZoneList = lazyPart(async () => (await import('./ZoneList')).ZoneList);
