@@ -27,7 +27,9 @@ test('a second person joins a new household with its invite code', async ({ devi
   await openTab(first, 'More');
   await button(first, 'Members').click();
   await button(first, 'Make an invite code').click();
-  const code = await words(first, /^[A-Z\d]{4} [A-Z\d]{4}$/).innerText();
+  const code = await words(first, /^[A-Z\d]{4} [A-Z\d]{4}$/)
+    .first()
+    .innerText();
 
   await signUp(second, 'Bo');
   await row(second, 'Join a household').click();

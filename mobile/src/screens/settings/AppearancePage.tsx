@@ -12,7 +12,7 @@ import { faceOf, type FontName } from '../../theme/fonts';
 import { useLoadedFont } from '../../theme/LookProvider';
 import { ACCENTS } from '../../theme/palette';
 import { FONTS, TEXT_SIZES, THEMES } from './choices';
-import { usePrefs } from './usePrefs';
+import { usePrefs } from '../home/usePrefs';
 
 function FontSample({ value, label }: Option<FontName>): ReactNode {
   const font = useLoadedFont(value);
@@ -61,6 +61,7 @@ export function AppearancePage(): ReactNode {
       </Labelled>
       <Rows>
         <Row icon="menu" title="Menu order" onPress={() => go('MenuOrder')} />
+        <Row icon="apps-outline" title="Home tiles" onPress={() => go('HomeTiles')} />
       </Rows>
     </Page>
   );

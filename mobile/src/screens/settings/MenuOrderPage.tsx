@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useMenu } from '../../navigation/menu';
 import type { Section } from '../../navigation/section';
 import { useLook } from '../../theme/look';
-import { usePrefs } from './usePrefs';
+import { usePrefs } from '../home/usePrefs';
 
 export function MenuOrderPage(): ReactNode {
   const { hues } = useLook();

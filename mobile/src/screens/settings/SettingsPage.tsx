@@ -36,6 +36,8 @@ export function SettingsPage(): ReactNode {
           onPress={() => go('Appearance')}
         />
         <Row icon="menu" title="Menu order" onPress={() => go('MenuOrder')} />
+        <Row icon="apps-outline" title="Home tiles" onPress={() => go('HomeTiles')} />
+        <Row icon="notifications-outline" title="Notifications" onPress={() => go('AlertSettings')} />
       </Rows>
       <Heading title={household.name} />
       <Rows>
