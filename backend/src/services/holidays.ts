@@ -20,9 +20,10 @@ async function loadAlmanac(): Promise<Almanac> {
   const index = new Rules();
   // The library has some countries by formal names, such as "Kingdom of Morocco", where nobody would look for them.
   const everydayNames = new Intl.DisplayNames(LANGUAGE, { type: 'region' });
-  const countries = Object.keys(index.getCountries()).map((country) => ({
+  const countries = Object.entries(index.getCountries(LANGUAGE)).map(([country, formalName]) => ({
     code: country,
-    name: everydayNames.of(country) ?? country,
+    name: everydayNames.of(country) ?? formalName,
+    formalName,
     regions: Object.entries(index.getStates(country, LANGUAGE) ?? {})
       .map(([code, name]) => ({ code, name }))
       .sort(byName),

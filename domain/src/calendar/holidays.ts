@@ -12,7 +12,7 @@ export type Holiday = z.output<typeof holidaySchema>;
 export const holidaysReply = z.object({ holidays: z.array(holidaySchema) });
 
 const placeSchema = z.object({ code: z.string(), name: z.string() });
-const countrySchema = placeSchema.extend({ regions: z.array(placeSchema) });
+const countrySchema = placeSchema.extend({ formalName: z.string(), regions: z.array(placeSchema) });
 export type HolidayCountry = z.output<typeof countrySchema>;
 export const countriesReply = z.object({ countries: z.array(countrySchema) });
 
@@ -32,10 +32,12 @@ export function findPlace(
   return country && (region || regionCode === null) ? { country, region } : null;
 }
 
-/** By name, code or initials, so that "UK" and "USA" are found. */
+/** By either name, code or initials, so that "UK" and "USA" are found. */
 export function countriesMatching(countries: readonly HolidayCountry[], query: string): HolidayCountry[] {
   const matches = searchFor(query);
-  return countries.filter(({ code, name }) => matches(fold(`${name} ${code} ${name.replace(/[^A-Z]/g, '')}`)));
+  return countries.filter(({ code, name, formalName }) =>
+    matches(fold(`${name} ${formalName} ${code} ${formalName.replace(/[^A-Z]/g, '')}`)),
+  );
 }
 
 export function holidaysByDay(holidays: readonly Holiday[]): Map<Day, Holiday[]> {

@@ -33,6 +33,7 @@ export const moods: Collection<Mood> = {
   schema: moodSchema,
   event: () => 'mood.changed',
   author: (mood) => mood.userId,
+  withoutMember: (mood, userId) => (mood.userId === userId ? null : mood),
 };
 
 export function moodId(householdId: string, userId: string, date: Day): string {

@@ -1,4 +1,5 @@
 import { feedAddress, importReply, type FeedChoices, type ImportReply } from '@porchlight/domain/calendar/feed';
+import type { Snapshot } from '@porchlight/domain/calendar/snapshot';
 import { parseInput } from '@porchlight/domain/core/refusal';
 import { z } from 'zod';
 import type { SyncEngine } from '../offline/engine';
@@ -28,6 +29,10 @@ export class CalendarImports {
     choices: Pick<FeedChoices, 'colour' | 'visibility'> | { id: string },
   ): Promise<ImportReply> {
     return this.run(`/file?${new URLSearchParams(choices).toString()}`, { body: bytes, contentType: 'text/calendar' });
+  }
+
+  async sendSnapshots(feedId: string, snapshots: readonly Snapshot[]): Promise<void> {
+    for (const body of snapshots) await this.run(`/${feedId}/snapshot`, { body });
   }
 
   private async run(suffix: string, call: Pick<Call, 'body' | 'contentType'>): Promise<ImportReply> {

@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { go } from '../../navigation/go';
 import { useRecords } from '../../state/records';
 import { useLook } from '../../theme/look';
+import { PhoneCalendarSetting } from '../calendarImport/PhoneCalendarSetting';
 import { HolidaySetting } from './HolidaySetting';
 
 export function CalendarSettingsPage(): ReactNode {
@@ -26,6 +27,7 @@ export function CalendarSettingsPage(): ReactNode {
         />
       </Rows>
       <HolidaySetting />
+      <PhoneCalendarSetting />
     </Page>
   );
 }

@@ -1,5 +1,3 @@
-import { DEFAULT_EVENT_COLOUR } from '@porchlight/domain/calendar/colours';
-import { calendarFeeds } from '@porchlight/domain/calendar/feed';
 import type { Visibility } from '@porchlight/domain/core/fields';
 import type { ReactNode } from 'react';
 import { Callout } from '../../components/Callout';
@@ -12,11 +10,11 @@ import { toastProblem } from '../../components/toast';
 import { VisibilityPicker } from '../../components/VisibilityPicker';
 import type { ChosenFile } from '../../device/device';
 import { useDevice } from '../../state/contexts';
-import { useRecords } from '../../state/records';
 import { useForm, type FieldBinding } from '../../state/useForm';
 import { EVENT_COLOURS } from '../../theme/palette';
 import { AddressField } from './AddressField';
 import { AddressHelp } from './AddressHelp';
+import { useUnusedColour } from './feedLooks';
 import { bytesToImport, useImports } from './useImports';
 
 interface Values {
@@ -47,11 +45,8 @@ function FileField({ value, onChange, error }: FieldBinding<ChosenFile | null>):
 
 export function AddCalendarPage({ from }: { from?: 'file' }): ReactNode {
   const imports = useImports();
-  const feeds = useRecords(calendarFeeds);
-  const unusedColour =
-    EVENT_COLOURS.find(({ value }) => !feeds.some((feed) => feed.colour === value))?.value ?? DEFAULT_EVENT_COLOUR;
   const form = useForm<Values>(
-    { url: '', file: null, visibility: 'personal', colour: unusedColour },
+    { url: '', file: null, visibility: 'personal', colour: useUnusedColour() },
     async ({ url, file, ...choices }) =>
       from === 'file' ? imports.upload(await bytesToImport(file), choices) : imports.add(url, choices),
   );

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { LinkButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Badge } from '../../components/Chip';
 import { Inline } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { go } from '../../navigation/go';
 
 const STEPS = [
   'Open calendar.google.com in a browser. The address isn’t in Google’s phone app.',
@@ -15,6 +17,10 @@ const STEPS = [
 /** A row that opens the help. */
 export function AddressHelp(): ReactNode {
   const [isOpen, setOpen] = useState(false);
+  function openPhoneSync(): void {
+    setOpen(false);
+    go('CalendarSettings');
+  }
   return (
     <>
       <Row icon="help-circle-outline" title="Where do I find the address?" onPress={() => setOpen(true)} />
@@ -36,8 +42,10 @@ export function AddressHelp(): ReactNode {
             kind="quiet"
             icon="people-outline"
             lead="Google’s Family calendar"
-            text="may have no secret address."
-          />
+            text="may have no secret address. Bring it in from your phone’s calendar instead."
+          >
+            <LinkButton label="Set up" spokenLabel="Set up phone calendar sync" onPress={openPhoneSync} />
+          </Callout>
           <Callout
             kind="quiet"
             icon="lock-closed-outline"

@@ -16,20 +16,31 @@ import { EVENT_COLOURS } from '../../theme/palette';
 import { NewAddressSheet } from './NewAddressSheet';
 import { useRemoveFeed } from './useRemoveFeed';
 
+const IMPORT_HINTS = {
+  sharing: 'Events marked private stay yours either way.',
+  reminder: 'For events that bring no reminder of their own. Google leaves its default ones out.',
+};
+const PHONE_HINTS = {
+  sharing: 'Events marked private stay yours on Android. An iPhone doesn’t say which they are, so all would be shared.',
+  reminder: 'This comes as well as any alert from your phone’s own calendar.',
+};
+
 function OptionsEditor({ feed }: { feed: CalendarFeed }): ReactNode {
   const submit = useSubmit();
+  const remove = useRemoveFeed();
   const [isReplacing, setReplacing] = useState(false);
   const form = useForm(
     () => feedFields.parse(feed),
     (_values, changes) => submit(feedActions.edit, feed.id, changes),
   );
+  const hints = feed.kind === 'device' ? PHONE_HINTS : IMPORT_HINTS;
   const { defaultReminder } = form.values;
   return (
-    <EditorPage title="Calendar options" form={form} exits={[{ label: 'Remove calendar', run: useRemoveFeed(feed) }]}>
+    <EditorPage title="Calendar options" form={form} exits={[{ label: 'Remove calendar', run: () => remove(feed) }]}>
       <Field label="Name" {...form.bind('name')} />
-      <VisibilityPicker hint="Events marked private stay yours either way." {...form.bind('visibility')} />
+      <VisibilityPicker hint={hints.sharing} {...form.bind('visibility')} />
       <ColourPicker colours={EVENT_COLOURS} {...form.bind('colour')} />
-      <Labelled hint="For events that bring no reminder of their own. Google leaves its default ones out.">
+      <Labelled hint={hints.reminder}>
         <Rows>
           <ReminderPicker
             isSingle

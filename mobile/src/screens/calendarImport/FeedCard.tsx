@@ -13,6 +13,7 @@ import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
 import { useLook } from '../../theme/look';
+import { useAudience } from './feedLooks';
 import { ImportResult } from './ImportResult';
 import { NewAddressSheet } from './NewAddressSheet';
 import { bytesToImport, useImports } from './useImports';
@@ -65,15 +66,11 @@ function OwnerButtons({ feed }: { feed: CalendarFeed }): ReactNode {
 }
 
 export function FeedCard({ feed }: { feed: CalendarFeed }): ReactNode {
-  const { me, person } = useHousehold();
+  const { me } = useHousehold();
   const dates = useDates();
-  const remove = useRemoveFeed(feed);
+  const remove = useRemoveFeed();
   const isMine = feed.ownerId === me.id;
-  const audience = isMine
-    ? feed.visibility === 'shared'
-      ? 'Shared'
-      : 'Only me'
-    : `Shared by ${person(feed.ownerId)?.displayName}`;
+  const audience = useAudience()(feed);
   return (
     <Card>
       <Inline gap="md">
@@ -96,7 +93,7 @@ export function FeedCard({ feed }: { feed: CalendarFeed }): ReactNode {
       {isMine ? (
         <OwnerButtons feed={feed} />
       ) : (
-        me.role === 'admin' && <Button kind="quiet" label="Remove calendar" onPress={remove} />
+        me.role === 'admin' && <Button kind="quiet" label="Remove calendar" onPress={() => remove(feed)} />
       )}
     </Card>
   );

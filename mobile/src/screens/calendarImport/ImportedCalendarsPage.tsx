@@ -13,7 +13,9 @@ import { FeedCard } from './FeedCard';
 const ADD = { label: 'Add calendar', onPress: () => go('AddCalendar') };
 
 export function ImportedCalendarsPage(): ReactNode {
-  const feeds = [...useRecords(calendarFeeds)].sort(byName);
+  const feeds = useRecords(calendarFeeds)
+    .filter(({ kind }) => kind !== 'device')
+    .sort(byName);
   const isLoading = useIsLoading(calendarFeeds);
   return (
     <Page title="Google Calendar" subtitle="Refreshes by itself, about every hour" add={feeds.length > 0 && ADD}>

@@ -1,0 +1,3 @@
+import type { PhoneCalendar } from './port';
+
+export const phoneCalendar: PhoneCalendar = null;

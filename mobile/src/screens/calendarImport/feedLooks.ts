@@ -1,0 +1,20 @@
+import { DEFAULT_EVENT_COLOUR } from '@porchlight/domain/calendar/colours';
+import { calendarFeeds, type CalendarFeed } from '@porchlight/domain/calendar/feed';
+import { useHousehold } from '../../state/household';
+import { useRecords } from '../../state/records';
+import { EVENT_COLOURS } from '../../theme/palette';
+
+/** For a new calendar. */
+export function useUnusedColour(): string {
+  const feeds = useRecords(calendarFeeds);
+  return EVENT_COLOURS.find(({ value }) => !feeds.some((feed) => feed.colour === value))?.value ?? DEFAULT_EVENT_COLOUR;
+}
+
+/** Says who can see a calendar, and whose it is if it isn't the reader's. */
+export function useAudience(): (feed: CalendarFeed) => string {
+  const { me, person } = useHousehold();
+  return ({ ownerId, visibility }) => {
+    if (ownerId !== me.id) return `Shared by ${person(ownerId)?.displayName}`;
+    return visibility === 'shared' ? 'Shared' : 'Only me';
+  };
+}
