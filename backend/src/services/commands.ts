@@ -6,9 +6,12 @@ import { Refusal, refusal, refusalFromCode } from '@porchlight/domain/core/refus
 import { execute, type Command } from '@porchlight/domain/execute';
 import { endpointOf } from '@porchlight/domain/protocol';
 import type { Backend } from '../backend';
+import type { StoredPhoto } from '../models/photos';
 import { put } from '../models/storage';
 import { receipts, type Receipt, type Session } from '../models/tables';
 import type { SpacesToLock } from './ledger';
+import { settlePhotos } from './photos/attaching';
+import { removePhotoFiles } from './photos/disk';
 import type { SpaceRef } from './spaces';
 import type { Write } from './write';
 
@@ -39,15 +42,16 @@ async function answerAgain<R extends Row>(
 
 /** Runs a command once. Sent again under the same key, it gets the same answer, refusals included. */
 export async function runCommand<R extends Row>(
-  { ledger }: Backend,
+  backend: Backend,
   request: CommandRequest<R>,
   reach?: Reach<R>,
 ): Promise<R | null> {
   const { session, space, action, recordId, key } = request;
   const { userId } = session;
   const route = Object.values(endpointOf(action, space.id, recordId)).join(' ');
+  let droppedPhotos: StoredPhoto[] = [];
 
-  const outcome = await ledger.write(reach?.spaces ?? [space], async (write) => {
+  const outcome = await backend.ledger.write(reach?.spaces ?? [space], async (write) => {
     const context = write.contextFor(space, userId);
     const [earlier] = key === undefined ? [] : await write.reader.find(receipts, { userId, key });
     if (earlier && earlier.route !== route) throw keyReused();
@@ -60,6 +64,7 @@ export async function runCommand<R extends Row>(
     try {
       const record = await execute({ ...request, key: key ?? randomUUID() }, context);
       await reach?.follow(write, record);
+      droppedPhotos = await settlePhotos(write, context);
       keepReceipt({ status: 200, code: null, recordId: record?.id ?? null });
       return record;
     } catch (error) {
@@ -70,5 +75,6 @@ export async function runCommand<R extends Row>(
     }
   });
   if (outcome instanceof Refusal) throw outcome;
+  await removePhotoFiles(backend, droppedPhotos);
   return outcome;
 }

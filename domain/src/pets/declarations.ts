@@ -1,3 +1,11 @@
 import type { Declarations } from '../core/action';
+import { petActions, vaccineActions, weightActions } from './actions';
+import { pets } from './pet';
+import { vaccines } from './vaccine';
+import { weightEntries } from './weight';
 
-export const petDeclarations: Declarations = [];
+export const petDeclarations: Declarations = [
+  [pets, petActions],
+  [vaccines, vaccineActions],
+  [weightEntries, weightActions],
+];

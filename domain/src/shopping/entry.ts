@@ -1,36 +1,50 @@
 import { capitalised } from '../core/text';
-import { AMOUNT } from './quantities';
+import { AMOUNT, plainFractions } from './quantities';
+import { MEASURE, PACKAGE } from './units';
 
 export interface TypedItem {
   name: string;
   qty: string | null;
 }
 
-const MEASURES = 'mg|g|grams?|kgs?|kilos?|ml|cl|l|litres?|liters?|pints?|pts?|oz|lbs?|tsp|tbsp|cups?';
-const PACKAGES =
-  'packs?|packets?|tins?|cans?|jars?|bottles?|bags?|box(?:es)?|bunch(?:es)?|cartons?|tubs?|rolls?|loaf|loaves|punnets?|slices?|cloves?|dozen';
-const UNIT = `(?:${MEASURES}|${PACKAGES})`;
-const RANGE = `${AMOUNT}(?: ?[-–] ?${AMOUNT})?`;
+const RANGE = `${AMOUNT}(?:(?: ?[-–] ?| to | or )${AMOUNT})?`;
+/** "500 g", "2 x 400 g tins" and "3 heaped tbsp." */
+const MEASURED = `(?:\\d+ ?[x×] ?)?${RANGE} ?(?:heaped |level )?${MEASURE}\\.?(?: ${PACKAGE})?`;
+/** "2 tins", "1 (400 g) tin" and "a large handful" */
+const PACKAGED = `(?:${RANGE} ?|a )(?:small |large |\\(?${AMOUNT} ?${MEASURE}\\)? )?${PACKAGE}`;
 
 // The space before the name is what keeps "7up" and "2% milk" whole.
-const LEADING = new RegExp(`^((?:\\d+ ?[x×] ?)?${RANGE} ?${UNIT}|${RANGE})(?: ?[x×])? (?:of )?(.+)$`, 'i');
-const TRAILING = new RegExp(`^(.+?),? (?:[x×] ?(\\d+)|(${RANGE} ?(?:${MEASURES})))$`, 'i');
+const LEADING = new RegExp(`^(${MEASURED}|${PACKAGED}|${PACKAGE}(?= of )|${RANGE})(?: ?[x×])? (?:of )?(.+)$`, 'i');
+const TRAILING = new RegExp(`^(.+?),? (?:[x×] ?(\\d+)|(${RANGE} ?${MEASURE}))$`, 'i');
 const NAMES_WITH_A_NUMBER = /^(?:0\d|7 up\b|5 spice\b|\d+ in \d|\d+ ?%)/i;
-const LIST_MARK = /^(?:[-–*•◦▪☐☑✓✔]\s*|\d+[.)]\s+)?(?:\[[ x]?\]\s*)?/i;
+/** No amount is this long, and the patterns would be slow to find that out. */
+const BARCODE = /\d{8}/;
+const LIST_MARK = /^(?:[-–*•◦▪▢☐☑✓✔]\s*|\d+[.)]\s+)?(?:\[[ x]?\]\s*)?/i;
 
 function splitQuantity(text: string): TypedItem {
+  if (BARCODE.test(text)) return { name: text, qty: null };
   const leading = NAMES_WITH_A_NUMBER.test(text) ? null : LEADING.exec(text);
   if (leading?.[1] && leading[2]) return { name: leading[2], qty: leading[1] };
   const trailing = TRAILING.exec(text);
   return trailing?.[1] ? { name: trailing[1], qty: trailing[2] ?? trailing[3] ?? null } : { name: text, qty: null };
 }
 
-/** What was typed or pasted, as one item for each line. Bullets and numbering are dropped. */
-export function parseTypedItems(typed: string): TypedItem[] {
+/** The lines of what was typed or pasted. Blank ones, bullets and numbering are dropped. */
+export function typedLines(typed: string): string[] {
   return typed
     .split(/[\r\n\u2028]+/)
     .map((line) => line.replace(/\s+/g, ' ').trim().replace(LIST_MARK, ''))
-    .filter((line) => line !== '')
+    .filter((line) => line !== '');
+}
+
+/** Leaves a name such as "iPhone cable" alone. */
+export function asListed(name: string): string {
+  return name === name.toLowerCase() ? capitalised(name) : name;
+}
+
+/** What was typed or pasted, as one item for each line. */
+export function parseTypedItems(typed: string): TypedItem[] {
+  return typedLines(plainFractions(typed))
     .map(splitQuantity)
-    .map(({ name, qty }) => ({ name: name === name.toLowerCase() ? capitalised(name) : name, qty }));
+    .map(({ name, qty }) => ({ name: asListed(name), qty }));
 }

@@ -1,4 +1,9 @@
-const FRACTIONS: Record<string, number> = { '½': 1 / 2, '⅓': 1 / 3, '⅔': 2 / 3, '¼': 1 / 4, '¾': 3 / 4, '⅛': 1 / 8 };
+import { unitFor } from './units';
+
+// prettier-ignore
+const FRACTIONS: Record<string, number> = {
+  '½': 1 / 2, '⅓': 1 / 3, '⅔': 2 / 3, '¼': 1 / 4, '¾': 3 / 4, '⅛': 1 / 8, '⅜': 3 / 8, '⅝': 5 / 8, '⅞': 7 / 8,
+};
 const GLYPHS = Object.keys(FRACTIONS).join('');
 
 /** The source of a pattern for `2`, `1,5`, `.5`, `1/2`, `1 1/2`, `½` and `1½`. */
@@ -12,12 +17,22 @@ export function amountValue(text: string): number {
   return Number(whole) + (FRACTIONS[glyph] ?? Number(over) / Number(under));
 }
 
+/** Other ways of writing a fraction, `1⁄2` and `1-1/2`, as AMOUNT knows them. */
+export function plainFractions(text: string): string {
+  return text.replaceAll('⁄', '/').replace(/(^|[^\d/])(\d+)-(?=\d\/\d)/g, '$1$2 ');
+}
+
+/** `1½`, or undefined for a value that no cook's fraction is close to. */
+export function asFraction(value: number): string | undefined {
+  const glyph = Object.entries(FRACTIONS).find(([, part]) => Math.abs((value % 1) - part) < 0.005)?.[0];
+  return glyph && `${Math.floor(value) || ''}${glyph}`;
+}
+
 const MEASURED = new RegExp(`^(${AMOUNT})( ?[^\\d\\s.,/–-][^\\d]*)?$`);
 
 /** "tins" and "Tin" are one unit. */
 const unitKey = (unit = ''): string =>
-  unit
-    .trim()
+  unitFor(1, unit.trim())
     .toLowerCase()
     .replace(/(..)s$/, '$1');
 
@@ -27,7 +42,8 @@ function sumOf(a: string, b: string): string | null {
   if (amountA === undefined || amountB === undefined || unitKey(unitA) !== unitKey(unitB)) return null;
   const total = Math.round((amountValue(amountA) + amountValue(amountB)) * 1000) / 1000;
   const longer = (unitB ?? '').trim().length > (unitA ?? '').trim().length ? unitB : unitA;
-  return `${total}${longer ?? ''}`;
+  const fraction = /[.,]/.test(amountA + amountB) ? undefined : asFraction(total);
+  return `${fraction ?? total}${(longer ?? '').replace(/\S+/, (unit) => unitFor(total, unit))}`;
 }
 
 /** Both quantities on one line: like units add up, and unlike ones stand side by side. */

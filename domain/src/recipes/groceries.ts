@@ -1,0 +1,19 @@
+import { asListed, type TypedItem } from '../shopping/entry';
+import type { Ingredient } from './recipe';
+
+const PREPARED =
+  'chopped|sliced|diced|minced|grated|crushed|peeled|halved|quartered|cubed|shredded|trimmed|deseeded|cored|mashed|' +
+  'melted|softened|beaten|sifted|drained|rinsed|juiced|zested|torn|cut';
+const COOKS_NOTE = new RegExp(
+  `(?:(?:, | \\()(?:(?:\\w+ly )?(?:${PREPARED})|plus|for|at room|optional)|,? \\(?to (?:taste|serve))\\b.*$`,
+  'i',
+);
+
+/** "Onions, finely chopped" are bought as "Onions", so that they join the onions already on the list. */
+export function asGrocery({ name, qty }: Ingredient): TypedItem {
+  return { name: asListed(name.replace(COOKS_NOTE, '') || name), qty };
+}
+
+export function comesFromTheTap({ name }: TypedItem): boolean {
+  return /^(?:(?:cold|warm|lukewarm|hot|boiling) )?water$/i.test(name);
+}
