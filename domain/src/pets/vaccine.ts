@@ -1,4 +1,4 @@
-import type { DurationLike } from 'luxon';
+import type { DurationLikeObject } from 'luxon';
 import { z } from 'zod';
 import type { Collection } from '../core/collection';
 import * as field from '../core/fields';
@@ -50,12 +50,12 @@ export function urgencyOf({ nextDue }: DueVaccine, today: Day): Urgency {
   return daysBetween(today, nextDue) <= SOON_DAYS ? 'soon' : 'later';
 }
 
-export function dueAfter(givenOn: Day, gap: DurationLike): Day {
+export function dueAfter(givenOn: Day, gap: DurationLikeObject): Day {
   return dayOfWall(calendarDate(givenOn).plus(gap).toMillis());
 }
 
 /** How long an entry was meant to last, in whole months if it was within a few days of that. */
-export function gapOf({ givenOn, nextDue }: DueVaccine): DurationLike {
+export function gapBetween(givenOn: Day, nextDue: Day): DurationLikeObject {
   const { months } = calendarDate(nextDue).diff(calendarDate(givenOn), 'months');
   const isMonthly = Number.isInteger(months) || (months > 2 && Math.abs(months - Math.round(months)) < 0.2);
   return isMonthly ? { months: Math.round(months) } : { days: daysBetween(givenOn, nextDue) };

@@ -9,12 +9,17 @@ export function connectTo(address: string, token: string | null): Transport {
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
   return {
-    async call({ method, path, body, contentType = 'application/json', idempotencyKey, timeoutMs = 30_000 }) {
-      const headers = { 'Content-Type': contentType, 'Idempotency-Key': idempotencyKey };
-      const reply = await client.request({ method, url: path, data: body, headers, timeout: timeoutMs }).catch(() => {
-        throw new Unreachable();
-      });
-      return bodyOfReply(reply.status, reply.data);
+    async call({ method, path, body, contentType, expectsPhoto, idempotencyKey, timeoutMs = 30_000 }) {
+      const headers = { 'Content-Type': contentType ?? 'application/json', 'Idempotency-Key': idempotencyKey };
+      const responseType = expectsPhoto ? 'arraybuffer' : undefined;
+      const reply = await client
+        .request({ method, url: path, data: body, headers, responseType, timeout: timeoutMs })
+        .catch(() => {
+          throw new Unreachable();
+        });
+      if (!expectsPhoto) return bodyOfReply(reply.status, reply.data);
+      if (reply.status !== 200 || reply.headers['content-type'] !== 'image/jpeg') throw new Unreachable();
+      return reply.data;
     },
     openSocket(events) {
       const socket = openWebSocket(`${address.replace(/^http/, 'ws')}/socket`, token ?? '');

@@ -7,6 +7,8 @@ export interface Call {
   /** JSON, unless `contentType` says otherwise. */
   body?: unknown;
   contentType?: string;
+  /** The reply is then an `ArrayBuffer`, and anything but a photo counts as no answer. */
+  expectsPhoto?: boolean;
   idempotencyKey?: string;
   timeoutMs?: number;
 }

@@ -1,5 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { usePhotos } from './usePhotos';
 
 export function PhotoKeeper(): ReactNode {
+  const { queue } = usePhotos();
+  useEffect(() => queue.start(), [queue]);
   return null;
 }

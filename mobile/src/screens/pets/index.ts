@@ -1,8 +1,15 @@
 import type { Section } from '../../navigation/section';
+import { EditPetPage, NewPetPage } from './PetEditor';
+import { PetPage } from './PetPage';
+import { PetsPage } from './PetsPage';
+import { usePetSummary } from './usePetSummary';
 
 declare module '../../navigation/section' {
   interface RouteParams {
     Pets: undefined;
+    NewPet: undefined;
+    Pet: { id: string };
+    EditPet: { id: string };
   }
 }
 
@@ -10,5 +17,11 @@ export const petsSection: Section = {
   module: 'pets',
   title: 'Pets',
   icon: 'paw',
-  pages: [{ name: 'Pets', path: 'pets', page: () => () => null }],
+  pages: [
+    { name: 'Pets', path: 'pets', page: () => PetsPage },
+    { name: 'NewPet', path: 'pets/new', page: () => NewPetPage, coversTabs: true },
+    { name: 'Pet', path: 'pets/:id', page: () => PetPage },
+    { name: 'EditPet', path: 'pets/:id/edit', page: () => EditPetPage, coversTabs: true },
+  ],
+  useSummary: usePetSummary,
 };

@@ -1,0 +1,55 @@
+import type { Pictured } from '@porchlight/domain/photos/photo';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { PhotoOrigin } from '../device/photos/port';
+import { usePhotoId, type PhotoChoice } from '../photos/usePhotos';
+import { useDevice } from '../state/contexts';
+import type { FieldBinding } from '../state/useForm';
+import { useLook } from '../theme/look';
+import { Chip } from './Chip';
+import { Labelled } from './Labelled';
+import { Inline, layout } from './layout';
+import { Tap } from './Tap';
+import { wordsFor } from './toast';
+
+interface Props extends FieldBinding<PhotoChoice> {
+  /** The record being edited, if it exists yet. */
+  of: Pictured | undefined;
+  /** A `PhotoView` of the choice. */
+  children: ReactNode;
+}
+
+export function PhotoPicker({ of, value, onChange, children }: Props): ReactNode {
+  const { photos } = useDevice();
+  const { colours } = useLook();
+  const [isBusy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const hasSaved = usePhotoId(of) !== undefined;
+  const hasPhoto = value === undefined ? hasSaved : value !== null;
+
+  async function pick(from: PhotoOrigin): Promise<void> {
+    setProblem(undefined);
+    setBusy(true);
+    const picked = await photos.pick(from).catch((error: unknown) => setProblem(wordsFor(error)));
+    if (picked) onChange(picked);
+    setBusy(false);
+  }
+
+  return (
+    <Labelled error={problem}>
+      <Inline gap="lg">
+        <Tap label={hasPhoto ? 'Change photo' : 'Add photo'} aria-busy={isBusy} onPress={() => pick('library')}>
+          {children}
+          {isBusy && <ActivityIndicator aria-hidden color={colours.ink} style={StyleSheet.absoluteFill} />}
+        </Tap>
+        <Inline wraps style={layout.fill}>
+          <Chip icon="image-outline" label="Choose a photo" onPress={() => pick('library')} />
+          {photos.hasCamera && <Chip icon="camera-outline" label="Take a photo" onPress={() => pick('camera')} />}
+          {hasPhoto && (
+            <Chip icon="trash-outline" label="Remove photo" onPress={() => onChange(hasSaved ? null : undefined)} />
+          )}
+        </Inline>
+      </Inline>
+    </Labelled>
+  );
+}

@@ -1,0 +1,152 @@
+import {
+  INGREDIENT_LIST,
+  STEP_LIST,
+  withLines,
+  type ListInHand,
+  type ListKind,
+} from '@porchlight/domain/recipes/editing';
+import type { Ingredient } from '@porchlight/domain/recipes/recipe';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Inline, layout, Stack } from '../../components/layout';
+import { MoveButtons } from '../../components/MoveButtons';
+import { QuickField } from '../../components/QuickField';
+import { Text } from '../../components/Text';
+import type { FieldBinding } from '../../state/useForm';
+import { space } from '../../theme/scale';
+
+type ListBinding<Item> = FieldBinding<ListInHand<Item>>;
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  amount: { width: '29%' },
+  growing: { minHeight: 0 },
+  remove: { marginHorizontal: -space.sm },
+  stepHead: { marginRight: -space.sm, marginTop: -space.xs },
+});
+
+/** Enter adds one character at a time. Several at once with a line break among them are a paste. */
+function isPastedList(text: string, before: string): boolean {
+  const lineCount = (some: string): number => some.trim().split(/[\r\n]+/).length;
+  return text.length !== before.length + 1 && lineCount(text) > lineCount(before);
+}
+
+function edited<Item>(list: ListInHand<Item>, at: number, item: Item): ListInHand<Item> {
+  return { ...list, lines: list.lines.map((line, index) => (index === at ? { ...line, item } : line)) };
+}
+
+interface AdderProps<Item> extends ListBinding<Item> {
+  kind: ListKind<Item>;
+  label: string;
+  hint: string;
+}
+
+function LineAdder<Item>({ kind, value, onChange, ...field }: AdderProps<Item>): ReactNode {
+  const enter = (text: string): void => onChange({ ...withLines(value, kind.read(text)), typed: '' });
+  const label = `Add this ${kind.noun.toLowerCase()}`;
+  return (
+    <QuickField
+      {...field}
+      icon="add"
+      value={value.typed}
+      onChange={(typed) => (isPastedList(typed, value.typed) ? enter(typed) : onChange({ ...value, typed }))}
+      onEnter={() => enter(value.typed)}
+      after={
+        value.typed.trim() !== '' && (
+          <IconButton icon="arrow-up-circle" tone="accent" label={label} onPress={() => enter(value.typed)} />
+        )
+      }
+    />
+  );
+}
+
+export function IngredientFields(binding: ListBinding<Ingredient>): ReactNode {
+  const { value, onChange } = binding;
+  return (
+    <Stack gap="sm">
+      {value.lines.map(({ key, item }, index) => (
+        <Inline key={key} style={styles.line}>
+          <View style={styles.amount}>
+            <Field
+              hidesLabel
+              label={`Amount of ingredient ${index + 1}`}
+              placeholder="Amount"
+              autoCapitalize="none"
+              value={item.qty ?? ''}
+              onChange={(qty) => onChange(edited(value, index, { ...item, qty }))}
+            />
+          </View>
+          <View style={layout.fill}>
+            <QuickField
+              label={`Ingredient ${index + 1}`}
+              value={item.name}
+              onEnter={Keyboard.dismiss}
+              onChange={(name) =>
+                onChange(
+                  isPastedList(name, item.name)
+                    ? withLines(value, INGREDIENT_LIST.read(`${item.qty ?? ''} ${name}`), index)
+                    : edited(value, index, { ...item, name }),
+                )
+              }
+            />
+          </View>
+          <IconButton
+            icon="close"
+            label={`Remove ingredient ${index + 1}`}
+            onPress={() => onChange(withLines(value, [], index))}
+            style={styles.remove}
+          />
+        </Inline>
+      ))}
+      <LineAdder
+        kind={INGREDIENT_LIST}
+        label="Add an ingredient"
+        hint="Type “200 g flour”, or paste a whole list."
+        {...binding}
+      />
+    </Stack>
+  );
+}
+
+export function StepFields(binding: ListBinding<string>): ReactNode {
+  const { value, onChange } = binding;
+  return (
+    <Stack gap="sm">
+      {value.lines.map(({ key, item }, index) => (
+        <View key={key}>
+          <View style={[layout.inline, styles.stepHead]}>
+            <Text type="label" tone="soft" style={layout.fill}>
+              Step {index + 1}
+            </Text>
+            <MoveButtons
+              name={`step ${index + 1}`}
+              items={value.lines}
+              index={index}
+              onChange={(lines) => onChange({ ...value, lines })}
+            />
+            <IconButton
+              icon="close"
+              label={`Remove step ${index + 1}`}
+              onPress={() => onChange(withLines(value, [], index))}
+            />
+          </View>
+          <Field
+            multiline
+            hidesLabel
+            label={`Step ${index + 1}`}
+            value={item}
+            style={styles.growing}
+            onChange={(text) =>
+              onChange(
+                isPastedList(text, item) ? withLines(value, STEP_LIST.read(text), index) : edited(value, index, text),
+              )
+            }
+          />
+        </View>
+      ))}
+      <LineAdder kind={STEP_LIST} label="Add a step" hint="Each line that you paste becomes a step." {...binding} />
+    </Stack>
+  );
+}
