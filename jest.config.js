@@ -9,9 +9,11 @@ const phone = (platform) => ({
   rootDir: '<rootDir>/mobile',
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/**/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts', '<rootDir>/tests/support/standInCamera.ts'],
+  // The same encoders, in the build that Jest can load as it is.
+  moduleNameMapper: { '^bwip-js/generic$': 'bwip-js/node' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|uuid|bwip-js))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|uuid))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
 });

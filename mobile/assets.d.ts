@@ -3,4 +3,9 @@ declare module '*.png' {
   export default asset;
 }
 
+declare module '*.wasm' {
+  const asset: number;
+  export default asset;
+}
+
 declare const process: { env: { EXPO_PUBLIC_API_URL?: string } };

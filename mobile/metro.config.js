@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The browser's barcode decoder is served with the app, and not from the CDN that it would otherwise use.
+config.resolver.assetExts.push('wasm');
+
 module.exports = config;

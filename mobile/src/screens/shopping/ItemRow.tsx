@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Tick';
 import { useAct } from '../../state/actions';
+import { CardButton } from './CardButton';
 
 export function StarButton({ name, isStarred }: { name: string; isStarred: boolean }): ReactNode {
   const act = useAct();
@@ -45,7 +46,14 @@ export const ItemRow = memo(function ItemRow({ item, isStarred, showsStore, onOp
       }
       detail={showsStore && !bought && store}
       trailing={null}
-      after={!bought && <StarButton name={name} isStarred={isStarred} />}
+      after={
+        !bought && (
+          <>
+            {showsStore && <CardButton store={store} />}
+            <StarButton name={name} isStarred={isStarred} />
+          </>
+        )
+      }
       onPress={() => onOpen(item)}
     />
   );

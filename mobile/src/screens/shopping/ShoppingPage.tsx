@@ -15,6 +15,7 @@ import { useHousehold } from '../../state/household';
 import { useIsLoading, useRecords } from '../../state/records';
 import { useRemembered } from '../../state/useRemembered';
 import { AddItemField } from './AddItemField';
+import { CardButton } from './CardButton';
 import { GROUPINGS, UNLABELLED } from './groupings';
 import { ItemRow } from './ItemRow';
 import { ItemSheet } from './ItemSheet';
@@ -40,7 +41,11 @@ function useItemGroups(all: readonly ShoppingItem[], grouping: Grouping): Group<
     return [
       ...open.map(({ label, items }) => ({
         key: `open ${label ?? ''}`,
-        heading: <Heading title={label ?? UNLABELLED[grouping]} />,
+        heading: (
+          <Heading title={label ?? UNLABELLED[grouping]}>
+            {grouping === 'store' && <CardButton store={label} isLabelled />}
+          </Heading>
+        ),
         items,
       })),
       { key: 'bought', heading: boughtHeading, items: bought },

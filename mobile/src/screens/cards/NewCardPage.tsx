@@ -1,0 +1,72 @@
+import { cardActions } from '@porchlight/domain/cards/actions';
+import { loyaltyCards } from '@porchlight/domain/cards/card';
+import type { Barcode } from '@porchlight/domain/cards/formats';
+import { freshColour } from '@porchlight/domain/cards/stores';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { EditorPage } from '../../components/EditorPage';
+import { BackContext, Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useWayOut } from '../../components/useWayOut';
+import { useSubmit } from '../../state/actions';
+import { useRecords } from '../../state/records';
+import { useForm } from '../../state/useForm';
+import { CardFields, isSameBarcode, type CardValues } from './CardFields';
+import { Viewfinder } from './Viewfinder';
+
+/** The camera first, and then the form. With a `store`, it goes back to that store's cards. */
+export function NewCardPage({ store = '' }: { store?: string }): ReactNode {
+  const submit = useSubmit();
+  const navigation = useNavigation();
+  const [leave, leaveBy] = useWayOut();
+  const [camera, setCamera] = useState<'open' | 'closed' | 'unavailable'>('open');
+  const [scanned, setScanned] = useState<Barcode>();
+  const form = useForm<CardValues>(
+    { store, code: '', format: 'code128', colour: freshColour(useRecords(loyaltyCards)), shared: true },
+    async (values) => {
+      const card = await submit(cardActions.create, { ...values, exact: isSameBarcode(values, scanned) });
+      if (card && store === '') leaveBy(() => navigation.dispatch(StackActions.replace('Card', { id: card.id })));
+    },
+  );
+
+  function take(barcode: Barcode): void {
+    setScanned(barcode);
+    form.set(barcode);
+    setCamera('closed');
+  }
+
+  if (camera === 'open') {
+    const close = (): void => setCamera('closed');
+    return (
+      <BackContext value={form.isDirty ? close : leave}>
+        <Page title="Scan a card" subtitle={store !== '' && store} width="form">
+          <Viewfinder onScan={take} onUnavailable={() => setCamera('unavailable')} />
+          <Text tone="soft" isCentred>
+            Hold its barcode or QR code inside the frame.
+          </Text>
+          <Button kind="quiet" icon="keypad-outline" label="Type the number instead" onPress={close} />
+        </Page>
+      </BackContext>
+    );
+  }
+  const scanButton = (
+    <IconButton icon="scan-outline" tone="accent" label="Scan with the camera" onPress={() => setCamera('open')} />
+  );
+  return (
+    <BackContext value={leave}>
+      <EditorPage title="New card" form={form}>
+        {camera === 'unavailable' && (
+          <Callout
+            kind="warning"
+            icon="videocam-off-outline"
+            lead="The camera isn’t available."
+            text="Type the number, or allow the camera in your settings."
+          />
+        )}
+        <CardFields form={form} known={scanned} isOwn scanButton={scanButton} />
+      </EditorPage>
+    </BackContext>
+  );
+}
