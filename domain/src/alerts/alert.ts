@@ -45,3 +45,19 @@ export interface Alert {
   body: string;
   link: Link;
 }
+
+/** What a device shows, in place of any with the same key. The app's own words have no kind. */
+export interface DeviceAlert extends Omit<Alert, 'kind'> {
+  key: string;
+  kind: AlertKind | null;
+}
+
+/** The buttons on a dose's reminder. */
+export const DOSE_ANSWERS = [
+  { answer: 'taken', label: 'Taken' },
+  { answer: 'skipped', label: 'Skipped' },
+] as const;
+
+export function withAnswer(link: Link, answer: string): Link {
+  return { ...link, params: { ...link.params, answer } };
+}

@@ -5,7 +5,7 @@ import * as field from '../core/fields';
 import { changedFields } from '../core/lists';
 import { isDay, isoInstant } from '../time/moments';
 import { HOUR } from '../time/zones';
-import { importedReadOnly, mustBeOurs, mustOwnToHide, settled } from './checks';
+import { importedReadOnly, mustBeOurs, mustOwnToHide, mustRemindAMember, settled } from './checks';
 import { DEFAULT_EVENT_COLOUR } from './colours';
 import { eventFields, events, type CalendarEvent } from './event';
 import { calendarFeeds } from './feed';
@@ -19,6 +19,7 @@ export const PLAIN_EVENT = {
   rrule: null,
   visibility: 'shared',
   reminders: [],
+  remindOnly: null,
   isBirthday: false,
   colour: DEFAULT_EVENT_COLOUR,
   excludedDates: [],
@@ -63,8 +64,9 @@ const occurrence = z.object({ start: field.moment, scope: z.enum(SCOPES, 'The sc
 const on = new ActionsOn(events);
 
 export const eventActions = {
-  create: on.create(newEvent, (input, context) =>
-    settled({
+  create: on.create(newEvent, (input, context) => {
+    mustRemindAMember(input, context);
+    return settled({
       ...PLAIN_EVENT,
       allDay: isDay(input.startAt),
       endAt: isDay(input.startAt) ? input.startAt : isoInstant(Date.parse(input.startAt) + HOUR),
@@ -72,12 +74,13 @@ export const eventActions = {
       ...input,
       householdId: context.spaceId,
       ownerId: context.actor.userId,
-    }),
-  ),
+    });
+  }),
 
   edit: on.edit(eventFields.partial(), (edited, before, context) => {
     if (before.feedId !== null) return annotated(edited, before, context);
     mustOwnToHide(edited.visibility, before, context);
+    mustRemindAMember(edited, context);
     return revised(edited, before, context);
   }),
 

@@ -1,10 +1,11 @@
 import type { RuleContext } from '../core/action';
 import { invalid, notAllowed, refusal } from '../core/refusal';
+import { onlyMembers } from '../households/household';
 import { addDays, isDay } from '../time/moments';
 import { parseRule } from '../time/rule';
 import { mustRepeatSafely } from '../time/screening';
 import { BIRTHDAY_COLOUR, DEFAULT_EVENT_COLOUR } from './colours';
-import type { CalendarEvent } from './event';
+import type { CalendarEvent, EventFields } from './event';
 
 export const importedReadOnly = refusal(
   403,
@@ -50,4 +51,8 @@ export function mustOwnToHide(
   if (visibility !== before.visibility && before.ownerId !== actor.userId) {
     throw notAllowed('Only the person who added an event can make it personal.');
   }
+}
+
+export function mustRemindAMember({ remindOnly }: Partial<EventFields>, { members }: RuleContext): void {
+  if (remindOnly) onlyMembers([remindOnly], members, 'remindOnly');
 }

@@ -22,6 +22,8 @@ export const eventFields = z.object({
     .array(field.reminderOffset)
     .max(LIMITS.reminders, `An event can have up to ${LIMITS.reminders} reminders.`)
     .overwrite(unique),
+  /** The one member whom a shared event reminds, or null for everyone. */
+  remindOnly: field.id.nullable(),
   isBirthday: z.boolean(),
   colour: field.colour,
 });
@@ -64,6 +66,10 @@ export const events: Collection<CalendarEvent> = {
   parent: { collection: calendarFeeds, field: 'feedId' },
   privateTo: ownerIfPersonal,
   author: (event) => event.ownerId,
+  withoutMember: (event, userId) =>
+    event.remindOnly === userId && event.visibility === 'shared'
+      ? { ...event, reminders: [], remindOnly: null }
+      : event,
 };
 
 export function zoneOfEvent(event: Pick<CalendarEvent, 'definedZone' | 'timeZone'>): Zone {

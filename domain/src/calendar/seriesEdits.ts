@@ -7,14 +7,23 @@ import { expandSeries } from '../time/recurrence';
 import { followStart } from '../time/repeatWords';
 import { ruleText, withoutEnd } from '../time/rule';
 import { DAY, WEEK } from '../time/zones';
-import { mustBeOurs, mustOwnToHide, settled } from './checks';
+import { mustBeOurs, mustOwnToHide, mustRemindAMember, settled } from './checks';
 import { events, zoneOfEvent, type CalendarEvent, type EventFields } from './event';
 import { endFrom, seriesOf } from './occurrences';
 
 export const SCOPES = ['this', 'following', 'all'] as const;
 export type Scope = (typeof SCOPES)[number];
 
-const INHERITED = ['title', 'location', 'notes', 'visibility', 'reminders', 'isBirthday', 'colour'] as const;
+const INHERITED = [
+  'title',
+  'location',
+  'notes',
+  'visibility',
+  'reminders',
+  'remindOnly',
+  'isBirthday',
+  'colour',
+] as const;
 
 /** Where a cancelled or changed occurrence belongs once its series has moved. */
 function movedWithSeries(start: Moment, before: CalendarEvent, after: CalendarEvent): Moment {
@@ -150,6 +159,7 @@ export async function editOccurrence(
 ): Promise<CalendarEvent> {
   const chosen = await choose(event, start, context);
   mustOwnToHide(changes.visibility ?? event.visibility, event, context);
+  mustRemindAMember(changes, context);
   if (chosen.series.rrule === null) return settled({ ...chosen.series, ...changes });
   if (!chosen.changed && chosen.series.excludedDates.includes(chosen.start))
     throw notFound('That occurrence was deleted.');

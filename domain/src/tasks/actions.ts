@@ -6,6 +6,7 @@ import type { Actor } from '../core/modules';
 import { invalid, notAllowed, refusal } from '../core/refusal';
 import { onlyMembers } from '../households/household';
 import { mustRepeatSafely } from '../time/screening';
+import { announced, announceVerdict } from './notices';
 import { nextDue, nextInstanceId } from './repeats';
 import { taskFields, tasks, type Task } from './task';
 
@@ -58,7 +59,7 @@ export const taskActions = {
         turn: 1,
         untouched: false,
       };
-      return checked(task, context);
+      return announced(checked(task, context), null, context);
     },
   ),
 
@@ -67,7 +68,8 @@ export const taskActions = {
     const task = { ...edited, untouched: false };
     if (task.rrule !== before.rrule) task.turn = 1;
     if (task.rrule !== before.rrule || task.dueAt !== before.dueAt) task.repeatsFrom = null;
-    return checked(needsApproval(context) ? { ...task, ...NOT_DONE, status: 'pending_approval' } : task, context);
+    const saved: Task = needsApproval(context) ? { ...task, ...NOT_DONE, status: 'pending_approval' } : task;
+    return announced(checked(saved, context), before, context);
   }),
 
   delete: on.delete(),
@@ -105,12 +107,15 @@ export const taskActions = {
 
   approve: on.record('approve', noInput, (task, _input, context) => {
     mustBeAdmin(context);
-    return task.status === 'pending_approval' ? { ...task, status: 'active' } : task;
+    if (task.status !== 'pending_approval') return task;
+    announceVerdict(task, 'approved', context);
+    return { ...task, status: 'active' };
   }),
 
   reject: on.record('reject', noInput, (task, _input, context) => {
     mustBeAdmin(context);
     if (task.status !== 'pending_approval') throw alreadyApproved();
+    announceVerdict(task, 'rejected', context);
     context.draft.remove(tasks, task);
     return null;
   }),

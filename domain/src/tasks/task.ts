@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Link } from '../alerts/alert';
 import { inHousehold, type Collection } from '../core/collection';
 import * as field from '../core/fields';
 
@@ -39,3 +40,7 @@ export const tasks: Collection<Task> = {
   withoutMember: (task, userId) =>
     task.assignees.includes(userId) ? { ...task, assignees: task.assignees.filter((id) => id !== userId) } : task,
 };
+
+export function linkToTask({ id, householdId }: Task): Link {
+  return { householdId, page: 'Task', params: { id } };
+}

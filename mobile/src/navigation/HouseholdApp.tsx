@@ -9,7 +9,7 @@ import { useHousehold } from '../state/household';
 import { useProfile } from '../state/spaceRecords';
 import { useLook } from '../theme/look';
 import { useIsWide } from '../theme/useIsWide';
-import { appNavigation, learnPages, TABS, tabOf } from './go';
+import { appNavigation, goToHeldLink, learnPages, TABS, tabOf } from './go';
 import { linkingFor } from './linking';
 import { arrangeMenu, MenuContext } from './menu';
 import { PageHost } from './PageHost';
@@ -80,7 +80,13 @@ export function HouseholdApp(): ReactNode {
 
   return (
     <MenuContext value={menu}>
-      <NavigationContainer ref={appNavigation} linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <NavigationContainer
+        ref={appNavigation}
+        linking={LINKING}
+        theme={theme}
+        documentTitle={DOCUMENT_TITLE}
+        onReady={goToHeldLink}
+      >
         <Pages.Navigator screenOptions={NO_HEADER}>
           <Pages.Screen name={TABS} component={SectionTabs} />
           {SECTIONS.map((section) => screensOf(section, true))}

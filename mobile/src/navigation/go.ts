@@ -1,4 +1,11 @@
-import { createNavigationContainerRef, type NavigatorScreenParams, type ParamListBase } from '@react-navigation/native';
+import type { Link } from '@porchlight/domain/alerts/alert';
+import { sameValue } from '@porchlight/domain/core/lists';
+import {
+  createNavigationContainerRef,
+  StackActions,
+  type NavigatorScreenParams,
+  type ParamListBase,
+} from '@react-navigation/native';
 import type { PageName, RouteParams, Section } from './section';
 
 export const TABS = 'Tabs';
@@ -10,12 +17,13 @@ export const appNavigation = createNavigationContainerRef<RootPages>();
 /** The name of a section's tab, which can't be one of its pages' names. */
 export const tabOf = (section: Section): string => `${section.pages[0].name}Tab`;
 
-const tabsByPage = new Map<PageName, string>();
+/** Null for a page that covers the tabs. */
+const tabsByPage = new Map<string, string | null>();
 
 /** The navigator says where pages live, so that a screen can lead to any other without importing it. */
 export function learnPages(sections: readonly Section[]): void {
   for (const section of sections) {
-    for (const { name, coversTabs } of section.pages) if (!coversTabs) tabsByPage.set(name, tabOf(section));
+    for (const { name, coversTabs } of section.pages) tabsByPage.set(name, coversTabs ? null : tabOf(section));
   }
 }
 
@@ -39,4 +47,29 @@ export function go<Name extends PageName>(name: Name, ...[params]: ParamsArgumen
 /** Home, with nothing behind it: for when another household is opened. */
 export function startAfresh(): void {
   if (appNavigation.isReady()) appNavigation.resetRoot({ routes: [{ name: TABS }] });
+}
+
+/** Still so after `startAfresh` when an editor has stayed open, to ask about its unsaved changes. */
+export function areTabsCovered(): boolean {
+  return appNavigation.isReady() && appNavigation.getRootState().routes.length > 1;
+}
+
+let heldLink: Link | undefined;
+
+/** Opens the page that a notification names, in the open household. At a cold start it waits for the navigator. */
+export function goToLink(link: Link): void {
+  heldLink = appNavigation.isReady() ? undefined : link;
+  if (heldLink) return;
+  const { page, params } = link;
+  const tab = tabsByPage.get(page);
+  // A newer server may name a page that this app doesn't have.
+  if (tab !== null) return go(tab ? (page as PageName) : 'Home', params as never);
+  const current = appNavigation.getCurrentRoute();
+  // On top, since going to an editor that is already open would replace what is being typed there.
+  if (current?.name !== page || !sameValue(current.params, params))
+    appNavigation.dispatch(StackActions.push(page, params));
+}
+
+export function goToHeldLink(): void {
+  if (heldLink) goToLink(heldLink);
 }

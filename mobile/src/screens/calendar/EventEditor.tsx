@@ -24,6 +24,7 @@ import { useRecord } from '../../state/records';
 import { useForm } from '../../state/useForm';
 import { EVENT_COLOURS } from '../../theme/palette';
 import { EventTimeFields } from './EventTimeFields';
+import { RemindedPicker } from './RemindedPicker';
 
 const SCOPES: Option<Scope>[] = [
   { value: 'this', label: 'This one' },
@@ -91,7 +92,7 @@ export function EventEditor({ fields, occurrence }: { fields: EventFields; occur
     { ...fields, rrule: series?.rrule ?? fields.rrule, location: fields.location ?? '', notes: fields.notes ?? '' },
     useSave(occurrence),
   );
-  const { allDay, startAt, isBirthday } = form.values;
+  const { allDay, startAt, isBirthday, visibility, reminders } = form.values;
   return (
     <EditorPage
       title={occurrence ? 'Edit event' : 'New event'}
@@ -105,6 +106,7 @@ export function EventEditor({ fields, occurrence }: { fields: EventFields; occur
         <ReminderPicker isDateOnly={allDay} {...form.bind('reminders')} />
       </Rows>
       {(!occurrence || occurrence.event.ownerId === me.id) && <VisibilityPicker {...form.bind('visibility')} />}
+      {visibility === 'shared' && reminders.length > 0 && <RemindedPicker {...form.bind('remindOnly')} />}
       {!isBirthday && <ColourPicker colours={EVENT_COLOURS} {...form.bind('colour')} />}
       <Field label="Place" icon="location-outline" {...form.bind('location')} />
       <Field label="Notes" multiline {...form.bind('notes')} />

@@ -10,6 +10,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useHousehold } from '../../state/household';
 import { useRecords } from '../../state/records';
 import { KIND_LOOKS } from './alertKinds';
+import { DeviceRows } from './DeviceAdvice';
 import { KindMark } from './KindMark';
 import { switched, usePrefs } from './usePrefs';
 
@@ -26,6 +27,7 @@ export function AlertSettingsPage(): ReactNode {
   const groups = groupBy(kinds, (kind) => (REMINDER_KINDS.includes(kind) ? 'Reminders' : 'Notices'));
   return (
     <Page title="Notifications" subtitle="For you, in all your households">
+      <DeviceRows />
       {[...groups].map(([heading, group]) => (
         <Fragment key={heading}>
           <Heading title={heading} />

@@ -1,17 +1,24 @@
-import { mayOpen } from '@porchlight/domain/core/modules';
 import { shorten } from '@porchlight/domain/core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
 import { Icon } from '../../components/Icon';
-import { Grid, layout } from '../../components/layout';
+import { layout } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { go } from '../../navigation/go';
 import { useHousehold } from '../../state/household';
+import { useProfile } from '../../state/spaceRecords';
 import { reach, space } from '../../theme/scale';
-import { useIsWide } from '../../theme/useIsWide';
-import { HOME_TILES } from './tiles';
+import { MoodButton } from '../mood/MoodButton';
+import { RecoveryNudge } from '../settings/RecoveryNudge';
+import { DeviceWarning } from './DeviceAdvice';
+import { FirstSteps } from './FirstSteps';
+import { NoticesButton } from './NoticesButton';
+import { TileBoard } from './TileBoard';
+import { arrangeTiles } from './tiles';
 
 const styles = StyleSheet.create({
   switcher: {
@@ -27,7 +34,9 @@ const styles = StyleSheet.create({
 
 export function HomePage(): ReactNode {
   const { household, me } = useHousehold();
-  const isWide = useIsWide();
+  const { tileOrder, hiddenTiles } = useProfile().prefs;
+  const allowed = arrangeTiles(tileOrder, me);
+  const shown = allowed.filter(({ module }) => !hiddenTiles.includes(module));
   const [firstName = ''] = me.displayName.split(' ');
   const switcher = (
     <Tap label={`${household.name}: switch household`} onPress={() => go('Households')} style={styles.switcher}>
@@ -37,13 +46,31 @@ export function HomePage(): ReactNode {
       <Icon name="chevron-down" size={14} tone="accent" />
     </Tap>
   );
+  const actions = (
+    <>
+      <MoodButton />
+      <NoticesButton />
+    </>
+  );
   return (
-    <Page title={`Hello, ${shorten(firstName, 16)}`} overline={switcher} width="broad">
-      <Grid columns={isWide ? 2 : 1}>
-        {HOME_TILES.filter(({ module }) => mayOpen(me, module)).map(({ module, Tile }) => (
-          <Tile key={module} />
-        ))}
-      </Grid>
+    <Page title={`Hello, ${shorten(firstName, 16)}`} overline={switcher} actions={actions} width="broad">
+      <DeviceWarning />
+      <FirstSteps place="above" />
+      {shown.length > 0 ? (
+        <TileBoard tiles={shown} />
+      ) : (
+        <EmptyView
+          icon="home"
+          hue="accent"
+          title="A quiet Home"
+          hint="No tiles are showing. The rest is in the menu."
+        />
+      )}
+      <FirstSteps place="below" />
+      <RecoveryNudge />
+      {allowed.length > 0 && (
+        <Button kind="plain" icon="options-outline" label="Arrange tiles" onPress={() => go('HomeTiles')} />
+      )}
     </Page>
   );
 }

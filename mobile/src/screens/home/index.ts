@@ -2,9 +2,11 @@ import type { Section } from '../../navigation/section';
 import { AlertSettingsPage } from './AlertSettingsPage';
 import { HomePage } from './HomePage';
 import { HomeTilesPage } from './HomeTilesPage';
+import { NoticesPage } from './NoticesPage';
 
 declare module '../../navigation/section' {
   interface RouteParams {
+    Notices: undefined;
     HomeTiles: undefined;
     AlertSettings: undefined;
   }
@@ -16,6 +18,7 @@ export const homeSection: Section = {
   icon: 'home',
   pages: [
     { name: 'Home', path: '', page: () => HomePage },
+    { name: 'Notices', path: 'notices', page: () => NoticesPage },
     // Above the tabs, so that Back returns to Settings or to Home, whichever led here.
     { name: 'HomeTiles', path: 'home-tiles', page: () => HomeTilesPage, coversTabs: true },
     { name: 'AlertSettings', path: 'notifications', page: () => AlertSettingsPage, coversTabs: true },

@@ -1,5 +1,6 @@
 import { filterTasks, groupTasks, type TaskFilter, type TaskGroup } from '@porchlight/domain/tasks/listing';
 import { tasks, type Task } from '@porchlight/domain/tasks/task';
+import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button, RoundButton } from '../../components/Button';
 import { Chip, ChipStrip } from '../../components/Chip';
@@ -68,12 +69,12 @@ export function TasksPage({ show }: { show?: 'pending' }): ReactNode {
   const [filter, setFilter] = useState<TaskFilter>({});
   const [isFiltering, setFiltering] = useState(false);
   const [hidesCompleted, setHidesCompleted] = useRemembered('tasks.hidesCompleted', false);
-  const [wantsApprovals, setWantsApprovals] = useState(show === 'pending');
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const groups = useTaskGroups(filter, query, hidesCompleted && filter.status !== 'done');
 
   const pending = useMemo(() => all.filter(isPending), [all]);
   const hasApprovals = me.role === 'admin' && (household.childTaskApproval || pending.length > 0);
-  const showsApprovals = hasApprovals && wantsApprovals;
+  const showsApprovals = hasApprovals && show === 'pending';
   const isFiltered = Object.values(filter).some(Boolean);
   const views = [
     { value: false, label: 'Tasks' },
@@ -107,7 +108,14 @@ export function TasksPage({ show }: { show?: 'pending' }): ReactNode {
 
   const header = (
     <>
-      {hasApprovals && <Segments label="Show" options={views} value={showsApprovals} onChange={setWantsApprovals} />}
+      {hasApprovals && (
+        <Segments
+          label="Show"
+          options={views}
+          value={showsApprovals}
+          onChange={(wanted) => navigation.setParams({ show: wanted ? 'pending' : undefined })}
+        />
+      )}
       {all.length > 0 && !showsApprovals && (
         <>
           <SearchField label="Search tasks" {...search} />

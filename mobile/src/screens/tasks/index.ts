@@ -1,4 +1,5 @@
 import { tasks } from '@porchlight/domain/tasks/task';
+import { useMemo } from 'react';
 import type { Section } from '../../navigation/section';
 import { useHousehold } from '../../state/household';
 import { useRecords } from '../../state/records';
@@ -26,6 +27,7 @@ export const tasksSection: Section = {
   useSummary: useTaskSummary,
   useBadge() {
     const all = useRecords(tasks);
-    return useHousehold().me.role === 'admin' ? all.filter((task) => task.status === 'pending_approval').length : 0;
+    const waiting = useMemo(() => all.filter((task) => task.status === 'pending_approval').length, [all]);
+    return useHousehold().me.role === 'admin' ? waiting : 0;
   },
 };

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Columns, Stack } from '../../components/layout';
+import { useLook } from '../../theme/look';
+import { useIsWide } from '../../theme/useIsWide';
+import type { HomeTile } from './tiles';
+
+const NARROWEST_TILE = 130;
+
+function inRows(tiles: readonly HomeTile[]): HomeTile[][] {
+  const rows: HomeTile[][] = [];
+  for (const tile of tiles) {
+    const last = rows.at(-1);
+    if (tile.isSmall && last?.length === 1 && last[0]?.isSmall) last.push(tile);
+    else rows.push([tile]);
+  }
+  return rows;
+}
+
+/** One column of tiles or, on a wide screen, two that are dealt to in turn. */
+export function TileBoard({ tiles }: { tiles: readonly HomeTile[] }): ReactNode {
+  const { fontScale } = useLook();
+  const rows = inRows(tiles);
+  const columns = useIsWide() && rows.length > 1 ? [0, 1] : [0];
+  return (
+    <Columns gap="xl">
+      {columns.map((column) => (
+        <Stack key={column}>
+          {rows
+            .filter((_row, index) => index % columns.length === column)
+            .map((row) => (
+              <Columns key={row[0]?.module} least={NARROWEST_TILE * fontScale}>
+                {row.map(({ module, Tile }) => (
+                  <Tile key={module} />
+                ))}
+              </Columns>
+            ))}
+        </Stack>
+      ))}
+    </Columns>
+  );
+}
