@@ -11,10 +11,10 @@ function protectedDoses(all: readonly Booking[], cap: number, now: number): Book
     .filter(({ at }, place) => at <= now + 2 * DAY || (at <= now + WEEK && place < cap / 2));
 }
 
-function askToOpen(at: number, place: number): Booking {
+function askToOpen(at: number): Booking {
   return {
     kind: null,
-    key: `top-up/${place}`,
+    key: `top-up/${at}`,
     at: at + JUST_AFTER_MS,
     title: 'Open Porchlight to keep reminders coming',
     body: 'This device can hold only so many at a time.',

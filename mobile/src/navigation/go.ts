@@ -51,7 +51,7 @@ export function startAfresh(): void {
 
 /** Still so after `startAfresh` when an editor has stayed open, to ask about its unsaved changes. */
 export function areTabsCovered(): boolean {
-  return appNavigation.isReady() && appNavigation.getRootState().routes.length > 1;
+  return appNavigation.isReady() && appNavigation.getRootState()?.routes.at(-1)?.name !== TABS;
 }
 
 let heldLink: Link | undefined;

@@ -137,7 +137,7 @@ export class Bellringer {
       if (plan.ahead.length > 0) this.askOnce(permission);
       if (permission === 'granted' || notifier.banners) {
         const traces = (remembered.getState()[TRACES] ?? []) as Trace[];
-        const kept = await matchPlan(notifier, plan, { now, zone, since, traces });
+        const kept = await matchPlan(notifier, plan, { clock, zone, since, traces });
         if (!sameValue(kept, traces)) remembered.setState({ [TRACES]: kept });
       }
       this.plannedFrom = inputs;

@@ -3,6 +3,7 @@ import type { Booking } from '@porchlight/domain/alerts/reminder';
 import { sameValue } from '@porchlight/domain/core/lists';
 import { toWall, type Wall, type Zone } from '@porchlight/domain/time/zones';
 import type { Notifier } from '../device/notifier/port';
+import type { Clock } from '../offline/ports';
 
 /** What is remembered of a reminder that was handed to the device, which itself forgets one once it has rung. */
 export interface Trace {
@@ -13,7 +14,7 @@ export interface Trace {
 }
 
 interface Occasion {
-  now: number;
+  clock: Pick<Clock, 'now'>;
   zone: Zone;
   /** When the change that led to this plan was noticed. What has fallen due since then is still owed. */
   since: number;
@@ -24,18 +25,22 @@ interface Occasion {
 export async function matchPlan(
   notifier: Notifier,
   plan: Plan,
-  { now, zone, since, traces }: Occasion,
+  { clock, zone, since, traces }: Occasion,
 ): Promise<Trace[]> {
   const held = new Map((await notifier.booked()).map((booking) => [booking.key, booking]));
+  // Read afterwards, or one that rang in between would seem to be missing, and be booked again.
+  const now = clock.now();
   const rung = traces.filter(({ key, at, hasRung }) => (hasRung || (at <= now && !held.has(key))) && at > now - LATELY);
   // A clock that is put back meets the same instant again, and a journey west the same time of day.
   const isStillToRing = ({ key, at }: Booking): boolean =>
     !rung.some((trace) => trace.key === key && (trace.at === at || trace.wall === toWall(at, zone)));
 
-  const ahead = plan.ahead.filter(isStillToRing);
+  const planned = [...plan.passed, ...plan.ahead];
+  const unrung = planned.filter(isStillToRing);
+  const ahead = unrung.filter(({ at }) => at > now);
   // Overtaken by a clock that went forward or a journey east, or held back by the system.
-  const owed = plan.passed.filter((each) => isStillToRing(each) && (held.has(each.key) || each.at > since));
-  const standing = new Set([...plan.passed, ...plan.ahead].map(({ key }) => key));
+  const owed = unrung.filter(({ key, at }) => at <= now && (held.has(key) || at > since));
+  const standing = new Set(planned.map(({ key }) => key));
   const wanted = new Set(ahead.map(({ key }) => key));
 
   // Room is made first, since a full device drops what it is given.

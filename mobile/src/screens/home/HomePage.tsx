@@ -59,12 +59,7 @@ export function HomePage(): ReactNode {
       {shown.length > 0 ? (
         <TileBoard tiles={shown} />
       ) : (
-        <EmptyView
-          icon="home"
-          hue="accent"
-          title="A quiet Home"
-          hint="No tiles are showing. The rest is in the menu."
-        />
+        <EmptyView icon="home" hue="porch" title="A quiet Home" hint="No tiles are showing. The rest is in the menu." />
       )}
       <FirstSteps place="below" />
       <RecoveryNudge />

@@ -96,7 +96,7 @@ export function NoticesPage(): ReactNode {
           ) : (
             <EmptyView
               icon="notifications"
-              hue="accent"
+              hue="porch"
               title="You’re up to date"
               hint="News of your tasks, parcels and refills will wait here."
             />
