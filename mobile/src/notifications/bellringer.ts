@@ -39,11 +39,11 @@ export class Bellringer {
   /** Follows each change and each return to the app, until the function returned is called. */
   watch(): () => void {
     const { spaces } = this.visit.engine;
-    let heard: unknown;
+    let heard: unknown = false;
     const onChange = (): void => {
       this.planSoon();
-      const latest = spaces.own.peek(notices);
-      if (latest !== heard || !latest) this.tellNews().catch(console.error);
+      const latest = spaces.own.cache.isWhole && spaces.own.peek(notices);
+      if (latest !== heard) this.tellNews().catch(console.error);
       heard = latest;
     };
     this.isWatching = true;

@@ -104,7 +104,7 @@ export function DeviceRows(): ReactNode {
         icon="information-circle-outline"
         text={
           banners
-            ? 'In a browser these come only while Porchlight is open.'
+            ? 'In a browser, reminders and notices come only while Porchlight is open in a tab.'
             : 'Reminders come even when the app is closed. Notices can then be late.'
         }
       />

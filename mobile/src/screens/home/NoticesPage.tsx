@@ -74,7 +74,7 @@ export function NoticesPage(): ReactNode {
   }, [all, newIds]);
 
   async function clear(): Promise<void> {
-    if (await confirmFirst('Clear your notices?', 'What they are about stays as it is.', 'Clear'))
+    if (await confirmFirst('Clear your notices?', 'Only this list is emptied. Your tasks and parcels stay.', 'Clear'))
       await act(noticeActions.clear, { ids: all.map(({ id }) => id) });
   }
 
