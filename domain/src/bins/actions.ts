@@ -23,6 +23,13 @@ function checked(bin: BinType, context: RuleContext): BinType {
   return { ...bin, moves: Object.fromEntries(moves), rotation: onlyMembers(bin.rotation, context.members, 'rotation') };
 }
 
+export function mustBeMovable(bin: BinType, date: Day, to: Day | null): void {
+  if (!isUsualDay(bin, date)) throw invalid('date', `That isn’t one of the usual days for ${bin.name}.`);
+  if (to !== null && to < bin.startDate) throw invalid('to', `That is before the start date for ${bin.name}.`);
+  if (to !== null && pickupsBetween(bin, to, to).some((other) => other.usualDay !== date && !other.isCancelled))
+    throw invalid('to', `${bin.name} is already collected on that day.`);
+}
+
 const newBin = binFields.partial().extend({ id: field.id.optional(), name: binFields.shape.name });
 const on = new ActionsOn(binTypes);
 
@@ -45,10 +52,7 @@ export const binActions = {
   /** `date` is the collection's usual date. Moving it to null cancels it, and moving it to `date` puts it back. */
   move: on.record('move', z.object({ date: binDate, to: binDate.nullable() }), (bin, { date, to }, context) => {
     mustBeAdmin(context);
-    if (!isUsualDay(bin, date)) throw invalid('date', `That isn’t one of the usual days for ${bin.name}.`);
-    if (to !== null && to < bin.startDate) throw invalid('to', `That is before the start date for ${bin.name}.`);
-    if (to !== null && pickupsBetween(bin, to, to).some((other) => other.usualDay !== date && !other.isCancelled))
-      throw invalid('to', `${bin.name} is already collected on that day.`);
+    mustBeMovable(bin, date, to);
     return checked({ ...bin, moves: { ...bin.moves, [date]: to } }, context);
   }),
 };

@@ -46,7 +46,9 @@ function pickupOf<Bin extends BinSchedule>(bin: Bin, usualDay: Day): Pickup<Bin>
 /** In order, with both days included, and cancelled ones too. A move shifts no other date and nobody's turn. */
 export function pickupsBetween<Bin extends BinSchedule>(bin: Bin, from: Day, to: Day): Pickup<Bin>[] {
   const usualDays = new Set(Object.keys(bin.moves).filter((day) => isUsualDay(bin, day)));
-  for (let day = usualDayFrom(bin, from); day <= to; day = addDays(day, 7 * bin.intervalWeeks)) usualDays.add(day);
+  const first = usualDayFrom(bin, from);
+  const span = daysBetween(first, to);
+  for (let days = 0; days <= span; days += 7 * bin.intervalWeeks) usualDays.add(addDays(first, days));
   return [...usualDays]
     .map((usualDay) => pickupOf(bin, usualDay))
     .filter(({ day }) => from <= day && day <= to)

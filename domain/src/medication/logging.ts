@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { RuleContext } from '../core/action';
+import { addDays, dayOf, isoInstant, momentOn } from '../time/moments';
+import { HOUR, type Zone } from '../time/zones';
 import {
   doseLogFields,
   doseLogId,
@@ -20,6 +22,16 @@ export const doseEntry = doseLogFields.partial({ at: true }).extend({
 /** The time of a tap, from a device whose clock may run ahead. */
 export function noLaterThan(now: string, at = now): string {
   return at < now ? at : now;
+}
+
+const LATEST_LIKELY = 18 * HOUR;
+
+/** When a dose was taken, from only a time of day: 00:30 for a 23:00 dose is the next day's. It is never still to come. */
+export function takenAtTime(time: string, scheduledAt: string, { now, zone }: { now: number; zone: Zone }): string {
+  const latest = isoInstant(Math.min(now, Date.parse(scheduledAt) + LATEST_LIKELY));
+  const day = dayOf(latest, zone);
+  const thatDay = momentOn(day, time, zone);
+  return thatDay <= latest ? thatDay : momentOn(addDays(day, -1), time, zone);
 }
 
 export function withStockBack(medication: Medication, log: DoseLog | undefined): Medication {

@@ -1,5 +1,5 @@
 import { addDays, dayOf, daysBetween, isoInstant, momentOn, type Day } from '../time/moments';
-import { DAY, HOUR, zoneNamed } from '../time/zones';
+import { DAY, HOUR, zoneNamed, type Zone } from '../time/zones';
 import type { Medication } from './medication';
 
 /** How long a dose waits for an answer before it is missed. */
@@ -46,4 +46,12 @@ export function expectedDoses(schedule: DoseSchedule, from: number, to: number):
 
 export function firstDoseFrom(schedule: DoseSchedule, from: number): string | null {
   return expectedDoses(schedule, from, from + 3 * DAY)[0] ?? null;
+}
+
+/** Whether its times of day are, just now, other than what a clock in this zone shows for them. */
+export function isOnOtherClock(
+  { times, timeZone }: Pick<Medication, 'times' | 'timeZone'>,
+  { now, zone }: { now: number; zone: Zone },
+): boolean {
+  return times.length > 0 && zoneNamed(timeZone).offsetAt(now) !== zone.offsetAt(now);
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../core/lists';
+import { groupBy, unique } from '../core/lists';
 import { byName, compareText } from '../core/text';
 import { addDays, dayOf, instantOf, isoInstant } from '../time/moments';
 import type { Zone } from '../time/zones';
@@ -29,10 +29,23 @@ export function byDoseTime(a: Dose, b: Dose): number {
   return compareText(a.scheduledAt, b.scheduledAt) || byName(a.medication, b.medication);
 }
 
-function stateWithoutLog({ at, isExpected }: DoseTime, now: number): DoseState {
-  if (now < at) return 'later';
-  if (now < at + MISSED_AFTER) return 'due';
-  return isExpected ? 'missed' : 'unlogged';
+function doseWithoutLog(medication: Medication, { at, isExpected }: DoseTime, now: number): Dose {
+  const scheduledAt = isoInstant(at);
+  const whenOver = isExpected ? 'missed' : 'unlogged';
+  const state = now < at ? 'later' : now < at + MISSED_AFTER ? 'due' : whenOver;
+  return { id: doseKey(medication.id, scheduledAt), medication, scheduledAt, state };
+}
+
+/** Undefined if the medication has neither a dose nor a log at that instant. */
+export function doseAt(
+  medication: Medication,
+  scheduledAt: string,
+  logs: readonly DoseLog[],
+  now: number,
+): Dose | undefined {
+  const log = logs.find((each) => each.scheduledAt === scheduledAt && each.medicationId === medication.id);
+  const [time] = doseTimesBetween(medication, Date.parse(scheduledAt), Date.parse(scheduledAt));
+  return log ? loggedDose(medication, log) : time && doseWithoutLog(medication, time, now);
 }
 
 /** The day's doses by the device's clock, in order. Just after midnight, last night's stay for their two hours. */
@@ -47,9 +60,8 @@ export function dosesToday(
   const doses = new Map<string, Dose>();
   for (const medication of all) {
     for (const time of doseTimesBetween(medication, from, to)) {
-      const scheduledAt = isoInstant(time.at);
-      const id = doseKey(medication.id, scheduledAt);
-      doses.set(id, { id, medication, scheduledAt, state: stateWithoutLog(time, now) });
+      const dose = doseWithoutLog(medication, time, now);
+      doses.set(dose.id, dose);
     }
   }
   const [first, last] = [isoInstant(from), isoInstant(to)];
@@ -62,7 +74,7 @@ export function dosesToday(
 }
 
 /**
- * The doses to ask about: those that are due, and each medication's nearest in time if it has no answer. So answering
+ * The doses to ask about: those that are due, then each medication's nearest in time if it has no answer. So answering
  * the morning's never puts the evening's under the same finger. Of those still to come, only the soonest are asked.
  */
 export function dosesToAsk(doses: readonly Dose[], now: number): Dose[] {
@@ -70,7 +82,8 @@ export function dosesToAsk(doses: readonly Dose[], now: number): Dose[] {
   const nearest = [...groupBy(doses, (dose) => dose.medication.id).values()].map((own) =>
     own.reduce((best, dose) => (distance(dose) < distance(best) ? dose : best)),
   );
-  const open = doses.filter((dose) => dose.state === 'due' || (nearest.includes(dose) && !isAnswered(dose.log)));
+  const due = doses.filter(({ state }) => state === 'due');
+  const open = unique([...due, ...doses.filter((dose) => nearest.includes(dose) && !isAnswered(dose.log))]);
   const soonest = open.find(({ state }) => state === 'due' || state === 'later');
   return open.filter(({ state, scheduledAt }) => state !== 'later' || scheduledAt === soonest?.scheduledAt);
 }

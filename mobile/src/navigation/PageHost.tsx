@@ -31,7 +31,7 @@ export function PageHost({
     <BackContext value={isOnATab ? undefined : goBack}>
       <View style={[layout.fill, entry.coversTabs && { paddingBottom: bottom }]}>
         <PageBoundary key={household.id + (entry.path.includes(':') ? JSON.stringify(params) : '')}>
-          {mayOpen(me, section.module) ? (
+          {entry.isOpenToAll || mayOpen(me, section.module) ? (
             createElement(entry.page() as ComponentType<object>, params)
           ) : (
             <Page title={section.title}>

@@ -18,6 +18,8 @@ export type PageEntry = {
     page(): ComponentType<RouteParams[Name] extends undefined ? object : NonNullable<RouteParams[Name]>>;
     /** Editors do. */
     coversTabs?: boolean;
+    /** It opens even for a child who is denied its module. */
+    isOpenToAll?: boolean;
   };
 }[PageName];
 

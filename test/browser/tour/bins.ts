@@ -1,3 +1,11 @@
 import type { Stop } from './stop';
 
-export const BINS_STOPS: Stop[] = [];
+export const BINS_STOPS: Stop[] = [
+  ['bins', '/bins'],
+  ['bins-move', '/bins', /^Glass and Rubbish Fri 15 Jan/],
+  ['bins-cancelled', '/bins', 'cancelled'],
+  ['bins-list', '/bins/all'],
+  ['bins-editor', '/bins/all', 'Paper and card'],
+  ['bins-new', '/bins/new'],
+  ['bins-together', '/bins', 'Move or cancel', 'Cancel this collection'],
+];

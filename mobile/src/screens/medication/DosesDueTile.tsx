@@ -1,5 +1,63 @@
+import { counted, listed } from '@porchlight/domain/core/text';
+import { medications } from '@porchlight/domain/medication/medication';
+import { needsRefill } from '@porchlight/domain/medication/stock';
+import { dosesToAsk, type Dose } from '@porchlight/domain/medication/today';
 import type { ReactNode } from 'react';
+import { LinkButton } from '../../components/Button';
+import { Rows } from '../../components/Card';
+import { Facts } from '../../components/Facts';
+import { Heading } from '../../components/Heading';
+import { IconTile } from '../../components/Icon';
+import { Stack } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { go } from '../../navigation/go';
+import { useDates } from '../../state/dates';
+import { useRecords } from '../../state/records';
+import { useLook } from '../../theme/look';
+import { DoseCard } from './DoseCard';
+import { RefillPill } from './StockRow';
+import { useTodaysDoses } from './useTodaysDoses';
+
+const MOST_SHOWN = 2;
+
+function NothingToAsk({ doses }: { doses: readonly Dose[] | undefined }): ReactNode {
+  const all = useRecords(medications);
+  const dates = useDates();
+  const { hues } = useLook();
+  const next = doses?.find(({ state }) => state === 'later');
+  const low = all.filter(needsRefill).map(({ name }) => name);
+  const ahead = next ? `Next at ${dates.time(next.scheduledAt)}` : 'Nothing more today';
+  const facts = [
+    doses && all.length > 0 ? ahead : 'Only you can see this',
+    low.length > 0 && ({ text: `Refill ${listed(low)}`, tone: 'warning' } as const),
+  ];
+  return (
+    <Rows>
+      <Row
+        leading={<IconTile name="medkit" hue={hues.medication} />}
+        title={doses ? 'No medication due' : 'Medication'}
+        detail={<Facts facts={facts} />}
+        onPress={() => go('Medication')}
+      />
+    </Rows>
+  );
+}
 
 export function DosesDueTile(): ReactNode {
-  return null;
+  const doses = useTodaysDoses();
+  const asked = dosesToAsk(doses ?? [], useDates().now);
+  if (asked.length === 0) return <NothingToAsk doses={doses} />;
+  const hidden = asked.length - MOST_SHOWN;
+  return (
+    <Stack>
+      <Heading title="Medication due">
+        <LinkButton label={hidden > 0 ? counted(hidden, 'more dose') : 'All doses'} onPress={() => go('Medication')} />
+      </Heading>
+      {asked.slice(0, MOST_SHOWN).map((dose) => (
+        <DoseCard key={dose.id} dose={dose}>
+          <RefillPill medication={dose.medication} />
+        </DoseCard>
+      ))}
+    </Stack>
+  );
 }

@@ -1,0 +1,27 @@
+import { binNames, peopleOnDuty, type Pickup } from '@porchlight/domain/bins/pickups';
+import { listed } from '@porchlight/domain/core/text';
+import { daysBetween } from '@porchlight/domain/time/moments';
+import type { Dates } from '../../state/dates';
+import type { OpenHousehold } from '../../state/household';
+
+export function intervalInWords(weeks: number): string {
+  return weeks === 1 ? 'Every week' : `Every ${weeks} weeks`;
+}
+
+/** "Dan’s turn". Null when nobody is on duty. */
+export function turnInWords(pickups: readonly Pickup[], { person }: OpenHousehold): string | null {
+  const names = peopleOnDuty(pickups).flatMap((id) => person(id)?.displayName ?? []);
+  return names.length === 0 ? null : `${listed(names)}’s turn`;
+}
+
+/** "moved from Mon", with the bins' names if only some of them were. Null when none was. */
+export function moveInWords(pickups: readonly Pickup[], dates: Dates): string | null {
+  const moved = pickups.filter(({ day, usualDay }) => day !== usualDay);
+  const [first] = moved;
+  if (!first) return null;
+  const { day, usualDay } = first;
+  const which = moved.length < pickups.length ? `${binNames(moved)} ` : '';
+  if (moved.some((other) => other.usualDay !== usualDay)) return `${which}moved`;
+  const isNear = Math.abs(daysBetween(usualDay, day)) < 4;
+  return `${which}moved from ${isNear ? dates.weekday(usualDay, 'short') : dates.date(usualDay)}`;
+}

@@ -1,0 +1,84 @@
+import { changedFields } from '@porchlight/domain/core/lists';
+import { typedNumber } from '@porchlight/domain/core/numbers';
+import { medicationActions } from '@porchlight/domain/medication/actions';
+import { medications, type Medication } from '@porchlight/domain/medication/medication';
+import { isOnOtherClock } from '@porchlight/domain/medication/schedule';
+import type { ReactNode } from 'react';
+import { LinkButton } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { EditorPage } from '../../components/EditorPage';
+import { Field } from '../../components/Field';
+import { Labelled } from '../../components/Labelled';
+import { Columns } from '../../components/layout';
+import { WithRecord } from '../../components/WithRecord';
+import { useSubmit } from '../../state/actions';
+import { useDates } from '../../state/dates';
+import { useForm } from '../../state/useForm';
+import { DoseTimesField, FIRST_TIME } from './DoseTimesField';
+import { placeOf } from './doseWords';
+
+type Typed = Record<'name' | 'dose' | 'timeZone' | 'stock' | 'lowStock', string> & { times: string[] };
+
+function withNumbers({ stock, lowStock, ...rest }: Typed): Pick<Medication, keyof Typed> {
+  return {
+    ...rest,
+    stock: stock.trim() === '' ? null : typedNumber(stock),
+    lowStock: lowStock.trim() === '' ? 0 : typedNumber(lowStock),
+  };
+}
+
+function MedicationEditor({ medication }: { medication?: Medication }): ReactNode {
+  const submit = useSubmit();
+  const dates = useDates();
+  const here = dates.region.timeZone;
+  const form = useForm<Typed>(
+    {
+      name: medication?.name ?? '',
+      dose: medication?.dose ?? '',
+      times: medication?.times ?? [FIRST_TIME],
+      timeZone: medication?.timeZone ?? here,
+      stock: String(medication?.stock ?? ''),
+      lowStock: String(medication?.lowStock ?? 7),
+    },
+    (values, _changes, initial) =>
+      medication
+        ? submit(medicationActions.edit, medication.id, changedFields(withNumbers(initial), withNumbers(values)))
+        : submit(medicationActions.create, withNumbers(values)),
+  );
+  return (
+    <EditorPage title={medication ? 'Edit medication' : 'New medication'} form={form}>
+      <Field
+        label="Name"
+        placeholder="What do you take?"
+        autoCorrect={false}
+        autoFocus={!medication}
+        {...form.bind('name')}
+      />
+      <Field label="Dose" placeholder="Such as 1 tablet, or 5 ml" autoCapitalize="none" {...form.bind('dose')} />
+      <DoseTimesField {...form.bind('times')} />
+      {isOnOtherClock(form.values, dates) && (
+        <Callout kind="warning" icon="globe-outline" text={`These are ${placeOf(form.values.timeZone)} times.`}>
+          <LinkButton label="Use local time" onPress={() => form.set({ timeZone: here })} />
+        </Callout>
+      )}
+      <Labelled hint="Count both in doses, not tablets. You’ll be told to refill when the stock gets that low.">
+        <Columns>
+          <Field label="Stock" placeholder="Not counted" inputMode="numeric" {...form.bind('stock')} />
+          <Field label="Low stock" inputMode="numeric" {...form.bind('lowStock')} />
+        </Columns>
+      </Labelled>
+    </EditorPage>
+  );
+}
+
+export function NewMedicationPage(): ReactNode {
+  return <MedicationEditor />;
+}
+
+export function EditMedicationPage({ id }: { id: string }): ReactNode {
+  return (
+    <WithRecord collection={medications} id={id} isHeld>
+      {(medication) => <MedicationEditor medication={medication} />}
+    </WithRecord>
+  );
+}
