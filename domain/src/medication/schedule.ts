@@ -1,4 +1,4 @@
-import { addDays, dayOf, daysBetween, isoInstant, momentOn, type Day } from '../time/moments';
+import { addDays, dayOf, daysBetween, isoInstant, momentOn, timeOf, type Day } from '../time/moments';
 import { DAY, HOUR, zoneNamed, type Zone } from '../time/zones';
 import type { Medication } from './medication';
 
@@ -19,9 +19,10 @@ function doseTimesOn({ times, timesSince, timeZone }: DoseSchedule, day: Day): D
   for (const time of times) {
     const since = timesSince[time];
     if (since === undefined || day < dayOf(since, zone)) continue;
-    let at = Date.parse(momentOn(day, time, zone));
-    // When the clocks go forward, 01:30 and 02:30 are one instant. A second between them keeps them two doses.
-    if (found.some((other) => other.at === at)) at += 1000;
+    const moment = momentOn(day, time, zone);
+    const shown = timeOf(moment, zone);
+    // A 01:30 that the clocks skip falls at 02:30. A second later keeps it apart from any dose that is really at 02:30.
+    const at = Date.parse(moment) + (times.some((other) => other !== time && other === shown) ? 1000 : 0);
     found.push({ at, isExpected: at >= Date.parse(since) });
   }
   return found;

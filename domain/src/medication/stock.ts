@@ -18,12 +18,12 @@ export function stockLasts({ stock, times }: Pick<Medication, 'stock' | 'times'>
 /** Sends the Refill notice if the stock is low and it hasn't gone yet. */
 export function noticeIfLow(draft: Draft, medication: Medication): Medication {
   if (medication.refillNoticeSent || !needsRefill(medication)) return medication;
-  const { userId, name, stock } = medication;
+  const { id, userId, name, stock } = medication;
   draft.notify([userId], {
     kind: 'refill',
     title: `Refill ${name}`,
     body: stock ? `You have ${counted(stock, 'dose')} left.` : 'You have none left.',
-    link: { householdId: null, page: 'Medication', params: {} },
+    link: { householdId: null, page: 'MedicationDetails', params: { id } },
   });
   return { ...medication, refillNoticeSent: true };
 }

@@ -34,18 +34,19 @@ function useAnswerFromLink({ medication, scheduledAt, log }: Dose, answer: DoseL
   const act = useAct();
   const { clock } = useDevice();
   const navigation = useNavigation<NavigationProp<{ Dose: DoseLink }, 'Dose'>>();
-  const [openedAt] = useState(() => isoInstant(clock.now()));
-  const [pressedAt, setPressedAt] = useState<string>();
+  const [arrival, setArrival] = useState({ answer, wasAnswered: isAnswered(log) });
+  if (answer !== undefined && answer !== arrival.answer) setArrival({ answer, wasAnswered: isAnswered(log) });
+
   const logAnswer = useEffectEvent(() => {
     if (answer !== 'taken' && answer !== 'skipped') return;
     // A reload, or coming back to this address, must not answer again.
     navigation.setParams({ answer: undefined });
-    const at = isoInstant(clock.now());
-    const entry = { scheduledAt, action: answer, at, unlessAnswered: true } as const;
-    void act(medicationActions.log, medication.id, entry).then(() => setPressedAt(at));
+    const entry = { scheduledAt, action: answer, at: isoInstant(clock.now()), unlessAnswered: true } as const;
+    if (!isAnswered(log)) void act(medicationActions.log, medication.id, entry);
   });
   useEffect(() => logAnswer(), [answer]);
-  return log !== undefined && log.at < (pressedAt ?? openedAt);
+  // Another device's answer may come to light only once this one has synced.
+  return arrival.wasAnswered || (arrival.answer !== undefined && arrival.answer !== log?.action);
 }
 
 function LinkedDose({ dose, answer }: { dose: Dose; answer: DoseLink['answer'] }): ReactNode {

@@ -1,0 +1,63 @@
+import { act, screen } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { printer } from '../src/device/printer';
+import { open, press, sample, standInDevice, startPhone } from './support/phone';
+import { standInPrinter } from './support/standInPrinter';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf' })) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'GB' }] }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function (...parts: string[]) {
+    return { uri: parts.join('/'), move: async () => undefined };
+  },
+}));
+
+const named = (name: string) => sample.medications.find((each: any) => each.name === name);
+
+it('makes an A4 PDF with a readable name, and hands it to the share sheet', async () => {
+  await printer.exportPdf({ name: 'Medication report', html: '<p>Doses</p>' });
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({
+      width: 595,
+      height: 842,
+      html: expect.stringMatching(/^<!DOCTYPE html>.*<p>Doses<\/p>/),
+    }),
+  );
+  expect(shareAsync).toHaveBeenCalledWith(
+    'file:///cache/Medication report.pdf',
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  );
+});
+
+it('exports every log, and says so when the PDF can’t be made', async () => {
+  const standIn = standInPrinter();
+  jest.spyOn(standIn, 'exportPdf').mockRejectedValueOnce(new Error('No space left'));
+  await startPhone({ printer: standIn });
+  await open('MedicationReport');
+  await press('Share PDF');
+  expect(await screen.findByText(/PDF couldn’t be made/)).toBeTruthy();
+  await press('Share PDF');
+  expect(standIn.exported[0]!.html.match(/>(Taken|Skipped|Missed)<\/span>/g)).toHaveLength(sample['dose-logs'].length);
+});
+
+it('logs a notification’s answer, and changes nothing for a second one', async () => {
+  const { queued } = await startPhone();
+  const link = { medicationId: named('Folic acid').id, scheduledAt: '2027-01-07T12:30:00.000Z' };
+  await open('Dose', { ...link, answer: 'taken' });
+  expect(await screen.findByText('Logged as taken.')).toBeTruthy();
+  await open('Dose', { ...link, answer: 'skipped' });
+  expect(await screen.findByText('Already logged as taken.')).toBeTruthy();
+  expect(queued()).toMatchObject([{ action: 'log', input: { action: 'taken', unlessAnswered: true } }]);
+});
+
+it('moves the medications that have times when the phone changes zone and the person agrees', async () => {
+  let region = standInDevice().region();
+  const { device, queued } = await startPhone({ region: () => region });
+  region = { ...region, timeZone: 'America/New_York' };
+  await act(async () => device.clock.advance(60_000));
+  await press('Use New York time');
+  expect(queued()).toMatchObject(Array(2).fill({ action: 'edit', input: { timeZone: 'America/New_York' } }));
+});
