@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Visit } from '../auth/gate';
 import type { Notifier } from '../device/notifier/port';
 import type { SyncEngine } from '../offline/engine';
+import { readJson } from '../offline/stored';
 
 const MEMORY = 'shownNotices';
 /** `shown` outlasts the notices, since a copy that wasn't saved in time is pulled again. */
