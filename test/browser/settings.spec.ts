@@ -20,8 +20,9 @@ test('the look and the menu change at once on every device, and a reload starts 
   await openSetting(page, 'Appearance');
   for (const choice of ['Dark', 'Plum', 'Serif', 'Largest']) await radio(page, choice).click();
   await row(page, 'Menu order').click();
-  await button(page, 'Move Chat up').click();
-  await expect(other.getByRole('tab')).toHaveText([/Home/, /Tasks/, /Shopping/, /Chat/, /More/]);
+  await button(page, 'Make Pets a tab').click();
+  await button(page, 'Move Pets up').click();
+  await expect(other.getByRole('tab')).toHaveText([/Home/, /Tasks/, /Pets/, /Shopping/, /More/]);
   await expect(other.locator('html')).toHaveCSS('background-color', DARK_PAGE);
   await expect(other.getByRole('tab').getByText('Home')).toHaveCSS('color', 'rgb(229, 163, 172)');
   await expect(heading(other, 'Hello, Ben')).toHaveCSS('font', /33\.6px.*Lora/);

@@ -101,6 +101,7 @@ export class Gate {
   private leave(lapsed?: Account): void {
     this.endVisit?.();
     this.state.setState({ phase: 'outside', lapsed }, true);
+    this.device.eraseSavedFiles?.();
   }
 
   private async begin(account: Account): Promise<void> {

@@ -14,3 +14,6 @@ export async function saveFile({ name, mimeType, text }: TextFile): Promise<void
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEPT_FOR_MS);
 }
+
+/** A download leaves no copy with the app. */
+export const eraseSavedFiles = undefined;

@@ -4,7 +4,7 @@ import { Platform, Share } from 'react-native';
 import { v4 } from 'uuid';
 import { connectTo } from '../api/http';
 import type { Device } from './device';
-import { chooseFile, saveFile } from './files';
+import { chooseFile, eraseSavedFiles, saveFile } from './files';
 import { watchPresence } from './presence';
 import { region } from './region';
 import { defaultServer } from './serverAddress';
@@ -44,4 +44,5 @@ export const thisDevice: Device = {
   display,
   chooseFile,
   saveFile,
+  eraseSavedFiles,
 };

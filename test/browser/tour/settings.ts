@@ -3,7 +3,7 @@ import { button, field } from '../controls';
 import type { Stop } from './stop';
 
 export const SETTINGS_STOPS: Stop[] = [
-  ['members', '/members', 'Make an invite code', (page) => button(page, 'Revoke').waitFor()],
+  ['members', '/members', (page) => button(page, 'New code').waitFor()],
   ['members-revoke', '/members', 'Revoke'],
   ['members-child', '/members', /^Nell/],
   ['members-role', '/members', /^Dan/, 'Administrator'],

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Rows } from '../../components/Card';
 import { confirmFirst } from '../../components/ask';
 import { Heading } from '../../components/Heading';
+import { Stack } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { toast, toastProblem } from '../../components/toast';
 import { useDates } from '../../state/dates';
@@ -29,13 +30,14 @@ export function Invitations(): ReactNode {
           <Heading title="Open invites" />
           <Rows>
             {invites.open.map(({ code, role, expiresAt }) => (
-              <Row
-                key={code}
-                icon="key-outline"
-                title={spacedCode(code)}
-                detail={`${ROLE_NAMES[role]} · Ends ${dates.day(expiresAt)}`}
-                after={<Button kind="danger" label="Revoke" onPress={() => revoke(code)} />}
-              />
+              <Stack key={code} role="group" aria-label={`Invite ${spacedCode(code)}`}>
+                <Row
+                  icon="key-outline"
+                  title={spacedCode(code)}
+                  detail={`${ROLE_NAMES[role]} · Ends ${dates.day(expiresAt)}`}
+                  after={<Button kind="danger" label="Revoke" onPress={() => revoke(code)} />}
+                />
+              </Stack>
             ))}
           </Rows>
         </>

@@ -22,6 +22,11 @@ export function MenuOrderPage(): ReactNode {
   // Modules that are closed to them here keep their order, for their other households.
   const reorder = (moved: Section[]): unknown =>
     change({ menuOrder: [...moved.flatMap(({ module }) => module ?? []), ...menuOrder] });
+  const lastTab = sections.length - underMore.length - 1;
+  function makeTab(section: Section): unknown {
+    const others = sections.filter((other) => other !== section);
+    return reorder([...others.slice(0, lastTab), section, ...others.slice(lastTab)]);
+  }
 
   if (sections.length === 0) {
     return (
@@ -32,7 +37,7 @@ export function MenuOrderPage(): ReactNode {
   }
   return (
     <Page title="Menu order">
-      <Text tone="soft">The first three sit between Home and More. The rest are under More, in this order.</Text>
+      <Text tone="soft">The first three are tabs, and the rest are under More. Tap one to make it a tab.</Text>
       <Rows>
         {sections.map((section, index) => (
           <Row
@@ -44,6 +49,9 @@ export function MenuOrderPage(): ReactNode {
                 {tabs.includes(section) && <Pill label="Tab" hue={hues.accent} />}
               </Inline>
             }
+            label={`Make ${section.title} a tab`}
+            onPress={tabs.includes(section) ? undefined : () => makeTab(section)}
+            trailing={null}
             after={<MoveButtons name={section.title} items={sections} index={index} onChange={reorder} />}
           />
         ))}
