@@ -5,6 +5,7 @@ import { addSampleHousehold } from '../../dev/sample';
 import { SAMPLE_CALENDAR_ADDRESS } from '../../dev/sampleCalendar';
 import { listenAs } from '../../test/support/listener';
 import { startServer, type TestServer } from '../../test/support/server';
+import { sweepPhotos } from '../src/jobs/sweepPhotos';
 
 let server: TestServer;
 beforeEach(async () => void (server = await startServer()));
@@ -98,6 +99,7 @@ describe('deleting an account', () => {
   it('leaves every table empty once a whole family has done it', async () => {
     const { priya, dan, nell, arlo } = await fullHousehold();
     for (const user of [nell, dan, arlo, priya]) expect((await close(user)).status).toBe(200);
+    await sweepPhotos(server.backend);
     expect(await tablesHolding('')).toEqual([]);
   });
 });
