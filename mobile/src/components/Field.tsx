@@ -1,8 +1,8 @@
 import { createContext, use, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldBinding } from '../state/useForm';
 import { themed, useLook } from '../theme/look';
-import { space } from '../theme/scale';
+import { radius, reach, space } from '../theme/scale';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Labelled, useFieldStyles } from './Labelled';
@@ -17,6 +17,8 @@ export interface FieldProps extends Omit<TextInputProps, 'value' | 'onChange'>, 
   hint?: string;
   icon?: IconName;
   after?: ReactNode;
+  /** In place of the usual box: a pill, or nothing but the text, for writing straight onto a page. */
+  shape?: 'round' | 'bare';
   ref?: Ref<TextInput>;
 }
 
@@ -34,7 +36,12 @@ const useStyles = themed(({ colours, type }) => ({
     paddingRight: space.md,
   },
   tall: { lineHeight: type.body.lineHeight, minHeight: 104, textAlignVertical: 'top' },
+  round: { borderRadius: radius.xl, paddingLeft: space.lg },
+  bare: { minHeight: reach.least, paddingLeft: 0, borderWidth: 0, backgroundColor: 'transparent', boxShadow: 'none' },
 }));
+
+/** Has a multiline field grow with its text in a browser, as it does by itself on a phone. */
+export const GROWS_WITH_TEXT: object = Platform.select({ web: { fieldSizing: 'content' }, default: {} });
 
 export function Field({
   label,
@@ -43,6 +50,7 @@ export function Field({
   error,
   icon,
   after,
+  shape,
   onChange,
   onFocus,
   onBlur,
@@ -55,7 +63,7 @@ export function Field({
   const onEnter = use(EnterContext);
   return (
     <Labelled label={hidesLabel ? undefined : label} hint={hint} error={error}>
-      <View style={[frame.box, isFocused && frame.focused, Boolean(error) && frame.wrong]}>
+      <View style={[frame.box, isFocused && frame.focused, Boolean(error) && frame.wrong, shape && styles[shape]]}>
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}

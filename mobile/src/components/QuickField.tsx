@@ -1,25 +1,25 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
-import { Field, type FieldProps } from './Field';
+import { Field, GROWS_WITH_TEXT, type FieldProps } from './Field';
 
-const styles = StyleSheet.create({ short: { minHeight: 0, maxHeight: 140 } });
+const styles = StyleSheet.create({ short: { ...GROWS_WITH_TEXT, minHeight: 0, maxHeight: 140 } });
 
 /** A field where Enter submits and keeps the focus. It is multiline underneath, since a single line loses a paste's line breaks. */
-export function QuickField({ onEnter, ...field }: FieldProps & { onEnter(): unknown }): ReactNode {
+export function QuickField({ onEnter, style, ...field }: FieldProps & { onEnter(): unknown }): ReactNode {
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const { key, shiftKey, isComposing } = event.nativeEvent as {
       key: string;
       shiftKey?: boolean;
       isComposing?: boolean;
     };
-    if (key !== 'Enter' || shiftKey || isComposing) return;
+    if (key !== 'Enter' || shiftKey || isComposing) return field.onKeyPress?.(event);
     event.preventDefault();
     onEnter();
   }
   // react-native-web has no `submitBehavior`.
-  const keys: Partial<FieldProps> =
+  const props: FieldProps =
     Platform.OS === 'web'
-      ? { onKeyPress, numberOfLines: Math.min(5, field.value.split('\n').length) }
-      : { submitBehavior: 'submit', onSubmitEditing: () => onEnter() };
-  return <Field multiline hidesLabel enterKeyHint="done" style={styles.short} {...keys} {...field} />;
+      ? { ...field, onKeyPress, numberOfLines: Math.min(5, field.value.split('\n').length) }
+      : { submitBehavior: 'submit', onSubmitEditing: () => onEnter(), ...field };
+  return <Field multiline hidesLabel enterKeyHint="done" style={[styles.short, style]} {...props} />;
 }

@@ -1,4 +1,7 @@
 import type { Section } from '../../navigation/section';
+import { ChatPage } from './ChatPage';
+import { LazyThread } from './lazyParts';
+import { useChatSummary, useUnreadCount } from './unread';
 
 declare module '../../navigation/section' {
   interface RouteParams {
@@ -10,5 +13,8 @@ export const chatSection: Section = {
   module: 'chat',
   title: 'Chat',
   icon: 'chatbubbles',
-  pages: [{ name: 'Chat', path: 'chat', page: () => () => null }],
+  pages: [{ name: 'Chat', path: 'chat', page: () => ChatPage }],
+  useSummary: useChatSummary,
+  useBadge: useUnreadCount,
+  preloads: () => [LazyThread],
 };

@@ -1,8 +1,15 @@
 import type { Section } from '../../navigation/section';
+import { GroupPage } from './GroupPage';
+import { GroupsPage } from './GroupsPage';
+import { LazyNoteBoard } from './lazyParts';
+import { NotePage } from './NotePage';
+import { useNotesSummary } from './noteCount';
 
 declare module '../../navigation/section' {
   interface RouteParams {
     Notes: undefined;
+    NoteGroup: { id: string };
+    Note: { id: string };
   }
 }
 
@@ -10,5 +17,11 @@ export const notesSection: Section = {
   module: 'notes',
   title: 'Notes',
   icon: 'document-text',
-  pages: [{ name: 'Notes', path: 'notes', page: () => () => null }],
+  pages: [
+    { name: 'Notes', path: 'notes', page: () => GroupsPage },
+    { name: 'NoteGroup', path: 'notes/groups/:id', page: () => GroupPage },
+    { name: 'Note', path: 'notes/:id', page: () => NotePage, coversTabs: true },
+  ],
+  useSummary: useNotesSummary,
+  preloads: () => [LazyNoteBoard],
 };

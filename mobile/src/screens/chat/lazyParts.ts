@@ -1,0 +1,3 @@
+import { lazyPart } from '../../components/lazyPart';
+
+export const LazyThread = lazyPart(async () => (await import('../flashLists')).Thread);

@@ -1,0 +1,3 @@
+import { lazyPart } from '../../components/lazyPart';
+
+export const LazyNoteBoard = lazyPart(async () => (await import('../flashLists')).NoteBoard);
