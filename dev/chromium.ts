@@ -26,6 +26,7 @@ export function chromiumOptions(): LaunchOptions & { args: string[] } {
 export const PHONE_IN_LONDON: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
+  permissions: ['notifications'],
   timezoneId: 'Europe/London',
 };
 

@@ -91,6 +91,7 @@ export function buildApi(surroundings: Surroundings): Api {
       await new Promise((resolve) => server.close(resolve));
       clearInterval(sweep);
       clearTimeout(deadline);
+      await backend.ledger.settled();
     },
   };
 }

@@ -5,8 +5,8 @@ import { Listeners } from '../../backend/src/realtime/signals';
 /** Never changed in place, so that holding one is a snapshot. */
 type Tables = Map<string, Map<string, any>>;
 
-function matches(row, where) {
-  return Object.entries(where).every(([name, wanted]) => {
+function matches(row, conditions: [string, any][]) {
+  return conditions.every(([name, wanted]) => {
     if (wanted instanceof OneOf) return wanted.values.includes(row[name]);
     return wanted instanceof UpTo ? row[name] !== null && row[name] <= wanted.bound : row[name] === wanted;
   });
@@ -17,14 +17,16 @@ function compare(values: any[], others: readonly any[]) {
   return index < 0 ? 0 : values[index] < others[index] ? -1 : 1;
 }
 
-const copy = (value) => JSON.parse(JSON.stringify(value));
+/** Frozen, so that readers can share it. */
+const copy = (value) => JSON.parse(JSON.stringify(value), (_name, part) => Object.freeze(part));
 
 function select(tables: Tables, table, where, slice?) {
-  const rows = [...(tables.get(table.name)?.values() ?? [])].filter((row) => matches(row, where));
-  if (!slice) return copy(rows);
+  const conditions = Object.entries(where);
+  const rows = [...(tables.get(table.name)?.values() ?? [])].filter((row) => matches(row, conditions));
+  if (!slice) return rows;
   const order = (row) => slice.orderBy.map((name) => row[name]);
   const later = rows.filter((row) => !slice.after || compare(order(row), slice.after) > 0);
-  return copy(later.sort((a, b) => compare(order(a), order(b))).slice(0, slice.limit));
+  return later.sort((a, b) => compare(order(a), order(b))).slice(0, slice.limit);
 }
 
 function edited(tables: Tables, edits: readonly Edit[]): Tables {
@@ -33,7 +35,7 @@ function edited(tables: Tables, edits: readonly Edit[]): Tables {
     const { name, key, columns } = edit.table;
     const rows = entryOf(changed, name, () => new Map(tables.get(name)));
     if (edit.kind === 'remove') {
-      for (const [id, row] of rows) if (matches(row, edit.where)) rows.delete(id);
+      for (const [id, row] of rows) if (matches(row, Object.entries(edit.where))) rows.delete(id);
       continue;
     }
     for (const row of edit.rows) {

@@ -24,10 +24,16 @@ const styles = StyleSheet.create({
 export function ColourPicker({
   label = 'Colour',
   colours,
+  pastelOf,
   value,
   onChange,
   error,
-}: FieldBinding<string> & { label?: string; colours: readonly NamedColour[] }): ReactNode {
+}: FieldBinding<string> & {
+  label?: string;
+  colours: readonly NamedColour[];
+  /** For colours that are only ever seen as a pale ground. */
+  pastelOf?(value: string): string;
+}): ReactNode {
   const { hueOf } = useLook();
   return (
     <Labelled label={label} error={error}>
@@ -44,8 +50,8 @@ export function ColourPicker({
               onPress={() => onChange(colour.value)}
               style={[styles.ring, isChosen && { borderColor: strong }]}
             >
-              <View style={[styles.swatch, { backgroundColor: strong }]}>
-                {isChosen && <Icon name="checkmark" tone="onAccent" />}
+              <View style={[styles.swatch, { backgroundColor: pastelOf?.(colour.value) ?? strong }]}>
+                {isChosen && <Icon name="checkmark" tone={pastelOf ? 'ink' : 'onAccent'} />}
               </View>
             </Tap>
           );

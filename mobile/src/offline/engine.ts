@@ -264,7 +264,7 @@ export class SyncEngine {
     const replica = this.spaces.get(spaceId);
     this.stale.delete(spaceId);
     try {
-      if (replica) await this.pull(replica);
+      await (replica ? this.pull(replica) : this.spaces.sweep());
     } catch (error) {
       const isOut = error instanceof Refusal && error.code === 'not_a_member';
       this.markStale(isOut ? this.userId : spaceId);

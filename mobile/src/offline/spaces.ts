@@ -65,7 +65,9 @@ export class Spaces {
 
   /** Erases what is stored of households that the person is no longer in. */
   async sweep(): Promise<void> {
-    const { store } = this.options;
+    const { store, outbox } = this.options;
+    const answered = outbox.all().filter(({ state, spaceId }) => state === 'answered' && !this.get(spaceId));
+    await outbox.remove(answered.map(({ key }) => key));
     await store.removeMany((await store.keys('')).filter((key) => !this.get(key.split('/')[0] ?? '')));
   }
 
