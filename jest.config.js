@@ -1,4 +1,8 @@
+// The same barcode encoders, in the build that Jest can load as it is.
+const moduleNameMapper = { '^bwip-js/generic$': 'bwip-js/node' };
+
 const node = {
+  moduleNameMapper,
   testEnvironment: 'node',
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: ['/node_modules/(?!request-filtering-agent/)'],
@@ -10,8 +14,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts', '<rootDir>/tests/support/standInCamera.ts'],
-  // The same encoders, in the build that Jest can load as it is.
-  moduleNameMapper: { '^bwip-js/generic$': 'bwip-js/node' },
+  moduleNameMapper,
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|uuid))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

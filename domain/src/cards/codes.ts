@@ -86,9 +86,8 @@ export function suggestFormat(typed: string): CodeFormat {
   return isText ? 'qr' : 'code128';
 }
 
-/** What a camera reported, or undefined for a misreading. Android's `data` is its own rewording of `raw`. */
+/** What a camera reported, if it is of a format that we draw. Android's `data` is its own rewording of `raw`. */
 export function scannedCode({ type, data, raw }: { type: string; data: string; raw?: string }): Barcode | undefined {
   const format = CODE_FORMATS.find((each) => each === type);
-  const barcode = format && { format, code: completed({ format, code: raw ?? data }) };
-  return barcode && !problemWithCode(barcode, true) ? barcode : undefined;
+  return format && { format, code: completed({ format, code: raw ?? data }) };
 }

@@ -4,17 +4,16 @@ import type { Barcode } from '@porchlight/domain/cards/formats';
 import { freshColour } from '@porchlight/domain/cards/stores';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { EditorPage } from '../../components/EditorPage';
-import { BackContext, Page } from '../../components/Page';
-import { Text } from '../../components/Text';
+import { BackContext } from '../../components/Page';
 import { useWayOut } from '../../components/useWayOut';
 import { useSubmit } from '../../state/actions';
 import { useRecords } from '../../state/records';
 import { useForm } from '../../state/useForm';
 import { CardFields, isSameBarcode, type CardValues } from './CardFields';
-import { Viewfinder } from './Viewfinder';
+import { ScanPage } from './ScanPage';
 
 /** The camera first, and then the form. With a `store`, it goes back to that store's cards. */
 export function NewCardPage({ store = '' }: { store?: string }): ReactNode {
@@ -38,17 +37,14 @@ export function NewCardPage({ store = '' }: { store?: string }): ReactNode {
   }
 
   if (camera === 'open') {
-    const close = (): void => setCamera('closed');
     return (
-      <BackContext value={form.isDirty ? close : leave}>
-        <Page title="Scan a card" subtitle={store !== '' && store} width="form">
-          <Viewfinder onScan={take} onUnavailable={() => setCamera('unavailable')} />
-          <Text tone="soft" isCentred>
-            Hold its barcode or QR code inside the frame.
-          </Text>
-          <Button kind="quiet" icon="keypad-outline" label="Type the number instead" onPress={close} />
-        </Page>
-      </BackContext>
+      <ScanPage
+        store={form.values.store}
+        hasFormBehind={form.isDirty}
+        onScan={take}
+        onType={() => setCamera('closed')}
+        onUnavailable={() => setCamera('unavailable')}
+      />
     );
   }
   const scanButton = (
