@@ -28,6 +28,12 @@ test.afterAll(() => rm(FILM));
 
 const barcodeFor = (page: Page, code: string) => page.getByRole('img', { name: `for ${code}` }).locator('svg');
 
+async function goOfflineOncePreloaded(page: Page) {
+  const encoder = async () => (await page.requests()).find((request) => request.url().includes('BarcodePicture'));
+  await expect.poll(async () => (await encoder())?.timing().responseEnd ?? -1).toBeGreaterThanOrEqual(0);
+  await goOffline(page);
+}
+
 async function openCards(page: Page) {
   await openTab(page, 'More');
   await row(page, 'Loyalty cards').click();
@@ -66,7 +72,7 @@ test('every format, and a very long code, is read back from the dark screen offl
     await family.admin.post('loyalty-cards', { store: `Shop ${index}`, ...card });
   const page = await device(family.member, { colorScheme: 'dark' });
   await openCards(page);
-  await goOffline(page);
+  await goOfflineOncePreloaded(page);
   for (const [index, { format, code }] of cards.entries()) {
     await row(page, `Shop ${index},`).click();
     await barcodeFor(page, code).waitFor();
@@ -85,7 +91,7 @@ test('Shopping leads to a store’s cards, or to typing one in when the camera i
   await family.admin.post('loyalty-cards', { store: 'Harvest Foods', code: '11' });
   const page = await device(family.admin);
   await openTab(page, 'Shopping');
-  await goOffline(page);
+  await goOfflineOncePreloaded(page);
   await button(page, 'Card for Bell’s Pharmacy').click();
   await button(page, 'Add card').click();
   await expect(words(page, 'The camera isn’t available.')).toBeVisible();

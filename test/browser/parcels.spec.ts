@@ -40,7 +40,6 @@ test('a pasted number finds its carrier, and the carrier’s news reaches both d
   await expect(words(page, /Checked 2\d minutes ago/)).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveText([/On the van.*Bristol/, /depot/, /hub/, /sender/]);
   await expect(button(page, 'Open carrier’s page')).toBeVisible();
-  await page.screenshot({ path: '.data/tracked.png' });
 });
 
 testWithoutTracker(

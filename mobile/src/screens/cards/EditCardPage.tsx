@@ -3,10 +3,7 @@ import { cardFields, loyaltyCards, type LoyaltyCard } from '@porchlight/domain/c
 import type { ReactNode } from 'react';
 import { confirmFirst } from '../../components/ask';
 import { EditorPage } from '../../components/EditorPage';
-import { BackContext } from '../../components/Page';
-import { useWayOut } from '../../components/useWayOut';
-import { WithRecord } from '../../components/WithRecord';
-import { go } from '../../navigation/go';
+import { OverRecordPage } from '../../components/OverRecordPage';
 import { useAct, useSubmit } from '../../state/actions';
 import { useHousehold } from '../../state/household';
 import { useForm } from '../../state/useForm';
@@ -15,30 +12,26 @@ import { CardFields } from './CardFields';
 function CardEditor({ card }: { card: LoyaltyCard }): ReactNode {
   const [submit, act] = [useSubmit(), useAct()];
   const { me } = useHousehold();
-  const [leave, leaveBy] = useWayOut();
   const form = useForm(cardFields.parse(card), (_values, changes) => submit(cardActions.edit, card.id, changes));
 
   async function remove(): Promise<boolean> {
     const loss = `“${card.store}” will go${card.shared ? ' for everyone' : ''}. You would need the card to add it again.`;
-    const isGone =
-      (await confirmFirst('Delete this card?', loss, 'Delete')) && (await act(cardActions.delete, card.id)) === null;
-    if (isGone) leaveBy(() => go('Cards'));
-    return isGone;
+    return (
+      (await confirmFirst('Delete this card?', loss, 'Delete')) && (await act(cardActions.delete, card.id)) === null
+    );
   }
 
   return (
-    <BackContext value={leave}>
-      <EditorPage title="Edit card" form={form} exits={[{ label: 'Delete card', run: remove }]}>
-        <CardFields form={form} known={card} isOwn={card.ownerId === me.id} />
-      </EditorPage>
-    </BackContext>
+    <EditorPage title="Edit card" form={form} exits={[{ label: 'Delete card', run: remove }]}>
+      <CardFields form={form} known={card} isOwn={card.ownerId === me.id} />
+    </EditorPage>
   );
 }
 
 export function EditCardPage({ id }: { id: string }): ReactNode {
   return (
-    <WithRecord collection={loyaltyCards} id={id} isHeld>
+    <OverRecordPage collection={loyaltyCards} id={id} list="Cards">
       {(card) => <CardEditor card={card} />}
-    </WithRecord>
+    </OverRecordPage>
   );
 }

@@ -3,12 +3,11 @@ import { loyaltyCards } from '@porchlight/domain/cards/card';
 import type { Barcode } from '@porchlight/domain/cards/formats';
 import { freshColour } from '@porchlight/domain/cards/stores';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { use, useCallback, useState, type ReactNode } from 'react';
 import { IconButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { EditorPage } from '../../components/EditorPage';
 import { BackContext } from '../../components/Page';
-import { useWayOut } from '../../components/useWayOut';
 import { useSubmit } from '../../state/actions';
 import { useRecords } from '../../state/records';
 import { useForm } from '../../state/useForm';
@@ -19,14 +18,19 @@ import { ScanPage } from './ScanPage';
 export function NewCardPage({ store = '' }: { store?: string }): ReactNode {
   const submit = useSubmit();
   const navigation = useNavigation();
-  const [leave, leaveBy] = useWayOut();
+  const goBack = use(BackContext);
+  const [savedId, setSavedId] = useState<string>();
+  const showSaved = useCallback(
+    () => navigation.dispatch(StackActions.replace('Card', { id: savedId })),
+    [navigation, savedId],
+  );
   const [camera, setCamera] = useState<'open' | 'closed' | 'unavailable'>('open');
   const [scanned, setScanned] = useState<Barcode>();
   const form = useForm<CardValues>(
     { store, code: '', format: 'code128', colour: freshColour(useRecords(loyaltyCards)), shared: true },
     async (values) => {
       const card = await submit(cardActions.create, { ...values, exact: isSameBarcode(values, scanned) });
-      if (card && store === '') leaveBy(() => navigation.dispatch(StackActions.replace('Card', { id: card.id })));
+      setSavedId(card?.id);
     },
   );
 
@@ -51,7 +55,7 @@ export function NewCardPage({ store = '' }: { store?: string }): ReactNode {
     <IconButton icon="scan-outline" tone="accent" label="Scan with the camera" onPress={() => setCamera('open')} />
   );
   return (
-    <BackContext value={leave}>
+    <BackContext value={savedId && store === '' ? showSaved : goBack}>
       <EditorPage title="New card" form={form}>
         {camera === 'unavailable' && (
           <Callout

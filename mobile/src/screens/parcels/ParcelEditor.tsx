@@ -7,10 +7,7 @@ import { confirmFirst } from '../../components/ask';
 import { Callout } from '../../components/Callout';
 import { EditorPage } from '../../components/EditorPage';
 import { Field } from '../../components/Field';
-import { BackContext } from '../../components/Page';
-import { useWayOut } from '../../components/useWayOut';
-import { WithRecord } from '../../components/WithRecord';
-import { go } from '../../navigation/go';
+import { OverRecordPage } from '../../components/OverRecordPage';
 import { useAct, useSubmit } from '../../state/actions';
 import { useRecords } from '../../state/records';
 import { useForm } from '../../state/useForm';
@@ -24,7 +21,6 @@ const WHAT_FOLLOWS: Partial<Record<Tracking, string>> = {
 
 function ParcelEditor({ parcel }: { parcel?: Parcel }): ReactNode {
   const [submit, act] = [useSubmit(), useAct()];
-  const [leave, leaveBy] = useWayOut();
   const tracking = useTracking();
   const [isCarrierChosen, setCarrierChosen] = useState(parcel !== undefined);
   const form = useForm(
@@ -39,46 +35,43 @@ function ParcelEditor({ parcel }: { parcel?: Parcel }): ReactNode {
 
   async function remove({ id, label }: Parcel): Promise<boolean> {
     const loss = `“${label}” and its timeline will go for everyone.`;
-    const isGone =
-      (await confirmFirst('Delete this parcel?', loss, 'Delete')) && (await act(parcelActions.delete, id)) === null;
-    if (isGone) leaveBy(() => go('Parcels'));
-    return isGone;
+    return (
+      (await confirmFirst('Delete this parcel?', loss, 'Delete')) && (await act(parcelActions.delete, id)) === null
+    );
   }
 
   return (
-    <BackContext value={leave}>
-      <EditorPage
-        title={parcel ? 'Edit parcel' : 'New parcel'}
-        form={form}
-        exits={[parcel && { label: 'Delete parcel', run: () => remove(parcel) }]}
-      >
-        <Field
-          label="Tracking number"
-          placeholder="Paste it from the email or text"
-          hint={twin && `You already have this one, as “${twin.label}”.`}
-          autoFocus={!parcel}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.bind('trackingNo')}
-          onChange={(typed) =>
-            form.set({
-              trackingNo: withoutSpaces(typed),
-              carrier: isCarrierChosen ? carrier : (suggestCarrier(typed) ?? ''),
-            })
-          }
-        />
-        <CarrierPicker
-          {...form.bind('carrier')}
-          hint={carrier !== '' && !isCarrierChosen ? 'Recognised from the number.' : undefined}
-          onChange={(chosen) => {
-            setCarrierChosen(true);
-            form.set({ carrier: chosen });
-          }}
-        />
-        <Field label="Label" placeholder="What’s in it?" {...form.bind('label')} />
-        {!parcel && <Callout kind="quiet" icon="notifications-outline" text={WHAT_FOLLOWS[tracking]} />}
-      </EditorPage>
-    </BackContext>
+    <EditorPage
+      title={parcel ? 'Edit parcel' : 'New parcel'}
+      form={form}
+      exits={[parcel && { label: 'Delete parcel', run: () => remove(parcel) }]}
+    >
+      <Field
+        label="Tracking number"
+        placeholder="Paste it from the email or text"
+        hint={twin && `You already have this one, as “${twin.label}”.`}
+        autoFocus={!parcel}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.bind('trackingNo')}
+        onChange={(typed) =>
+          form.set({
+            trackingNo: withoutSpaces(typed),
+            carrier: isCarrierChosen ? carrier : (suggestCarrier(typed) ?? ''),
+          })
+        }
+      />
+      <CarrierPicker
+        {...form.bind('carrier')}
+        hint={carrier !== '' && !isCarrierChosen ? 'Recognised from the number.' : undefined}
+        onChange={(chosen) => {
+          setCarrierChosen(true);
+          form.set({ carrier: chosen });
+        }}
+      />
+      <Field label="Label" placeholder="What’s in it?" {...form.bind('label')} />
+      {!parcel && <Callout kind="quiet" icon="notifications-outline" text={WHAT_FOLLOWS[tracking]} />}
+    </EditorPage>
   );
 }
 
@@ -88,8 +81,8 @@ export function NewParcelPage(): ReactNode {
 
 export function EditParcelPage({ id }: { id: string }): ReactNode {
   return (
-    <WithRecord collection={parcels} id={id} isHeld>
+    <OverRecordPage collection={parcels} id={id} list="Parcels">
       {(parcel) => <ParcelEditor parcel={parcel} />}
-    </WithRecord>
+    </OverRecordPage>
   );
 }
