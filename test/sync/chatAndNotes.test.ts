@@ -5,7 +5,7 @@ import { inThreadOrder } from '@porchlight/domain/chat/thread';
 import { notes } from '@porchlight/domain/notes/note';
 import { MINUTE } from '@porchlight/domain/time/zones';
 import { openRemembered } from '../../mobile/src/offline/remembered';
-import { announceMessages, threadsInView } from '../../mobile/src/screens/chat/announcer';
+import { keepAnnouncing, threadsInView } from '../../mobile/src/screens/chat/announcer';
 import { KEPT_STEPS, keptTextsIn, saveAsCopy } from '../../mobile/src/screens/notes/keptText';
 import { NoteTyping } from '../../mobile/src/screens/notes/typing';
 import { MemoryStore } from '../support/memoryStore';
@@ -50,7 +50,11 @@ describe('the notification for new messages', () => {
     const device = await deviceOf(member);
     const shown: any[] = [];
     const remembered = await openRemembered(new MemoryStore());
-    announceMessages({ engine: device.engine, remembered }, { show: async (alert) => void shown.push(alert) });
+    const notifier = {
+      show: async (alert) => void shown.push(alert),
+      dismiss: async (key) => void shown.push({ dismissed: key }),
+    };
+    keepAnnouncing({ engine: device.engine, remembered }, notifier);
     async function sync() {
       await device.useNetwork(ONLINE);
       await new Promise(setImmediate);
@@ -58,7 +62,7 @@ describe('the notification for new messages', () => {
     }
     expect(await sync()).toEqual([]);
     await member.post('chat-bookmarks/move', { seq: 1 });
-    return { member, device, sync, say: (text) => admin.post('messages', { text }) };
+    return { admin, member, device, sync, say: (text) => admin.post('messages', { text }) };
   }
 
   it('is raised once for all that arrive together, and leads to their household’s thread', async () => {
@@ -78,6 +82,18 @@ describe('the notification for new messages', () => {
     await device.act(messageActions.create, { text: 'Mine' });
     await say('Theirs');
     expect(await sync()).toMatchObject([{ body: 'Ada: Theirs' }]);
+  });
+
+  it('is taken away when its message is deleted, or is read on another device', async () => {
+    const { admin, member, sync, say } = await listening();
+    const { id } = await say('Oops');
+    const [{ key }] = await sync();
+    await admin.ok('DELETE', `messages/${id}`);
+    expect(await sync()).toEqual([{ dismissed: key }]);
+    await say('Again');
+    expect(await sync()).toMatchObject([{ key, body: 'Ada: Again' }]);
+    await member.post('chat-bookmarks/move', { seq: 3 });
+    expect(await sync()).toEqual([{ dismissed: key }]);
   });
 
   it('is held back while the thread is in view, and when it is turned off', async () => {

@@ -43,6 +43,14 @@ const useStyles = themed(({ colours, type }) => ({
 /** Has a multiline field grow with its text in a browser, as it does by itself on a phone. */
 export const GROWS_WITH_TEXT: object = Platform.select({ web: { fieldSizing: 'content' }, default: {} });
 
+/** Focuses a field with the cursor after so many characters. */
+export function focusAt(input: TextInput, place: number): void {
+  input.focus();
+  // react-native-web hands over the element itself, which has no `setSelection`.
+  if (Platform.OS === 'web') (input as unknown as HTMLTextAreaElement).setSelectionRange(place, place);
+  else input.setSelection(place, place);
+}
+
 export function Field({
   label,
   hidesLabel,

@@ -1,19 +1,16 @@
 import type { Message } from '@porchlight/domain/chat/message';
 import type { Poll } from '@porchlight/domain/chat/poll';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { layout } from '../../components/layout';
+import { Pressable } from 'react-native';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
-import { themed, useLook, type Tone } from '../../theme/look';
+import { themed, useLook } from '../../theme/look';
 import { radius, reach, space } from '../../theme/scale';
 import { Ballot } from './Ballot';
 import { LinkedText } from './LinkedText';
 import { DELETED_WORDS, Quote } from './Quote';
-import { useDelivery } from './useDelivery';
+import { Stamped } from './Stamped';
 
 const useStyles = themed(({ colours }) => ({
   bubble: {
@@ -33,21 +30,7 @@ const useStyles = themed(({ colours }) => ({
   myJoin: { borderTopRightRadius: 6 },
   theirJoin: { borderTopLeftRadius: 6 },
   quote: { minHeight: reach.least, justifyContent: 'center' },
-  words: { ...layout.across, ...layout.wrap, alignItems: 'flex-end', columnGap: space.sm },
-  stamp: { ...layout.inline, gap: 3, marginLeft: 'auto' },
 }));
-
-function Stamp({ message, tone }: { message: Message; tone: Tone }): ReactNode {
-  const delivery = useDelivery(message.id);
-  return (
-    <View style={useStyles().stamp}>
-      <Text type="fine" tone={tone}>
-        {useDates().time(message.createdAt)}
-      </Text>
-      {useHousehold().me.id === message.authorId && !message.deleted && <Icon size={13} tone={tone} {...delivery} />}
-    </View>
-  );
-}
 
 export interface BubbleProps {
   message: Message;
@@ -66,6 +49,7 @@ export function Bubble({ message, original, poll, startsRun, onOpen, onGoTo }: B
   const author = person(message.authorId);
   const isMine = message.authorId === me.id;
   const isFilled = isMine && !poll && !message.deleted;
+  const tone = isFilled ? 'onAccent' : 'ink';
   const open = message.deleted ? undefined : () => onOpen(message.id);
   return (
     // It holds controls, so it can't be one. Keyboards and screen readers use the button beside it.
@@ -93,11 +77,9 @@ export function Bubble({ message, original, poll, startsRun, onOpen, onGoTo }: B
         </Tap>
       )}
       {poll && <Ballot poll={poll} />}
-      <View style={styles.words}>
-        {message.deleted && <Text tone="faint">{DELETED_WORDS}</Text>}
-        {!message.deleted && !poll && <LinkedText text={message.text} tone={isFilled ? 'onAccent' : 'ink'} />}
-        <Stamp message={message} tone={isFilled ? 'onAccent' : 'faint'} />
-      </View>
+      <Stamped message={message} tone={message.deleted ? 'faint' : tone}>
+        {message.deleted ? DELETED_WORDS : !poll && <LinkedText text={message.text} tone={tone} />}
+      </Stamped>
     </Pressable>
   );
 }

@@ -4,14 +4,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { EmptyView, Skeleton } from '../../components/EmptyView';
-import { layout } from '../../components/layout';
 import { ContentStyleContext, Page } from '../../components/Page';
 import { useHousehold } from '../../state/household';
 import { useIsLoading, useRecord, useRecords } from '../../state/records';
 import { useIsWhole } from '../../state/spaceRecords';
+import { themed } from '../../theme/look';
 import { Composer } from './Composer';
 import { LazyThread } from './lazyParts';
 import type { ThreadHandle } from './Thread';
+
+const useStyles = themed(({ colours }) => ({ thread: { flex: 1, borderTopWidth: 1, borderColor: colours.line } }));
 
 function NoMessages({ onWrite }: { onWrite(): void }): ReactNode {
   const isLoading = useIsLoading(messages);
@@ -43,7 +45,7 @@ export function ChatPage(): ReactNode {
   const readers = members.filter((member) => mayOpen(member, 'chat'));
   return (
     <Page title="Chat" subtitle={readers.map(({ displayName }) => displayName).join(', ')} isFixed>
-      <View style={layout.fill}>
+      <View style={useStyles().thread}>
         {isEmpty ? (
           <NoMessages onWrite={() => input.current?.focus()} />
         ) : (

@@ -22,20 +22,16 @@ function Anchor({ href, tone, children }: { href: string; tone: Tone; children: 
   );
 }
 
-/** Someone's words, with their web and email addresses made tappable. */
+/** Someone's words, with their web and email addresses made tappable. It goes inside a `Text`. */
 export function LinkedText({ text, tone }: { text: string; tone: Tone }): ReactNode {
   const tokens = useMemo(() => tokenize(text), [text]);
-  return (
-    <Text tone={tone}>
-      {tokens.map((token, index) =>
-        token.isLink && SAFE_TO_OPEN.test(token.toHref('https')) ? (
-          <Anchor key={index} href={token.toHref('https')} tone={tone}>
-            {token.toString()}
-          </Anchor>
-        ) : (
-          token.toString()
-        ),
-      )}
-    </Text>
+  return tokens.map((token, index) =>
+    token.isLink && SAFE_TO_OPEN.test(token.toHref('https')) ? (
+      <Anchor key={index} href={token.toHref('https')} tone={tone}>
+        {token.toString()}
+      </Anchor>
+    ) : (
+      token.toString()
+    ),
   );
 }

@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { useDevice, useVisit } from '../../state/contexts';
-import { announceMessages } from './announcer';
+import { keepAnnouncing } from './announcer';
 
 export function MessageAlerts(): ReactNode {
   const visit = useVisit();
   const { notifier } = useDevice();
-  useEffect(() => announceMessages(visit, notifier), [visit, notifier]);
+  useEffect(() => keepAnnouncing(visit, notifier), [visit, notifier]);
   return null;
 }

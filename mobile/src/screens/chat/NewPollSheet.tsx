@@ -7,7 +7,7 @@ import type { TextInput } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { ChipPicker } from '../../components/ChipPicker';
 import { DateField, TimeField } from '../../components/DateField';
-import { Field, type FieldProps } from '../../components/Field';
+import { Field } from '../../components/Field';
 import { FormSheet } from '../../components/FormSheet';
 import { Labelled } from '../../components/Labelled';
 import { Columns } from '../../components/layout';
@@ -17,11 +17,13 @@ import { useDates } from '../../state/dates';
 import { useForm } from '../../state/useForm';
 
 const SPANS = [
-  { value: HOUR, label: 'In an hour' },
-  { value: DAY, label: 'In a day' },
-  { value: WEEK, label: 'In a week' },
+  { value: HOUR, label: '1 hour' },
+  { value: DAY, label: '1 day' },
+  { value: WEEK, label: '1 week' },
   { value: null, label: 'Pick a time' },
 ];
+
+const MOVES_ON = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
 
 /** There is always an empty field for the next option, until there are as many as a poll can have. */
 function withRoomForMore(options: string[]): string[] {
@@ -50,15 +52,17 @@ export function NewPollSheet({ onSent, onClose }: { onSent(): void; onClose(): v
   const { options, closesAt } = form.values;
   const setOptions = (next: string[]): void => form.set({ options: withRoomForMore(next) });
   const setClosing = (changes: Partial<typeof closesAt>): void => form.set({ closesAt: { ...closesAt, ...changes } });
-  const leadingTo = (index: number): Partial<FieldProps> => ({
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => inputs.current[index]?.focus(),
-  });
 
   return (
     <FormSheet title="New poll" saveLabel="Post poll" form={form} onClose={onClose}>
-      <Field label="Question" placeholder="What shall we…?" autoFocus {...leadingTo(0)} {...form.bind('question')} />
+      <Field
+        label="Question"
+        placeholder="What shall we…?"
+        autoFocus
+        onSubmitEditing={() => inputs.current[0]?.focus()}
+        {...MOVES_ON}
+        {...form.bind('question')}
+      />
       <Labelled label="Options" error={form.errors.options}>
         {options.map((option, index) => (
           <Field
@@ -78,12 +82,13 @@ export function NewPollSheet({ onSent, onClose }: { onSent(): void; onClose(): v
               )
             }
             {...(index >= POLL_OPTIONS.least && { placeholder: 'Add an option' })}
-            {...(index < options.length - 1 && leadingTo(index + 1))}
+            onSubmitEditing={() => inputs.current[index + 1]?.focus()}
+            {...MOVES_ON}
           />
         ))}
       </Labelled>
       <Labelled error={form.errors.closesAt}>
-        <ChipPicker label="Closes" options={SPANS} value={closesAt.span} onChange={(span) => setClosing({ span })} />
+        <ChipPicker label="Closes in" options={SPANS} value={closesAt.span} onChange={(span) => setClosing({ span })} />
         {closesAt.span === null && (
           <Columns least={140}>
             <DateField label="Closing date" value={closesAt.day} onChange={(day) => setClosing({ day })} />

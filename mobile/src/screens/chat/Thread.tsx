@@ -47,6 +47,12 @@ function placeOf(thread: readonly Message[], id: string | null): number {
   return id === null ? -1 : thread.findLastIndex((message) => message.id === id);
 }
 
+function isOnScreen(list: FlashListRef<Message> | null, index: number): boolean {
+  if (!list?.getLayout(index)) return false;
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return startIndex <= index && index <= endIndex;
+}
+
 export interface ThreadHandle {
   showNewest(): void;
 }
@@ -64,26 +70,37 @@ export function Thread({
   const thread = useMemo(() => inThreadOrder(all), [all]);
   const pollsById = useMemo(() => new Map(allPolls.map((poll) => [poll.messageId, poll])), [allPolls]);
   const list = useRef<FlashListRef<Message>>(null);
+  // FlashList's `scrollToIndex` misses by thousands in a long thread, so a jump starts the list afresh there.
+  const [start, setStart] = useState<{ count: number; index?: number }>({ count: 0 });
   const [isAtNewest, setAtNewest] = useState(true);
   const [openId, setOpenId] = useState<string | null>(null);
   const [litId, setLitId] = useState<string | null>(null);
   const { unreadCount, firstUnreadId } = useReading(isAtNewest);
   const open = thread[placeOf(thread, openId)];
 
-  const showNewest = useCallback(() => void list.current?.scrollToEnd({ animated: false }), []);
-  useImperativeHandle(handle, () => ({ showNewest }), [showNewest]);
+  function showNewest(): void {
+    if (isOnScreen(list.current, thread.length - 1)) void list.current?.scrollToEnd({ animated: false });
+    else if (!isAtNewest) setStart(({ count }) => ({ count: count + 1 }));
+    setAtNewest(true);
+  }
+  useImperativeHandle(handle, () => ({ showNewest }));
 
   const goTo = useCallback((id: string) => {
-    const index = placeOf(list.current?.props.data ?? [], id);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
     setLitId(id);
+    const index = placeOf(list.current?.props.data ?? [], id);
+    // With the one before it on the screen, its top is too.
+    if (isOnScreen(list.current, Math.max(0, index - 1))) return;
+    setStart(({ count }) => ({ count: count + 1, index }));
+    setAtNewest(false);
   }, []);
   useEffect(() => (litId ? clock.after(LIT_FOR_MS, () => setLitId(null)) : undefined), [clock, litId]);
 
   return (
     <>
       <FlashList
+        key={start.count}
         ref={list}
+        initialScrollIndex={start.index}
         data={thread}
         keyExtractor={({ id }) => id}
         renderItem={({ item: message, index }) => (

@@ -62,7 +62,7 @@ export function Checklist({ items, typing, canTick, canEdit, ref }: Props): Reac
           edits={edits}
           canTick={canTick}
           canType={canType}
-          focusRequest={focusRequest?.itemId === item.id ? focusRequest : undefined}
+          focusRequest={focusRequest?.id === item.id ? focusRequest : undefined}
         >
           {isReordering && (
             <MoveButtons

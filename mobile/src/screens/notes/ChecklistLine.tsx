@@ -2,6 +2,7 @@ import type { NoteItem } from '@porchlight/domain/notes/note';
 import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { focusAt } from '../../components/Field';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Tick';
@@ -9,7 +10,7 @@ import { themed } from '../../theme/look';
 import { space } from '../../theme/scale';
 import { LineField } from './LineField';
 import { faultIn } from './typing';
-import type { ChecklistEdits } from './useChecklistEdits';
+import type { ChecklistEdits, FocusRequest } from './useChecklistEdits';
 
 const useStyles = themed(({ colours }) => ({
   line: { flexDirection: 'row', alignItems: 'flex-start', marginHorizontal: -space.sm - 1 },
@@ -23,8 +24,7 @@ interface Props {
   edits: ChecklistEdits;
   canTick: boolean;
   canType: boolean;
-  /** A new object each time that the cursor should come here. */
-  focusRequest: object | undefined;
+  focusRequest: FocusRequest | undefined;
   /** Beside the words, when they can't be typed in. */
   children?: ReactNode;
 }
@@ -38,7 +38,7 @@ export const ChecklistLine = memo(function ChecklistLine(props: Props): ReactNod
   const name = isBlank ? 'Empty item' : text;
 
   useLayoutEffect(() => {
-    if (focusRequest) input.current?.focus();
+    if (focusRequest && input.current) focusAt(input.current, focusRequest.text.length);
   }, [focusRequest]);
 
   function onKeyPress(event: TextInputKeyPressEvent): void {

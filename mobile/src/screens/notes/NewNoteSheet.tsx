@@ -1,7 +1,6 @@
 import { noteActions } from '@porchlight/domain/notes/actions';
 import { notes, type Note } from '@porchlight/domain/notes/note';
 import type { ReactNode } from 'react';
-import { ColourPicker } from '../../components/ColourPicker';
 import { Field } from '../../components/Field';
 import { FormSheet } from '../../components/FormSheet';
 import { Segments } from '../../components/Segments';
@@ -11,6 +10,7 @@ import { useRecords } from '../../state/records';
 import { useForm } from '../../state/useForm';
 import { PAPERS } from '../../theme/papers';
 import { NOTE_TYPES } from './noteTypes';
+import { PaperPicker } from './PaperPicker';
 
 export function NewNoteSheet({ groupId, onClose }: { groupId: string; onClose(): void }): ReactNode {
   const submit = useSubmit();
@@ -25,7 +25,7 @@ export function NewNoteSheet({ groupId, onClose }: { groupId: string; onClose():
     <FormSheet title="New note" saveLabel="Start writing" form={form} onClose={onClose}>
       <Field label="Title" autoFocus {...form.bind('title')} />
       <Segments label="Type" options={NOTE_TYPES} {...form.bind('type')} />
-      <ColourPicker colours={PAPERS} {...form.bind('colour')} />
+      <PaperPicker {...form.bind('colour')} />
     </FormSheet>
   );
 }

@@ -6,15 +6,14 @@ import { confirmFirst } from '../../components/ask';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { ChipPicker } from '../../components/ChipPicker';
-import { ColourPicker } from '../../components/ColourPicker';
 import { BackContext } from '../../components/Page';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { wordsFor } from '../../components/toast';
 import { useAct, useSubmit } from '../../state/actions';
 import { useRecords } from '../../state/records';
-import { PAPERS } from '../../theme/papers';
 import { NOTE_TYPES } from './noteTypes';
+import { PaperPicker } from './PaperPicker';
 import type { NoteTyping } from './typing';
 
 /** Like the note itself, each choice is saved as it is made. */
@@ -53,7 +52,7 @@ export function NoteOptionsSheet({
     >
       <Segments label="Type" options={NOTE_TYPES} value={note.type} onChange={(type) => change({ type })} />
       <Callout kind="danger" text={problem} />
-      <ColourPicker colours={PAPERS} value={note.colour ?? ''} onChange={(colour) => void change({ colour })} />
+      <PaperPicker value={note.colour ?? ''} onChange={(colour) => void change({ colour })} />
       <ChipPicker
         label="Group"
         options={groups}

@@ -5,6 +5,7 @@ import { Avatar } from '../../components/Avatar';
 import { Button, RoundButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { BackContext, Page } from '../../components/Page';
+import { Text } from '../../components/Text';
 import { WithRecord } from '../../components/WithRecord';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
@@ -35,11 +36,7 @@ function OpenNote({ note }: { note: Note }): ReactNode {
     </>
   );
   return (
-    <Page
-      title={group?.name ?? 'Note'}
-      subtitle={`Saved ${dates.ago(note.editedAt)} by ${lastEditor}`}
-      actions={actions}
-    >
+    <Page title={note.type === 'text' ? 'Note' : 'Checklist'} subtitle={group?.name} actions={actions}>
       {editor && (
         <Callout
           kind="warning"
@@ -55,6 +52,7 @@ function OpenNote({ note }: { note: Note }): ReactNode {
       )}
       <KeptTextOffers noteId={note.id} />
       <NotePaper note={note} isHeldByAnother={isHeldByAnother} {...sitting} />
+      <Text type="small" tone="soft" isCentred>{`Saved ${dates.ago(note.editedAt)} by ${lastEditor}`}</Text>
       {showsOptions && canEdit && (
         <NoteOptionsSheet note={note} typing={sitting.typing} onClose={() => setShowsOptions(false)} />
       )}

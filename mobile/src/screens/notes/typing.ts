@@ -28,7 +28,7 @@ function fieldOf({ action, input }: NoteStep): string | undefined {
 
 interface Surroundings extends Pick<Visit, 'engine' | 'remembered'> {
   clock: Clock;
-  onProblem(error: unknown): void;
+  onProblem(error: unknown, wasTextKept: boolean): void;
 }
 
 /** One sitting at a note: it holds the lock, saves as the person types, and keeps any words that are refused. */
@@ -125,8 +125,9 @@ export class NoteTyping {
   }
 
   private giveUp(step: NoteStep, error: unknown): void {
-    const isExplainedOnThePage = this.keep(step) && error instanceof Refusal && error.code === 'note_locked';
-    if (!isExplainedOnThePage) this.world.onProblem(error);
+    const wasKept = this.keep(step);
+    const isExplainedOnThePage = wasKept && this.isOpen && error instanceof Refusal && error.code === 'note_locked';
+    if (!isExplainedOnThePage) this.world.onProblem(error, wasKept);
   }
 
   /** Returns whether it had any words to keep. */

@@ -18,12 +18,11 @@ export interface ChecklistEdits {
   backOutOf(itemId: string): void;
 }
 
-interface FocusRequest {
-  itemId: string | null;
-}
+/** A new object each time that the cursor should go to the end of an item. */
+export type FocusRequest = Pick<NoteItem, 'id' | 'text'>;
 
-function idAbove(items: readonly NoteItem[], itemId: string): string | null {
-  return items[items.findIndex(({ id }) => id === itemId) - 1]?.id ?? null;
+function itemAbove(items: readonly NoteItem[], itemId: string): NoteItem | undefined {
+  return items[items.findIndex(({ id }) => id === itemId) - 1];
 }
 
 function editsThrough(typing: NoteTyping, newId: () => string, focus: (request: FocusRequest) => void): ChecklistEdits {
@@ -41,7 +40,7 @@ function editsThrough(typing: NoteTyping, newId: () => string, focus: (request: 
   function insert(afterId: string | undefined, text: string): string {
     const itemId = newId();
     put(itemId, text, afterId);
-    focus({ itemId });
+    focus({ id: itemId, text });
     return itemId;
   }
 
@@ -55,23 +54,24 @@ function editsThrough(typing: NoteTyping, newId: () => string, focus: (request: 
     },
     addAfter(itemId) {
       const last = typing.items().at(-1);
-      if (itemId === undefined && last?.text === '') focus({ itemId: last.id });
+      if (itemId === undefined && last?.text === '') focus({ ...last });
       else if (hasRoomFor(1)) insert(itemId, '');
     },
-    move: (itemId, reordered) => put(itemId, undefined, idAbove(reordered, itemId)),
+    move: (itemId, reordered) => put(itemId, undefined, itemAbove(reordered, itemId)?.id ?? null),
     remove(itemId) {
       const items = typing.items();
       const item = items.find(({ id }) => id === itemId);
       drop(itemId);
       if (!item?.text.trim()) return;
       const undo = (): void => {
-        put(itemId, item.text, idAbove(items, itemId));
+        put(itemId, item.text, itemAbove(items, itemId)?.id ?? null);
         if (item.done) tick(itemId, true);
       };
       toast(`Removed: ${shorten(item.text, 40)}`, { label: 'Undo', onPress: undo });
     },
     backOutOf(itemId) {
-      focus({ itemId: idAbove(typing.items(), itemId) });
+      const above = itemAbove(typing.items(), itemId);
+      if (above) focus({ ...above });
       drop(itemId);
     },
   };

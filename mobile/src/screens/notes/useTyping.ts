@@ -4,8 +4,9 @@ import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigati
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { ask, DISCARD_QUESTION } from '../../components/ask';
-import { toastProblem } from '../../components/toast';
+import { warn, wordsFor } from '../../components/toast';
 import { warnBeforeClosing } from '../../device/closing';
+import { go } from '../../navigation/go';
 import { typedText } from '../../offline/typedText';
 import { useDevice, useVisit } from '../../state/contexts';
 import { useIsInFront } from '../../state/useIsInFront';
@@ -17,13 +18,19 @@ interface Sitting {
   content: NoteContent;
 }
 
+function onProblem(error: unknown, wasTextKept: boolean): void {
+  if (wasTextKept)
+    warn(`${wordsFor(error)} What you typed has been kept.`, { label: 'Review', onPress: () => go('Notes') });
+  else warn(wordsFor(error));
+}
+
 /** Ties a sitting to its page: opening takes the lock, and leaving saves and releases it. */
 export function useTyping(note: Note, isHeldByAnother: boolean): Sitting {
   const navigation = useNavigation();
   const { engine, remembered } = useVisit();
   const { clock } = useDevice();
   const isInFront = useIsInFront();
-  const [typing] = useState(() => new NoteTyping(note, { engine, remembered, clock, onProblem: toastProblem }));
+  const [typing] = useState(() => new NoteTyping(note, { engine, remembered, clock, onProblem }));
   const unsaved = useStore(typing.unsaved);
   const unsavedWords = unsaved.filter((step) => typedText(step.input).length > 0);
   const hasUnsavedWords = unsavedWords.length > 0;
