@@ -31,9 +31,9 @@ export function lastWeighedFirst(a: WeightEntry, b: WeightEntry): number {
   return compareText(b.date, a.date) || compareText(b.addedAt, a.addedAt) || compareText(b.id, a.id);
 }
 
-/** Kilograms, from `4,5`, `4.5 kg` or `35 g`. */
+/** Kilograms, from `4,5`, `4.5 kg` or `1,200 g`. */
 export function typedWeight(typed: string): number {
-  const inGrams = /^(.*[^k])(?:g|grams?)$/i.exec(typed.trim())?.[1];
+  const inGrams = /^(.*[^k])(?:g|grams?)$/i.exec(typed.trim())?.[1]?.replace(/,(?=\d{3}\b)/, '');
   if (inGrams !== undefined) return Number((typedNumber(inGrams) / 1000).toPrecision(12));
   return typedNumber(typed.trim().replace(/(?:kg|kilo)s?$/i, ''));
 }

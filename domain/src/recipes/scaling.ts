@@ -1,10 +1,13 @@
 import { AMOUNT, amountValue, asFraction, plainFractions } from '../shopping/quantities';
-import { MEASURE, METRIC, unitFor } from '../shopping/units';
+import { MEASURE, METRIC, PACKAGE, unitFor } from '../shopping/units';
 import type { Ingredient, Recipe } from './recipe';
 
 /** An amount or a range, and the word after it. */
 const PART = new RegExp(`(${AMOUNT})(?:( ?[-–—] ?| to | or )(${AMOUNT}))?( ?)([a-z]*)`, 'gi');
 const SPACED_THOUSANDS = new RegExp(`^(\\d{1,2}) (?=\\d{3} ?${METRIC}$)`, 'i');
+/** "400 g tin" is one tin, and not an amount that can grow. */
+const ONE_SIZED_PACKAGE = new RegExp(`^(?=${AMOUNT} ?${MEASURE}\\b.* ${PACKAGE}$)`, 'i');
+const COUNT_OF_PACKAGES = new RegExp(`^(${AMOUNT})( ?[x×(].* | small | large )(${PACKAGE})$`, 'i');
 const IS_METRIC = new RegExp(`^${METRIC}$`, 'i');
 const IS_MEASURE = new RegExp(`^${MEASURE}$`, 'i');
 
@@ -27,8 +30,15 @@ export function scaleQuantity(qty: string, factor: number): string {
   const terms = plainFractions(qty)
     .replace(/\s+/g, ' ')
     .replace(SPACED_THOUSANDS, '$1')
+    .replace(ONE_SIZED_PACKAGE, '1 x ')
     .split(/(\+| plus )/);
-  return terms.map((term) => scaleTerm(term, factor)).join('');
+  return terms
+    .map((term) => scaleTerm(term, factor))
+    .join('')
+    .replace(
+      COUNT_OF_PACKAGES,
+      (_all, count: string, size: string, unit: string) => count + size + unitFor(amountValue(count), unit),
+    );
 }
 
 function scaleTerm(term: string, factor: number): string {

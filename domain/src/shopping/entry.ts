@@ -8,8 +8,10 @@ export interface TypedItem {
 }
 
 const RANGE = `${AMOUNT}(?:(?: ?[-–] ?| to | or )${AMOUNT})?`;
+/** The second half of "200g/7oz" and of "1 cup (240 ml)". */
+const CONVERTED = `(?: ?/ ?${AMOUNT} ?${MEASURE}| \\(${AMOUNT} ?${MEASURE}\\))`;
 /** "500 g", "2 x 400 g tins" and "3 heaped tbsp." */
-const MEASURED = `(?:\\d+ ?[x×] ?)?${RANGE} ?(?:heaped |level )?${MEASURE}\\.?(?: ${PACKAGE})?`;
+const MEASURED = `(?:\\d+ ?[x×] ?)?${RANGE} ?(?:heaped |level )?${MEASURE}\\.?${CONVERTED}?(?: ${PACKAGE})?`;
 /** "2 tins", "1 (400 g) tin" and "a large handful" */
 const PACKAGED = `(?:${RANGE} ?|a )(?:small |large |\\(?${AMOUNT} ?${MEASURE}\\)? )?${PACKAGE}`;
 

@@ -24,7 +24,7 @@ export function plainFractions(text: string): string {
 
 /** `1½`, or undefined for a value that no cook's fraction is close to. */
 export function asFraction(value: number): string | undefined {
-  const glyph = Object.entries(FRACTIONS).find(([, part]) => Math.abs((value % 1) - part) < 0.005)?.[0];
+  const glyph = Object.entries(FRACTIONS).find(([, part]) => Math.abs((value % 1) - part) < 0.001)?.[0];
   return glyph && `${Math.floor(value) || ''}${glyph}`;
 }
 

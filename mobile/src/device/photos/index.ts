@@ -2,6 +2,7 @@ import { refusal } from '@porchlight/domain/core/refusal';
 import { PHOTO_LIMITS } from '@porchlight/domain/photos/photo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { bytesAt, dropTemporary, files, hasCamera } from './platform';
 import type { Photos, PickedPhoto } from './port';
 
@@ -15,6 +16,8 @@ const unreadable = refusal(400, 'unreadable_photo', 'That couldn’t be opened a
 async function shrink({ uri, width, height }: { uri: string; width: number; height: number }): Promise<PickedPhoto> {
   const { longestSide } = PHOTO_LIMITS;
   const editing = ImageManipulator.manipulate(uri);
+  // A JPEG has no transparency, which a browser would turn to black.
+  if (Platform.OS === 'web') editing.extent({ width, height, backgroundColor: 'white' });
   if (Math.max(width, height) > longestSide)
     editing.resize(width > height ? { width: longestSide } : { height: longestSide });
   const saved = await (

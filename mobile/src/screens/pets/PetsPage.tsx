@@ -1,6 +1,5 @@
 import { byName } from '@porchlight/domain/core/text';
 import { ageInWords, pets, type Pet } from '@porchlight/domain/pets/pet';
-import { kilos } from '@porchlight/domain/pets/weight';
 import { useMemo, type ReactNode } from 'react';
 import { EmptyView, Skeleton } from '../../components/EmptyView';
 import { Facts } from '../../components/Facts';
@@ -15,7 +14,7 @@ import { useHousehold } from '../../state/household';
 import { useIsLoading, useRecords } from '../../state/records';
 import { DuePill } from './DuePill';
 import { PetPortrait } from './PetPortrait';
-import { useVaccinesOf, useWeightsOf } from './usePetHistory';
+import { useVaccinesOf } from './usePetHistory';
 import { usePetSummary } from './usePetSummary';
 
 const ADD = { label: 'Add pet', onPress: () => go('NewPet') };
@@ -23,7 +22,6 @@ const ADD = { label: 'Add pet', onPress: () => go('NewPet') };
 function PetRow({ pet }: { pet: Pet }): ReactNode {
   const { today } = useDates();
   const [soonest] = useVaccinesOf(pet.id).due;
-  const [latest] = useWeightsOf(pet.id);
   const age = pet.birthDate && ageInWords(pet.birthDate, today);
   return (
     <Row
@@ -35,7 +33,7 @@ function PetRow({ pet }: { pet: Pet }): ReactNode {
       }
       detail={
         <Stack gap="xs">
-          <Facts facts={[pet.species, age, latest && `${kilos(latest.kg)}\u00a0kg`]} />
+          <Facts facts={[pet.species, age]} />
           {soonest && <DuePill vaccine={soonest} isNamed />}
         </Stack>
       }

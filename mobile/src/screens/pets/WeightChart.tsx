@@ -38,8 +38,8 @@ export function WeightChart({ weights, from, to, width }: Props): ReactNode {
   const [lowest, highest] = [Math.min(...levels), Math.max(...levels)];
   const left = Math.max(...levels.map((level) => String(level).length)) * fontSize * 0.6 + space.md;
   const [right, top, bottom] = [width - space.sm, fontSize, CHART_HEIGHT - fontSize - space.md];
-  const markWidth = fontSize * 4;
-  const axis = timeAxis(from, to, Math.max(2, Math.floor((right - left) / (markWidth * 1.25))));
+  const markWidth = fontSize * 3.8;
+  const axis = timeAxis(from, to, Math.max(2, Math.floor((right - left) / markWidth)));
   const x = (day: Day): number => left + axis.placeOf(day) * (right - left);
   const y = (kg: number): number => bottom - ((kg - lowest) / (highest - lowest)) * (bottom - top);
 

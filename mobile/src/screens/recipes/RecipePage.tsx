@@ -3,7 +3,7 @@ import { mayOpen } from '@porchlight/domain/core/modules';
 import { RECIPE_LIMITS, recipes, type Recipe } from '@porchlight/domain/recipes/recipe';
 import { ingredientsFor } from '@porchlight/domain/recipes/scaling';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, LinkButton, RoundButton } from '../../components/Button';
 import { Rows } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
@@ -18,7 +18,7 @@ import { go } from '../../navigation/go';
 import { usePhotoId } from '../../photos/usePhotos';
 import { useHousehold } from '../../state/household';
 import { useKeepAwake } from '../../state/useKeepAwake';
-import { radius } from '../../theme/scale';
+import { radius, space } from '../../theme/scale';
 import { DishPicture } from './DishPicture';
 import { GroceriesSheet } from './GroceriesSheet';
 import { IngredientWords } from './IngredientWords';
@@ -26,6 +26,7 @@ import { Method } from './Method';
 
 const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 16 / 9, maxHeight: 300, borderRadius: radius.lg },
+  ingredient: { paddingVertical: space.sm + 2, paddingHorizontal: space.lg - 2 },
   cloth: { height: 120, borderRadius: radius.lg },
 });
 
@@ -55,10 +56,9 @@ function ScaledIngredients({ recipe }: { recipe: Recipe }): ReactNode {
           }
         />
         {scaled.map((ingredient, index) => (
-          <Row
-            key={index}
-            title={<IngredientWords {...ingredient} isScaled={ingredient.qty !== recipe.ingredients[index]?.qty} />}
-          />
+          <View key={index} accessible style={styles.ingredient}>
+            <IngredientWords {...ingredient} isScaled={ingredient.qty !== recipe.ingredients[index]?.qty} />
+          </View>
         ))}
       </Rows>
       {mayOpen(me, 'shopping') && (
