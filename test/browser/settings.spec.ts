@@ -46,7 +46,7 @@ test('a code made from Home’s suggestion replaces a forgotten password, and cl
   await field(page, 'Your password').fill(member.password);
   await field(page, 'Your password').press('Enter');
   const code = await words(page, /^([A-Z\d]{4} ?){4}$/).innerText();
-  await button(page, 'I’ve saved it').click();
+  await button(page, 'Done').click();
   await expect(row(page, 'Make a recovery code')).toBeHidden();
 
   await field(fresh, 'Email').fill(member.email);

@@ -1,5 +1,5 @@
 import { SAMPLE_PASSWORD } from '../../../dev/sample/family';
-import { button, field } from '../controls';
+import { button, field, row } from '../controls';
 import type { Stop } from './stop';
 
 export const SETTINGS_STOPS: Stop[] = [
@@ -17,6 +17,7 @@ export const SETTINGS_STOPS: Stop[] = [
   ['settings', '/settings'],
   ['settings-appearance', '/settings/appearance'],
   ['settings-menu', '/settings/menu'],
+  ['account-nudge', '/', (page) => row(page, 'Make a recovery code').scrollIntoViewIfNeeded()],
   ['account', '/settings/account'],
   ['account-name', '/settings/account', /^Name/],
   ['account-password', '/settings/account', 'Password'],

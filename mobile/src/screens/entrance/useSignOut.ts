@@ -2,6 +2,7 @@ import { counted } from '@porchlight/domain/core/text';
 import { confirmFirst } from '../../components/ask';
 import { toastProblem } from '../../components/toast';
 import { startAfresh } from '../../navigation/go';
+import { UNSENT_PHOTO_KEYS } from '../../photos/photoQueue';
 import { useGate, useVisit } from '../../state/contexts';
 
 /** Asks first, and says so if changes would be lost. */
@@ -10,7 +11,8 @@ export function useSignOut(): () => Promise<void> {
   const visit = useVisit();
   return async () => {
     await visit.engine.outbox.adopt();
-    const unsent = visit.engine.outbox.all().filter(({ state }) => state === 'waiting' || state === 'parked').length;
+    const changes = visit.engine.outbox.all().filter(({ state }) => state === 'waiting' || state === 'parked');
+    const unsent = changes.length + (await visit.store.keys(UNSENT_PHOTO_KEYS)).length;
     const message =
       unsent > 0
         ? `${counted(unsent, 'change hasn’t', 'changes haven’t')} been sent yet, and will be lost. Go online first to keep everything.`

@@ -1,3 +1,4 @@
+import type { Prefs } from '@porchlight/domain/account/profile';
 import type { ReactNode } from 'react';
 import { Rows } from '../../components/Card';
 import { ColourPicker } from '../../components/ColourPicker';
@@ -11,8 +12,27 @@ import { go } from '../../navigation/go';
 import { faceOf, type FontName } from '../../theme/fonts';
 import { useLoadedFont } from '../../theme/LookProvider';
 import { ACCENTS } from '../../theme/palette';
-import { FONTS, TEXT_SIZES, THEMES } from './choices';
 import { usePrefs } from '../home/usePrefs';
+
+const THEMES: Option<Prefs['theme']>[] = [
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'system', label: 'System' },
+];
+
+const FONTS: Option<Prefs['font']>[] = [
+  { value: 'rounded', label: 'Rounded' },
+  { value: 'system', label: 'System' },
+  { value: 'legible', label: 'Easy to read' },
+  { value: 'serif', label: 'Serif' },
+];
+
+const TEXT_SIZES: Option<Prefs['fontScale']>[] = [
+  { value: 0.9, label: 'Small' },
+  { value: 1, label: 'Default' },
+  { value: 1.2, label: 'Large' },
+  { value: 1.4, label: 'Largest' },
+];
 
 function FontSample({ value, label }: Option<FontName>): ReactNode {
   const font = useLoadedFont(value);

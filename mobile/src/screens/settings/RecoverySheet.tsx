@@ -68,7 +68,7 @@ export function RecoverySheet({ onClose }: { onClose(): void }): ReactNode {
         label={isCopied ? 'Copied' : 'Copy'}
         onPress={() => copy(code).then(() => setCopied(true))}
       />
-      <Button label="I’ve saved it" onPress={onClose} />
+      <Button label="Done" onPress={onClose} />
     </Columns>
   );
   return (

@@ -10,10 +10,9 @@ import { go } from '../../navigation/go';
 import { useHousehold } from '../../state/household';
 import { useProfile } from '../../state/spaceRecords';
 import { useSignOut } from '../entrance/useSignOut';
-import { THEMES } from './choices';
 
 export function SettingsPage(): ReactNode {
-  const { displayName, email, prefs } = useProfile();
+  const { displayName } = useProfile();
   const { household, members, me } = useHousehold();
   const signOut = useSignOut();
   return (
@@ -21,20 +20,14 @@ export function SettingsPage(): ReactNode {
       <Rows>
         <Row
           leading={<Avatar person={{ ...me, displayName }} size={56} />}
-          title="Account"
-          label="Account"
-          detail={`${displayName} · ${email}`}
+          title={displayName}
+          detail="Account, password and data"
           onPress={() => go('Account')}
         />
       </Rows>
       <Heading title="Make it yours" />
       <Rows>
-        <Row
-          icon="color-palette-outline"
-          title="Appearance"
-          value={THEMES.find(({ value }) => value === prefs.theme)?.label}
-          onPress={() => go('Appearance')}
-        />
+        <Row icon="color-palette-outline" title="Appearance" onPress={() => go('Appearance')} />
         <Row icon="menu" title="Menu order" onPress={() => go('MenuOrder')} />
         <Row icon="apps-outline" title="Home tiles" onPress={() => go('HomeTiles')} />
         <Row icon="notifications-outline" title="Notifications" onPress={() => go('AlertSettings')} />
