@@ -54,3 +54,16 @@ it('fills our calendar, brings in a chosen one, and undoes both when turned off'
   await waitFor(() => expect(phoneCalendar.calendars).toEqual([work]));
   expect(queued()).toContainEqual(expect.objectContaining({ collection: 'calendar-feeds', action: 'delete' }));
 });
+
+it('takes our calendar off the phone when the person signs out', async () => {
+  const phoneCalendar = standInPhoneCalendar();
+  await startPhone({ phoneCalendar });
+  await open('CalendarSettings');
+  await press(SYNC, 'switch');
+  await waitFor(() => expect(phoneCalendar.copies()).not.toEqual([]));
+  await open('Settings');
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  await press('Sign out');
+  await waitFor(() => expect(phoneCalendar.calendars).toEqual([]));
+});

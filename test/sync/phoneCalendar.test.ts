@@ -5,6 +5,7 @@ import { addDays } from '@porchlight/domain/time/moments';
 import { DAY, MINUTE } from '@porchlight/domain/time/zones';
 import type { ApiUser } from '../../dev/apiUser';
 import { openRemembered } from '../../mobile/src/offline/remembered';
+import { syncCalendarUnseen } from '../../mobile/src/phoneCalendar/forVisit';
 import { keepSyncing } from '../../mobile/src/phoneCalendar/schedule';
 import { PhoneCalendarSync } from '../../mobile/src/phoneCalendar/sync';
 import { heldEvent, StandInCalendarApp } from '../../mobile/tests/support/standInPhoneCalendar';
@@ -38,6 +39,7 @@ async function install(on = app, chosen: string[] = [], network = ONLINE) {
   for (const name of chosen) await choose(name);
   return {
     device,
+    visit,
     sync,
     choose,
     again: () => device.engine.syncNow().then(() => sync.syncBothWays()),
@@ -271,4 +273,18 @@ it('waits for the start and for a run of edits to end, and looks again on each r
   stop();
   device.clock.advance(DAY);
   expect(runs()).toEqual([2, 1]);
+});
+
+it('syncs in a background turn, and clears the phone there once the session has ended', async () => {
+  const { device, visit } = await install();
+  async function takeTurn() {
+    const { engine, clock } = await device.start();
+    await syncCalendarUnseen({ phoneCalendar: app, clock, newKey: randomUUID }, { ...visit, engine });
+  }
+  await add(ada, 'Fair');
+  await takeTurn();
+  expect(onPhone()).toEqual(['Fair']);
+  await ben.ok('POST', '/auth/logout');
+  await takeTurn();
+  expect(app.calendars).toEqual([]);
 });

@@ -24,7 +24,7 @@ const OVERTAKEN = ['not_found', 'feed_other_phone'];
 
 const phoneTrouble = refusal(502, 'phone_calendar_failed', 'This phone’s calendar didn’t answer.');
 
-export interface SyncState {
+export interface PhoneSyncStatus {
   isOn: boolean;
   /** It is off because the person refused access, or took it back. */
   isRefused: boolean;
@@ -35,7 +35,7 @@ export interface SyncState {
 
 /** Keeps the phone's calendars and the person's households in step, both ways, one job at a time. */
 export class PhoneCalendarSync {
-  readonly state = createStore<SyncState>(() => ({ isOn: false, isRefused: false, offered: null }));
+  readonly state = createStore<PhoneSyncStatus>(() => ({ isOn: false, isRefused: false, offered: null }));
   private readonly inTurn = oneAtATime();
   /** The last snapshot that the server took of each calendar. */
   private readonly sent = new Map<string, string>();

@@ -102,8 +102,12 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
       {bars.map((bar, lane) => {
         if (!bar) return <View key={lane} style={{ height: type[size].lineHeight + 2 }} />;
         const shown = bar.occurrence;
+        // Cut to its first word, a holiday would read as an event: "New", or "Boxing".
+        const hasRoom = isWide || bar.days > 1;
         const [title, { strong, tint }] =
-          'event' in shown ? [shown.event.title, hueOf(shown.event.colour)] : [shown.name, hues.quiet];
+          'event' in shown
+            ? [shown.event.title, hueOf(shown.event.colour)]
+            : [hasRoom ? shown.name : 'Holiday', hues.quiet];
         return (
           <View key={lane} style={[styles.lane, { width: `${bar.days * 100}%` }]}>
             <View style={[styles.bar, { backgroundColor: tint }]}>

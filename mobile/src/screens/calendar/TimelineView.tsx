@@ -29,7 +29,7 @@ const useStyles = themed(({ colours }) => ({
   },
   top: { flexGrow: 0, flexShrink: 0, maxHeight: '35%', borderBottomWidth: 1, borderColor: colours.line, marginTop: -1 },
   column: { flex: 1, paddingHorizontal: 2 },
-  padded: { padding: space.xs + 2 },
+  padded: { paddingVertical: space.xs + 2, paddingHorizontal: space.sm },
 }));
 
 /** One day or a week against the hours, with whatever fills a whole day held above them. */

@@ -1,8 +1,8 @@
 import type { MemberMood } from '@porchlight/domain/mood/mood';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Inline, layout } from '../../components/layout';
+import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
@@ -22,10 +22,11 @@ const styles = StyleSheet.create({
     maxWidth: '60%',
     alignContent: 'center',
     justifyContent: 'flex-end',
-    columnGap: space.xs,
+    columnGap: space.sm,
     marginVertical: -space.sm - 2,
   },
-  notes: { paddingHorizontal: space.xs, paddingVertical: 2 },
+  notes: { paddingVertical: 2 },
+  line: { gap: space.xs },
 });
 
 interface Props {
@@ -46,7 +47,7 @@ export function DayMoods({ felt = [], shows }: Props): ReactNode {
           <Faces felt={felt} size="small" />
         ) : (
           felt.map(({ id, member, mood, note }) => (
-            <Inline key={id} gap="xs">
+            <View key={id} style={[layout.inline, shows === 'notes' && styles.line]}>
               <Avatar person={member} size={26} />
               <Face mood={mood} size="body" />
               {shows === 'notes' && (
@@ -54,7 +55,7 @@ export function DayMoods({ felt = [], shows }: Props): ReactNode {
                   <Text type="label"> {member.displayName}</Text> {note}
                 </Text>
               )}
-            </Inline>
+            </View>
           ))
         )}
       </Tap>

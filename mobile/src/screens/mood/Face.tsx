@@ -6,8 +6,9 @@ import type { TypeName } from '../../theme/scale';
 import { FACES } from './moodWords';
 
 const styles = StyleSheet.create({
-  face: { flexShrink: 0 },
-  huddle: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  // An emoji brings more space at its sides than four in a day of the month can spare.
+  face: { flexShrink: 0, marginHorizontal: -0.5 },
+  huddle: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingHorizontal: 2 },
 });
 
 /** Only a picture: whatever holds it says the mood in words. */
