@@ -107,6 +107,10 @@ test('a pasted recipe is found, scaled and shopped for by someone else, until it
   await field(page, 'Add a step').fill('1. Bake\n2. Knead');
   await button(page, 'Move step 2 up').click();
   await field(page, 'Add a step').fill('Eat');
+  await field(page, 'Ingredient 2').fill('');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Ingredient 2')).toHaveAttribute('aria-invalid', 'true');
+  await field(page, 'Ingredient 2').fill('Yeast');
   await button(page, 'Save').click();
 
   await other.goto('/recipes');

@@ -51,13 +51,16 @@ function inHand<Item>(items: readonly Item[] = []): ListInHand<Item> {
   return withLines({ lines: [], typed: '' }, items);
 }
 
+export function faultIn<Item>(kind: ListKind<Item>, item: Item): string | undefined {
+  return kind.isBlank(item) ? undefined : kind.schema.safeParse(item).error?.issues[0]?.message;
+}
+
 /** What to save: blank lines go, and text that was never entered counts. A refusal names the line at fault. */
 function finishedList<Item>(kind: ListKind<Item>, { lines, typed }: ListInHand<Item>): Item[] {
   return [...lines.map(({ item }) => item), ...kind.read(typed)].filter((item, index) => {
-    if (kind.isBlank(item)) return false;
-    const complaint = kind.schema.safeParse(item).error?.issues[0]?.message;
+    const complaint = faultIn(kind, item);
     if (complaint) throw invalid(kind.field, `${kind.noun} ${index + 1}: ${complaint}`);
-    return true;
+    return !kind.isBlank(item);
   });
 }
 

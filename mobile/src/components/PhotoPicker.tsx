@@ -6,11 +6,14 @@ import { usePhotoId, type PhotoChoice } from '../photos/usePhotos';
 import { useDevice } from '../state/contexts';
 import type { FieldBinding } from '../state/useForm';
 import { useLook } from '../theme/look';
+import { space } from '../theme/scale';
 import { Chip } from './Chip';
 import { Labelled } from './Labelled';
-import { Inline, layout } from './layout';
+import { Inline } from './layout';
 import { Tap } from './Tap';
 import { wordsFor } from './toast';
+
+const CHIP_WIDTH = 150;
 
 interface Props extends FieldBinding<PhotoChoice> {
   /** The record being edited, if it exists yet. */
@@ -21,7 +24,7 @@ interface Props extends FieldBinding<PhotoChoice> {
 
 export function PhotoPicker({ of, value, onChange, children }: Props): ReactNode {
   const { photos } = useDevice();
-  const { colours } = useLook();
+  const { colours, fontScale } = useLook();
   const [isBusy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();
   const hasSaved = usePhotoId(of) !== undefined;
@@ -37,12 +40,12 @@ export function PhotoPicker({ of, value, onChange, children }: Props): ReactNode
 
   return (
     <Labelled error={problem}>
-      <Inline gap="lg">
+      <Inline wraps gap="lg" style={{ rowGap: space.xs }}>
         <Tap label={hasPhoto ? 'Change photo' : 'Add photo'} aria-busy={isBusy} onPress={() => pick('library')}>
           {children}
           {isBusy && <ActivityIndicator aria-hidden color={colours.ink} style={StyleSheet.absoluteFill} />}
         </Tap>
-        <Inline wraps style={layout.fill}>
+        <Inline wraps style={{ flexGrow: 1, flexShrink: 1, flexBasis: CHIP_WIDTH * fontScale }}>
           <Chip icon="image-outline" label="Choose a photo" onPress={() => pick('library')} />
           {photos.hasCamera && <Chip icon="camera-outline" label="Take a photo" onPress={() => pick('camera')} />}
           {hasPhoto && (

@@ -48,7 +48,7 @@ export function PetsPage(): ReactNode {
   const summary = usePetSummary();
   const add = useHousehold().me.role === 'admin' ? ADD : undefined;
   const cards = useMemo(() => [...all].sort(byName).map((pet) => ({ key: pet.id, items: [pet] })), [all]);
-  const hint = add ? 'Keep their vaccines and weight in one place.' : 'An administrator can add your pets.';
+  const hint = add ? 'Keep track of vaccines and weight.' : 'An administrator can add your pets.';
   return (
     <Page title="Pets" subtitle={all.length > 0 && summary} add={all.length > 0 && add} isFixed>
       <GroupedList

@@ -2,15 +2,18 @@ import { mayChange } from '@porchlight/domain/core/action';
 import { vaccines, type DueVaccine, type Vaccine } from '@porchlight/domain/pets/vaccine';
 import { kilos, weightEntries, type WeightEntry } from '@porchlight/domain/pets/weight';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Rows } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Heading } from '../../components/Heading';
-import { Stack } from '../../components/layout';
+import { Inline, layout, Stack } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
 import { DuePill } from './DuePill';
+
+const styles = StyleSheet.create({ words: { flexShrink: 1 } });
 
 export function BoostersDue({ due, onRecord }: { due: DueVaccine[]; onRecord(vaccine: DueVaccine): void }): ReactNode {
   if (due.length === 0) return null;
@@ -22,18 +25,18 @@ export function BoostersDue({ due, onRecord }: { due: DueVaccine[]; onRecord(vac
           <Row
             key={vaccine.id}
             title={
-              <Stack gap="xs">
-                <Text type="strong">{vaccine.name}</Text>
-                <DuePill vaccine={vaccine} />
-              </Stack>
-            }
-            trailing={
-              <Chip
-                icon="add"
-                label="Booster"
-                spokenLabel={`Record booster for ${vaccine.name}`}
-                onPress={() => onRecord(vaccine)}
-              />
+              <Inline wraps style={layout.spread}>
+                <Stack gap="xs" style={styles.words}>
+                  <Text type="strong">{vaccine.name}</Text>
+                  <DuePill vaccine={vaccine} />
+                </Stack>
+                <Chip
+                  icon="add"
+                  label="Booster"
+                  spokenLabel={`Record booster for ${vaccine.name}`}
+                  onPress={() => onRecord(vaccine)}
+                />
+              </Inline>
             }
           />
         ))}

@@ -3,6 +3,7 @@ import { recipeActions } from '@porchlight/domain/recipes/actions';
 import { asTyped, fromTyped } from '@porchlight/domain/recipes/editing';
 import { recipes, type Recipe } from '@porchlight/domain/recipes/recipe';
 import { useEffect, type ReactNode } from 'react';
+import Toast from 'react-native-toast-message';
 import { confirmFirst } from '../../components/ask';
 import { EditorPage } from '../../components/EditorPage';
 import { Field } from '../../components/Field';
@@ -38,7 +39,11 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }): ReactNode {
   );
   // The form is long, so the field at fault may be out of sight.
   const complaint = Object.values(form.errors).find(Boolean);
-  useEffect(() => (complaint ? warn(complaint) : undefined), [complaint]);
+  useEffect(() => {
+    if (!complaint) return;
+    warn(complaint);
+    return () => Toast.hide();
+  }, [complaint]);
 
   async function remove({ id, title, visibility }: Recipe): Promise<unknown> {
     const message = `“${title}” will go${visibility === 'shared' ? ' for everyone' : ''}.`;

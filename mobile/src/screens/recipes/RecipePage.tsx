@@ -94,7 +94,7 @@ function RecipeReader({ recipe }: { recipe: Recipe }): ReactNode {
         plateSize={88}
         style={hasPhoto ? styles.photo : styles.cloth}
       />
-      <Columns least={300}>
+      <Columns gap="lg" least={300}>
         {ingredients.length > 0 && <ScaledIngredients recipe={recipe} />}
         {steps.length > 0 && (
           <Stack>

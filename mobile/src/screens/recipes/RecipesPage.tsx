@@ -61,9 +61,7 @@ function RecipeGrid({ all }: { all: readonly Recipe[] }): ReactNode {
           <RecipeCard recipe={item} query={query} />
         </View>
       )}
-      ListHeaderComponent={
-        <SearchField label="Search recipes" placeholder="Search by title or ingredient" {...search} />
-      }
+      ListHeaderComponent={<SearchField label="Search recipes" placeholder="Title or ingredient" {...search} />}
       ListEmptyComponent={<NoMatches />}
       columnWrapperStyle={styles.row}
       contentContainerStyle={use(ContentStyleContext)}

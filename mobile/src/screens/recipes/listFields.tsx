@@ -1,4 +1,5 @@
 import {
+  faultIn,
   INGREDIENT_LIST,
   STEP_LIST,
   withLines,
@@ -7,7 +8,7 @@ import {
 } from '@porchlight/domain/recipes/editing';
 import type { Ingredient } from '@porchlight/domain/recipes/recipe';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Inline, layout, Stack } from '../../components/layout';
@@ -15,17 +16,18 @@ import { MoveButtons } from '../../components/MoveButtons';
 import { QuickField } from '../../components/QuickField';
 import { Text } from '../../components/Text';
 import type { FieldBinding } from '../../state/useForm';
+import { themed } from '../../theme/look';
 import { space } from '../../theme/scale';
 
 type ListBinding<Item> = FieldBinding<ListInHand<Item>>;
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ fontScale }) => ({
   line: { alignItems: 'flex-start' },
-  amount: { width: '29%' },
+  amount: { width: 104 * fontScale, maxWidth: '40%' },
   growing: { minHeight: 0 },
   remove: { marginHorizontal: -space.sm },
   stepHead: { marginRight: -space.sm, marginTop: -space.xs },
-});
+}));
 
 /** Enter adds one character at a time. Several at once with a line break among them are a paste. */
 function isPastedList(text: string, before: string): boolean {
@@ -43,13 +45,14 @@ interface AdderProps<Item> extends ListBinding<Item> {
   hint: string;
 }
 
-function LineAdder<Item>({ kind, value, onChange, ...field }: AdderProps<Item>): ReactNode {
+function LineAdder<Item>({ kind, value, onChange, error, ...field }: AdderProps<Item>): ReactNode {
   const enter = (text: string): void => onChange({ ...withLines(value, kind.read(text)), typed: '' });
   const label = `Add this ${kind.noun.toLowerCase()}`;
   return (
     <QuickField
       {...field}
       icon="add"
+      error={value.lines.some(({ item }) => faultIn(kind, item)) ? undefined : error}
       value={value.typed}
       onChange={(typed) => (isPastedList(typed, value.typed) ? enter(typed) : onChange({ ...value, typed }))}
       onEnter={() => enter(value.typed)}
@@ -63,7 +66,8 @@ function LineAdder<Item>({ kind, value, onChange, ...field }: AdderProps<Item>):
 }
 
 export function IngredientFields(binding: ListBinding<Ingredient>): ReactNode {
-  const { value, onChange } = binding;
+  const styles = useStyles();
+  const { value, onChange, error } = binding;
   return (
     <Stack gap="sm">
       {value.lines.map(({ key, item }, index) => (
@@ -82,6 +86,7 @@ export function IngredientFields(binding: ListBinding<Ingredient>): ReactNode {
             <QuickField
               label={`Ingredient ${index + 1}`}
               value={item.name}
+              error={error && faultIn(INGREDIENT_LIST, item)}
               onEnter={Keyboard.dismiss}
               onChange={(name) =>
                 onChange(
@@ -111,7 +116,8 @@ export function IngredientFields(binding: ListBinding<Ingredient>): ReactNode {
 }
 
 export function StepFields(binding: ListBinding<string>): ReactNode {
-  const { value, onChange } = binding;
+  const styles = useStyles();
+  const { value, onChange, error } = binding;
   return (
     <Stack gap="sm">
       {value.lines.map(({ key, item }, index) => (
@@ -137,6 +143,7 @@ export function StepFields(binding: ListBinding<string>): ReactNode {
             hidesLabel
             label={`Step ${index + 1}`}
             value={item}
+            error={error && faultIn(STEP_LIST, item)}
             style={styles.growing}
             onChange={(text) =>
               onChange(
