@@ -32,6 +32,7 @@ export function BarcodePicture({ format, code, use }: Barcode & { use: keyof typ
   const height = isBars || across === 0 ? HEIGHTS[use][shape] : drawing.height * unit;
   return (
     <View
+      accessible
       role="img"
       aria-label={`${FORMAT_NAMES[format]} for ${code}`}
       onLayout={({ nativeEvent }) => setAcross(nativeEvent.layout.width)}

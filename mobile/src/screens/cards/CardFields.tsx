@@ -19,7 +19,7 @@ import type { FieldBinding, Form } from '../../state/useForm';
 import { CARD_PALETTE, PRINT } from '../../theme/cardColours';
 import { space } from '../../theme/scale';
 import { FormatPicker } from './FormatPicker';
-import { LazyBarcodePicture } from './lazyParts';
+import { BarcodeView } from './BarcodeView';
 
 export type CardValues = z.output<typeof cardFields>;
 
@@ -89,7 +89,7 @@ export function CardFields({ form, known, isOwn, scanButton }: Props): ReactNode
       <Rows>
         {problem === undefined ? (
           <View style={styles.preview}>
-            <LazyBarcodePicture use="preview" format={format} code={code} />
+            <BarcodeView use="preview" format={format} code={code} />
           </View>
         ) : (
           <View style={styles.blank}>

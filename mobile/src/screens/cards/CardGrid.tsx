@@ -3,7 +3,7 @@ import { shapeOf } from '@porchlight/domain/cards/formats';
 import { byStore, storeKey } from '@porchlight/domain/cards/stores';
 import { groupBy } from '@porchlight/domain/core/lists';
 import { use, useMemo, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Inline, layout } from '../../components/layout';
 import { ContentStyleContext } from '../../components/Page';
@@ -12,8 +12,12 @@ import { Text } from '../../components/Text';
 import { go } from '../../navigation/go';
 import { useHousehold } from '../../state/household';
 import { cardGround, PRINT } from '../../theme/cardColours';
+import { useLook } from '../../theme/look';
 import { radius, shadow, space } from '../../theme/scale';
 import { useIsWide } from '../../theme/useIsWide';
+
+/** At the usual text size. Any narrower, and a store's name would break in the middle of a word. */
+const TWO_COLUMNS_FROM = 300;
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -space.md / 2 },
@@ -53,7 +57,7 @@ function CardTile({ card, showsOwner }: { card: LoyaltyCard; showsOwner: boolean
         )}
       </View>
       <Inline gap="xs">
-        <Text type="small" colour={PRINT.paper} lines={1} ellipsizeMode="head" style={layout.fill}>
+        <Text type="small" colour={PRINT.paper} lines={1} style={layout.fill}>
           •••• {ending}
         </Text>
         <Icon
@@ -66,6 +70,12 @@ function CardTile({ card, showsOwner }: { card: LoyaltyCard; showsOwner: boolean
   );
 }
 
+function useColumns(): number {
+  const screen = useWindowDimensions();
+  const textScale = useLook().fontScale * screen.fontScale;
+  return useIsWide() ? 3 : screen.width >= TWO_COLUMNS_FROM * textScale ? 2 : 1;
+}
+
 interface Props {
   cards: readonly LoyaltyCard[];
   header?: ReactElement;
@@ -73,7 +83,7 @@ interface Props {
 }
 
 export function CardGrid({ cards, header, empty }: Props): ReactNode {
-  const columns = useIsWide() ? 3 : 2;
+  const columns = useColumns();
   const tiles = useMemo(
     () =>
       [...groupBy([...cards].sort(byStore), ({ store }) => storeKey(store)).values()].flatMap((same) =>
@@ -86,9 +96,9 @@ export function CardGrid({ cards, header, empty }: Props): ReactNode {
       key={columns}
       data={tiles}
       numColumns={columns}
-      columnWrapperStyle={styles.row}
+      columnWrapperStyle={columns > 1 && styles.row}
       renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+        <View style={columns > 1 && [styles.cell, { width: `${100 / columns}%` }]}>
           <CardTile card={item.card} showsOwner={item.showsOwner} />
         </View>
       )}

@@ -13,7 +13,7 @@ import { useHousehold } from '../../state/household';
 import { useKeepAwake, useScreenHold } from '../../state/useKeepAwake';
 import { cardGround, PRINT } from '../../theme/cardColours';
 import { radius, shadow, space } from '../../theme/scale';
-import { LazyBarcodePicture } from './lazyParts';
+import { BarcodeView } from './BarcodeView';
 
 /** A longer code is a link or a token, which nobody will read out. */
 const LONGEST_IN_LARGE_TYPE = 24;
@@ -46,7 +46,7 @@ export function CardAtTheTill({ card }: { card: LoyaltyCard }): ReactNode {
           </Text>
         </View>
         <View style={styles.paper}>
-          <LazyBarcodePicture use="till" format={format} code={code} />
+          <BarcodeView use="till" format={format} code={code} />
           <Text
             selectable
             isCentred
