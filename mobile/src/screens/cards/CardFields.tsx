@@ -16,7 +16,8 @@ import { Text } from '../../components/Text';
 import { VisibilityPicker } from '../../components/VisibilityPicker';
 import { useRecords } from '../../state/records';
 import type { FieldBinding, Form } from '../../state/useForm';
-import { CARD_PALETTE, PRINT } from '../../theme/cardColours';
+import { CARD_PALETTE, cardGround, PRINT } from '../../theme/cardColours';
+import { useLook } from '../../theme/look';
 import { space } from '../../theme/scale';
 import { FormatPicker } from './FormatPicker';
 import { BarcodeView } from './BarcodeView';
@@ -68,6 +69,8 @@ interface Props {
 
 export function CardFields({ form, known, isOwn, scanButton }: Props): ReactNode {
   const [isFormatChosen, setFormatChosen] = useState(false);
+  // The dark theme lightens swatches, but a card keeps its colour.
+  const trueColour = useLook().scheme === 'dark' ? cardGround : undefined;
   const { values } = form;
   const { format } = values;
   const isExact = isSameBarcode(values, known);
@@ -107,7 +110,7 @@ export function CardFields({ form, known, isOwn, scanButton }: Props): ReactNode
           }}
         />
       </Rows>
-      <ColourPicker colours={CARD_PALETTE} {...form.bind('colour')} />
+      <ColourPicker colours={CARD_PALETTE} pastelOf={trueColour} {...form.bind('colour')} />
       {isOwn && (
         <VisibilityPicker
           value={values.shared ? 'shared' : 'personal'}
