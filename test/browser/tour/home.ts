@@ -1,7 +1,20 @@
+import type { Page } from '@playwright/test';
+import { START } from '../../support/clock';
 import { checkbox } from '../controls';
 import type { Stop } from './stop';
 
+/** Puts the clock back afterwards, for the stops that follow. */
+async function ringReminders(page: Page) {
+  await page.clock.fastForward('07:10:00');
+  await page
+    .getByRole('alert')
+    .first()
+    .waitFor()
+    .finally(() => page.clock.setSystemTime(START));
+}
+
 export const HOME_STOPS: Stop[] = [
+  ['home-reminders', '/', ringReminders],
   ['home-notices', '/', /^Notices/],
   ['home-notices-clear', '/notices', 'Clear all'],
   ['home-tiles', '/', 'Arrange tiles'],
