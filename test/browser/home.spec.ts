@@ -112,3 +112,25 @@ test('a notice shows once, waits in the list, leads to its task, and can be turn
   await expect(heading(page, 'You’re up to date')).toBeVisible();
   await expect.poll(() => admin.ok('GET', '/me')).toMatchObject({ user: { prefs: { mutedAlerts: ['assigned'] } } });
 });
+
+test('a dose that falls due just after a reload is shown, by the browser too, and its button logs it', async ({
+  family: { admin },
+  device,
+  passTime,
+}) => {
+  await admin.post('/me/medications', { name: 'Iron', times: ['10:30', '11:00'], stock: 9, timeZone: 'Europe/London' });
+  const page = await device(admin);
+  await passTime(30 * MINUTE);
+  await page.getByRole('alert').waitFor();
+  await page.addInitScript(`window.Notification = class extends Notification {
+    constructor(title, options) { super(title, options); window.poppedUp = title; }
+  }`);
+  await page.reload();
+  await heading(page, 'Hello, Ada').waitFor();
+  await passTime(30 * MINUTE);
+  await button(page.getByRole('alert'), 'Taken').click();
+  await expect
+    .poll(() => admin.list('/me/dose-logs'))
+    .toMatchObject([{ action: 'taken', scheduledAt: '2027-01-07T11:00:00.000Z' }]);
+  expect(await page.evaluate('window.poppedUp')).toBe('Iron');
+});

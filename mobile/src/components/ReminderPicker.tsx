@@ -5,6 +5,7 @@ import { Duration } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { useDates } from '../state/dates';
 import type { FieldBinding } from '../state/useForm';
+import { useIsCramped } from '../theme/useIsCramped';
 import { Button } from './Button';
 import { Rows } from './Card';
 import { ChoiceRow, Row } from './Row';
@@ -33,6 +34,7 @@ interface Props extends FieldBinding<number[]> {
 /** A row that opens the choice of reminders, in minutes before. */
 export function ReminderPicker({ value, onChange, isDateOnly, isSingle, children }: Props): ReactNode {
   const dates = useDates();
+  const isCramped = useIsCramped();
   const [offered, setOffered] = useState<number[] | null>(null);
   const title = isSingle ? 'Reminder' : 'Reminders';
   const inOrder = (offsets: number[]): number[] => unique(offsets).sort((a, b) => a - b);
@@ -57,7 +59,7 @@ export function ReminderPicker({ value, onChange, isDateOnly, isSingle, children
       <Row
         icon="notifications-outline"
         title={title}
-        value={summary}
+        {...(isCramped ? { detail: summary } : { value: summary })}
         onPress={() => setOffered(inOrder([...(isDateOnly ? BY_DAYS : BY_MINUTES), ...value]))}
       />
       {offered && (

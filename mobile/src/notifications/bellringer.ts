@@ -25,7 +25,10 @@ const AFTER_CHANGE_MS = 300;
 export class Bellringer {
   private readonly inTurn = oneAtATime();
   private plannedFrom: unknown[] = [];
-  private waiting: { since: number; cancel(): void } | undefined;
+  /** When the oldest change that no plan has yet taken in was noticed. */
+  private changedAt: number | undefined;
+  private traces: Trace[] | undefined;
+  private cancelWait: (() => void) | undefined;
   private cancelTopUp: (() => void) | undefined;
   private asking: Promise<void> | undefined;
   private isWatching = false;
@@ -94,12 +97,13 @@ export class Bellringer {
 
   private planSoon(delay = AFTER_CHANGE_MS): void {
     const { clock } = this.device;
-    this.waiting ??= { since: clock.now(), cancel: clock.after(delay, () => void this.plan().catch(console.error)) };
+    this.changedAt ??= clock.now();
+    this.cancelWait ??= clock.after(delay, () => void this.plan().catch(console.error));
   }
 
   private endWait(): void {
-    this.waiting?.cancel();
-    this.waiting = undefined;
+    this.cancelWait?.();
+    this.cancelWait = undefined;
   }
 
   private topUpIn(delay: number): void {
@@ -117,11 +121,12 @@ export class Bellringer {
   private plan(): Promise<void> {
     const { notifier, clock, region } = this.device;
     const { engine, remembered } = this.visit;
-    const since = this.waiting?.since ?? clock.now();
     this.endWait();
     return this.inTurn(async () => {
       // A plan from half a copy would cancel reminders that still stand.
       if (this.isOver || !engine.spaces.all().every(({ cache }) => cache.isWhole)) return;
+      const since = this.changedAt ?? clock.now();
+      this.changedAt = undefined;
       const inputs = await readPlanInputs(engine);
       const { plannedFrom } = this;
       if (inputs.length === plannedFrom.length && inputs.every((list, index) => list === plannedFrom[index])) return;
@@ -136,9 +141,10 @@ export class Bellringer {
       const plan = planReminders(spaceViews(engine), { now, zone, writeTime, muted, cap: notifier.cap });
       if (plan.ahead.length > 0) this.askOnce(permission);
       if (permission === 'granted' || notifier.banners) {
-        const traces = (remembered.getState()[TRACES] ?? []) as Trace[];
-        const kept = await matchPlan(notifier, plan, { clock, zone, since, traces });
-        if (!sameValue(kept, traces)) remembered.setState({ [TRACES]: kept });
+        const traces = this.traces ?? ((remembered.getState()[TRACES] ?? []) as Trace[]);
+        this.traces = await matchPlan(notifier, plan, { clock, zone, since, traces });
+        // A page's bookings end with it, and their traces would later pass for reminders that had rung.
+        if (!notifier.banners && !sameValue(this.traces, traces)) remembered.setState({ [TRACES]: this.traces });
       }
       this.plannedFrom = inputs;
       this.topUpIn(Math.min(HOUR, (plan.ahead[0]?.at ?? Infinity) - now + MINUTE));

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { START } from '../../support/clock';
-import { checkbox } from '../controls';
+import { button, checkbox } from '../controls';
 import type { Stop } from './stop';
 
 /** Puts the clock back afterwards, for the stops that follow. */
@@ -13,7 +13,17 @@ async function ringReminders(page: Page) {
     .finally(() => page.clock.setSystemTime(START));
 }
 
+async function refuseNotifications(page: Page) {
+  await page.evaluate(() => {
+    Object.defineProperty(Notification, 'permission', { value: 'denied' });
+    dispatchEvent(new Event('online'));
+  });
+  await button(page, 'Hide this warning').waitFor();
+}
+
 export const HOME_STOPS: Stop[] = [
+  ['home-refused', '/', refuseNotifications],
+  ['home-refused-help', '/', refuseNotifications, 'Turn on'],
   ['home-reminders', '/', ringReminders],
   ['home-notices', '/', /^Notices/],
   ['home-notices-clear', '/notices', 'Clear all'],

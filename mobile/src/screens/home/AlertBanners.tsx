@@ -1,6 +1,6 @@
 import { DOSE_ANSWERS, withAnswer, type DeviceAlert } from '@porchlight/domain/alerts/alert';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,17 +9,28 @@ import { Row } from '../../components/Row';
 import type { AlertTap, Banners } from '../../device/notifier/port';
 import { appNavigation } from '../../navigation/go';
 import { useDevice } from '../../state/contexts';
+import { themed } from '../../theme/look';
 import { shadow, space } from '../../theme/scale';
 import { KindMark } from './KindMark';
 
 const MOST_SHOWN = 3;
 const NEWS_SHOWN_MS = 6000;
 
-const styles = StyleSheet.create({
-  stack: { position: 'absolute', top: 0, right: 0, width: '100%', maxWidth: 440, zIndex: 2, pointerEvents: 'box-none' },
-  banner: { margin: space.sm, marginBottom: 0, padding: 0, gap: 0, boxShadow: shadow.floating },
+const useStyles = themed(({ colours }) => ({
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: '100%',
+    maxWidth: 440,
+    maxHeight: '70%',
+    padding: space.sm,
+    zIndex: 2,
+  },
+  panel: { flexShrink: 1, padding: 0, borderWidth: 2, borderColor: colours.accent, boxShadow: shadow.floating },
+  banner: { borderColor: colours.line, borderTopWidth: 1, marginTop: -1 },
   answers: { padding: space.md, paddingTop: 0 },
-});
+}));
 
 interface Props {
   banners: Banners;
@@ -28,6 +39,7 @@ interface Props {
 
 /** A reminder stays until it is dealt with, since nobody may be looking. News soon goes, as it is kept elsewhere. */
 function AlertBanner({ alert, banners, onOpen }: Props & { alert: DeviceAlert }): ReactNode {
+  const styles = useStyles();
   const { notifier, clock } = useDevice();
   const { key, kind, title, body, link } = alert;
   useEffect(() => {
@@ -37,31 +49,29 @@ function AlertBanner({ alert, banners, onOpen }: Props & { alert: DeviceAlert })
     return () => stops.forEach((stop) => stop());
   }, [alert, banners, clock]);
   return (
-    <View role="alert">
-      <Card style={styles.banner}>
-        <Row
-          leading={<KindMark kind={kind} size={40} />}
-          title={title}
-          detail={body}
-          trailing={null}
-          onPress={() => onOpen(alert)}
-          after={<IconButton icon="close" label="Dismiss" onPress={() => notifier.dismiss(key)} />}
-        />
-        {kind === 'dose' && (
-          <View style={styles.answers}>
-            <Columns gap="sm">
-              {DOSE_ANSWERS.map(({ answer, label }) => (
-                <Button
-                  key={answer}
-                  kind={answer === 'taken' ? 'primary' : 'quiet'}
-                  label={label}
-                  onPress={() => onOpen({ key, link: withAnswer(link, answer) })}
-                />
-              ))}
-            </Columns>
-          </View>
-        )}
-      </Card>
+    <View role="alert" style={styles.banner}>
+      <Row
+        leading={<KindMark kind={kind} size={40} />}
+        title={title}
+        detail={body}
+        trailing={null}
+        onPress={() => onOpen(alert)}
+        after={<IconButton icon="close" label="Dismiss" onPress={() => notifier.dismiss(key)} />}
+      />
+      {kind === 'dose' && (
+        <View style={styles.answers}>
+          <Columns gap="sm">
+            {DOSE_ANSWERS.map(({ answer, label }) => (
+              <Button
+                key={answer}
+                kind={answer === 'taken' ? 'primary' : 'quiet'}
+                label={label}
+                onPress={() => onOpen({ key, link: withAnswer(link, answer) })}
+              />
+            ))}
+          </Columns>
+        </View>
+      )}
     </View>
   );
 }
@@ -70,20 +80,23 @@ function AlertBanner({ alert, banners, onOpen }: Props & { alert: DeviceAlert })
 export function AlertBanners(props: Props): ReactNode {
   const { notifier } = useDevice();
   const all = useStore(props.banners);
+  const styles = useStyles();
+  const dismissAll = (): unknown => Promise.all(all.map(({ key }) => notifier.dismiss(key)));
+  if (all.length === 0) return null;
   return (
-    <View style={styles.stack}>
-      {all.slice(0, MOST_SHOWN).map((alert) => (
-        <AlertBanner key={alert.key} alert={alert} {...props} />
-      ))}
-      {all.length > MOST_SHOWN && (
-        <Card style={styles.banner}>
-          <Button
-            kind="plain"
-            label={`Dismiss all ${all.length}`}
-            onPress={() => Promise.all(all.map(({ key }) => notifier.dismiss(key)))}
-          />
-        </Card>
-      )}
+    <View style={styles.corner}>
+      <Card style={styles.panel}>
+        <ScrollView>
+          {all.slice(0, MOST_SHOWN).map((alert) => (
+            <AlertBanner key={alert.key} alert={alert} {...props} />
+          ))}
+          {all.length >= MOST_SHOWN && (
+            <View style={styles.banner}>
+              <Button kind="plain" label={`Dismiss all ${all.length}`} onPress={dismissAll} />
+            </View>
+          )}
+        </ScrollView>
+      </Card>
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function AlertSettingsPage(): ReactNode {
   const kinds = ALERT_KINDS.filter((kind) => everywhere.some((actor) => canReach(kind, actor)));
   const groups = groupBy(kinds, (kind) => (REMINDER_KINDS.includes(kind) ? 'Reminders' : 'Notices'));
   return (
-    <Page title="Notifications" subtitle="For you, in all your households">
+    <Page title="Notifications" subtitle="In all your households">
       <DeviceRows />
       {[...groups].map(([heading, group]) => (
         <Fragment key={heading}>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ask } from '../../components/ask';
-import { IconButton, LinkButton } from '../../components/Button';
+import { Button, IconButton, LinkButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
+import { Stack } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { toastProblem } from '../../components/toast';
 import type { NotifyPermission } from '../../device/notifier/port';
@@ -12,6 +13,7 @@ import { bellringerFor, HAS_ASKED, PERMISSION } from '../../notifications/bellri
 import { useDevice, useVisit } from '../../state/contexts';
 import { useRemembered } from '../../state/useRemembered';
 import { space } from '../../theme/scale';
+import { useIsCramped } from '../../theme/useIsCramped';
 
 /** Something that this device needs before reminders can be relied on. */
 interface Advice {
@@ -64,21 +66,26 @@ function useAdvice(): { advice?: Advice; permission: NotifyPermission | null } {
 /** For Home, until it is followed or put away. */
 export function DeviceWarning(): ReactNode {
   const { advice, permission } = useAdvice();
+  const isCramped = useIsCramped();
   const [hasAsked] = useRemembered(HAS_ASKED, false);
   const [isPutAway, setPutAway] = useRemembered(`alerts.putAway.${advice?.name}`, false);
   if (!advice || isPutAway || (permission === 'askable' && !hasAsked)) return null;
   const { name, icon, title, detail, label, follow } = advice;
+  const action = { label, onPress: () => follow().then(() => setPutAway(name === 'alarms'), toastProblem) };
   return (
-    <Callout kind="warning" icon={icon} lead={`${title}.`} text={detail}>
-      <LinkButton label={label} onPress={() => follow().then(() => setPutAway(name === 'alarms'), toastProblem)} />
-      <IconButton
-        icon="close"
-        tone="warning"
-        label="Hide this warning"
-        style={styles.close}
-        onPress={() => setPutAway(true)}
-      />
-    </Callout>
+    <Stack gap="xs">
+      <Callout kind="warning" icon={isCramped ? undefined : icon} lead={`${title}.`} text={detail}>
+        {!isCramped && <LinkButton {...action} />}
+        <IconButton
+          icon="close"
+          tone="warning"
+          label="Hide this warning"
+          style={styles.close}
+          onPress={() => setPutAway(true)}
+        />
+      </Callout>
+      {isCramped && <Button kind="quiet" {...action} />}
+    </Stack>
   );
 }
 
