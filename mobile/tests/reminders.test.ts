@@ -30,7 +30,7 @@ async function closedPhone(notifier = standInNotifier()) {
     timeZone: 'Europe/London',
     store: new MemoryStore(),
     clock: new TestClock(),
-    secret: { read: async () => JSON.stringify(account) },
+    secret: { read: async () => JSON.stringify(account), write: async () => undefined },
     connect: jest.fn(() => ({ call, openSocket: (events) => new FakeSocket(events) })),
     newKey: randomUUID,
     claimCache: async () => ({ standing: () => 'sole', release: () => undefined }),
