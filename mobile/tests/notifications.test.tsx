@@ -7,6 +7,7 @@ import { Porchlight } from '../src/Porchlight';
 import { open, press, sample, startPhone } from './support/phone';
 import { standInNotifier } from './support/standInNotifier';
 
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -110,12 +111,12 @@ describe('the phone’s notifier', () => {
     ]);
   });
 
-  it('takes “denied” as a refusal only when it can’t ask again', async () => {
-    const given = (canAskAgain) => {
-      expo.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain } as any);
+  it('takes “denied” as a refusal only when asking can’t help', async () => {
+    const given = (canAskAgain, granted = false) => {
+      expo.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted, canAskAgain } as any);
       return realNotifier.permission();
     };
-    expect([await given(true), await given(false)]).toEqual(['askable', 'refused']);
+    expect([await given(true), await given(false), await given(true, true)]).toEqual(['askable', 'refused', 'refused']);
   });
 
   it('registers the background task, and tells the system how each turn went', async () => {

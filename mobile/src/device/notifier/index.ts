@@ -57,9 +57,9 @@ function alertIn({ content }: Notifications.NotificationRequest): z.output<typeo
 }
 
 async function permission(): Promise<NotifyPermission> {
-  // Android's status is "denied" even before it has asked.
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  return granted ? 'granted' : canAskAgain ? 'askable' : 'refused';
+  // Android's status is "denied" before it has asked, and when the permission is held but notifications are off.
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return status === 'granted' ? 'granted' : canAskAgain && !granted ? 'askable' : 'refused';
 }
 
 function openAlarmSettings(): Promise<unknown> {
