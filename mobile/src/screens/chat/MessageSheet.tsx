@@ -2,8 +2,8 @@ import { messageActions } from '@porchlight/domain/chat/actions';
 import type { Message } from '@porchlight/domain/chat/message';
 import type { Poll } from '@porchlight/domain/chat/poll';
 import { listed } from '@porchlight/domain/core/text';
-import { useState, type ReactNode } from 'react';
-import { QuestionSheet } from '../../components/ask';
+import type { ReactNode } from 'react';
+import { confirmFirst } from '../../components/ask';
 import { Rows } from '../../components/Card';
 import { Labelled } from '../../components/Labelled';
 import { Row } from '../../components/Row';
@@ -44,15 +44,14 @@ export function MessageSheet({ message, poll, onReply, onClose }: Props): ReactN
   const act = useAct();
   const { copy } = useDevice();
   const { me } = useHousehold();
-  const [isAsking, setAsking] = useState(false);
   const { id, text, reactions } = message;
   const isMine = (emoji: string): boolean => reactions[emoji]?.includes(me.id) ?? false;
-  const deletion = {
-    title: poll ? 'Delete this poll?' : 'Delete this message?',
-    message: poll ? 'The poll and its votes will be erased for everyone.' : 'It will be erased for everyone.',
-    answers: [{ value: true, label: 'Delete for everyone' }],
-    isDestructive: true,
-  };
+
+  async function remove(): Promise<void> {
+    const loss = `${poll ? 'The poll and its votes' : 'It'} will be erased for everyone.`;
+    const isSure = await confirmFirst(`Delete this ${poll ? 'poll' : 'message'}?`, loss, 'Delete for everyone');
+    if (isSure) await act(messageActions.delete, id);
+  }
 
   function closeAnd(run: () => unknown): void {
     onClose();
@@ -75,17 +74,11 @@ export function MessageSheet({ message, poll, onReply, onClose }: Props): ReactN
           onPress={() => closeAnd(() => copy(text).then(() => toast('Copied')))}
         />
         {message.authorId === me.id && (
-          <Row icon="trash-outline" tone="danger" title="Delete" trailing={null} onPress={() => setAsking(true)} />
+          <Row icon="trash-outline" tone="danger" title="Delete" trailing={null} onPress={() => closeAnd(remove)} />
         )}
       </Rows>
       <WhoChose label="Votes" choices={poll?.options.map(({ label, votes }) => [label, votes]) ?? []} />
       <WhoChose label="Reactions" choices={reactionsTo(message)} />
-      {isAsking && (
-        <QuestionSheet
-          question={deletion}
-          onAnswer={(deletes) => (deletes ? closeAnd(() => act(messageActions.delete, id)) : setAsking(false))}
-        />
-      )}
     </Sheet>
   );
 }

@@ -3,13 +3,14 @@ import { shorten } from '@porchlight/domain/core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useLook } from '../../theme/look';
 import { LAMP } from '../../theme/palette';
 import { space } from '../../theme/scale';
 import { useNameOf } from './useNameOf';
 
 export const DELETED_WORDS = 'Message deleted';
 
-const styles = StyleSheet.create({ quote: { borderLeftWidth: 3, borderColor: LAMP, paddingLeft: space.sm } });
+const styles = StyleSheet.create({ quote: { borderLeftWidth: 3, paddingLeft: space.sm } });
 
 export function Quote({
   original,
@@ -21,8 +22,11 @@ export function Quote({
   isOnAccent?: boolean;
 }): ReactNode {
   const nameOf = useNameOf();
+  const { scheme, colours } = useLook();
+  // The lamp is lost on a dark theme's pale accent.
+  const borderColor = isOnAccent && scheme === 'dark' ? colours.onAccent : LAMP;
   return (
-    <View style={styles.quote}>
+    <View style={[styles.quote, { borderColor }]}>
       <Text type="label" tone={isOnAccent ? 'onAccent' : 'ink'} lines={1}>
         {nameOf(original.authorId)}
       </Text>

@@ -8,13 +8,12 @@ import { Text } from '../../components/Text';
 import { Tick } from '../../components/Tick';
 import { themed } from '../../theme/look';
 import { space } from '../../theme/scale';
-import { LineField } from './LineField';
+import { LineField, useLineStyles } from './LineField';
 import { faultIn } from './typing';
 import type { ChecklistEdits, FocusRequest } from './useChecklistEdits';
 
 const useStyles = themed(({ colours }) => ({
   line: { flexDirection: 'row', alignItems: 'flex-start', marginHorizontal: -space.sm - 1 },
-  words: { paddingVertical: 11 },
   done: { color: colours.soft, textDecorationLine: 'line-through' },
 }));
 
@@ -31,7 +30,7 @@ interface Props {
 
 export const ChecklistLine = memo(function ChecklistLine(props: Props): ReactNode {
   const { item, number, edits, canTick, canType, focusRequest, children } = props;
-  const styles = useStyles();
+  const [styles, lineStyles] = [useStyles(), useLineStyles()];
   const input = useRef<TextInput>(null);
   const { id, text, done } = item;
   const isBlank = text.trim() === '';
@@ -64,7 +63,7 @@ export const ChecklistLine = memo(function ChecklistLine(props: Props): ReactNod
             style={done && styles.done}
           />
         ) : (
-          <Text selectable style={[styles.words, done && styles.done]}>
+          <Text selectable style={[lineStyles.line, done && styles.done]}>
             {text}
           </Text>
         )}

@@ -1,8 +1,12 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { QuickField } from '../../components/QuickField';
+import { themed } from '../../theme/look';
+import { reach } from '../../theme/scale';
 
-const styles = StyleSheet.create({ line: { maxHeight: 2000, paddingVertical: 11, paddingRight: 0 } });
+/** Its first line is level with a tick beside it, at any text size. */
+export const useLineStyles = themed(({ type }) => ({
+  line: { maxHeight: 2000, paddingVertical: (reach.least - type.body.lineHeight) / 2, paddingRight: 0 },
+}));
 
 /** A title or an item, which wraps. It is saved trimmed in mid-sentence, so the space just typed is kept here. */
 export function LineField({ value, onChange, style, ...field }: ComponentProps<typeof QuickField>): ReactNode {
@@ -18,7 +22,7 @@ export function LineField({ value, onChange, style, ...field }: ComponentProps<t
       scrollEnabled={false}
       value={typed.trim() === value ? typed : value}
       onChange={change}
-      style={[styles.line, style]}
+      style={[useLineStyles().line, style]}
       {...field}
     />
   );

@@ -36,7 +36,7 @@ function OpenNote({ note }: { note: Note }): ReactNode {
     </>
   );
   return (
-    <Page title={note.type === 'text' ? 'Note' : 'Checklist'} subtitle={group?.name} actions={actions}>
+    <Page title="Note" subtitle={group?.name} actions={actions}>
       {editor && (
         <Callout
           kind="warning"
