@@ -47,9 +47,9 @@ it('logs a notification’s answer, and changes nothing for a second one', async
   const { queued } = await startPhone();
   const link = { medicationId: named('Folic acid').id, scheduledAt: '2027-01-07T12:30:00.000Z' };
   await open('Dose', { ...link, answer: 'taken' });
-  expect(await screen.findByText('Logged as taken.')).toBeTruthy();
+  expect(await screen.findByText('Logged as taken')).toBeTruthy();
   await open('Dose', { ...link, answer: 'skipped' });
-  expect(await screen.findByText('Already logged as taken.')).toBeTruthy();
+  expect(await screen.findByText('Already logged as taken')).toBeTruthy();
   expect(queued()).toMatchObject([{ action: 'log', input: { action: 'taken', unlessAnswered: true } }]);
 });
 

@@ -105,7 +105,7 @@ test('a missed dose can be corrected, and stopping a medication keeps its histor
   await passTime(3 * HOUR);
   await logMissedDoses(server.backend);
   const page = await device(member);
-  await button(page, 'All doses').click();
+  await button(page, 'All medication').click();
   await row(page, '30 left').click();
   await row(page, '10:00 · missed').click();
   await field(page, 'If you took it, when?').fill('10:20');
@@ -145,10 +145,10 @@ test('a child denied Medication in another household can’t open it, but answer
   const pressOnReminder = (answer: string, time = '10:00') =>
     page.goto(`/medication/dose?medicationId=${id}&scheduledAt=2027-01-07T${time}:00.000Z&answer=${answer}`);
   await pressOnReminder('taken');
-  await expect(words(page, /^Logged as taken\.\s*$/)).toBeVisible();
+  await expect(heading(page, 'Logged as taken')).toBeVisible();
   await expect(page).not.toHaveURL(/answer/);
   await pressOnReminder('skipped');
-  await expect(words(page, 'Already logged as taken. Nothing was changed.')).toBeVisible();
+  await expect(heading(page, 'Already logged as taken')).toBeVisible();
   await pressOnReminder('taken', '11:00');
   await expect(words(page, 'since been moved, stopped or deleted')).toBeVisible();
   await expect

@@ -1,3 +1,4 @@
+import { field } from '../controls';
 import type { Stop } from './stop';
 
 export const BINS_STOPS: Stop[] = [
@@ -7,5 +8,5 @@ export const BINS_STOPS: Stop[] = [
   ['bins-list', '/bins/all'],
   ['bins-editor', '/bins/all', 'Paper and card'],
   ['bins-new', '/bins/new'],
-  ['bins-together', '/bins', 'Move or cancel', 'Cancel this collection'],
+  ['bins-together', '/bins', 'Move or cancel', (page) => field(page, 'Move to').fill('2027-01-11'), 'Move collection'],
 ];

@@ -12,10 +12,10 @@ const answerReminder = (time: string) => async (page: Page) => {
 
 async function flyToNewYork(page: Page) {
   await page.evaluate(() => {
-    const { resolvedOptions } = Intl.DateTimeFormat.prototype;
-    Intl.DateTimeFormat.prototype.resolvedOptions = function () {
-      return { ...resolvedOptions.call(this), timeZone: 'America/New_York' };
-    };
+    const { DateTimeFormat } = Intl;
+    Intl.DateTimeFormat = function (locale, options) {
+      return new DateTimeFormat(locale, { timeZone: 'America/New_York', ...options });
+    } as typeof DateTimeFormat;
     dispatchEvent(new Event('online'));
   });
   await words(page, 'Keep London time').waitFor();

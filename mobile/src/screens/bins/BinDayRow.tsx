@@ -36,10 +36,10 @@ export function BinDayRow({ binDay, onPress }: { binDay: BinDay; onPress?(): voi
       leading={<BinMarks colours={pickups.map(({ bin }) => bin.colour)} />}
       title={binNames(pickups)}
       detail={
-        <Facts
-          lines={4}
-          facts={[dates.day(day), moved && { text: moved, tone: 'warning' }, turnInWords(pickups, home)]}
-        />
+        <>
+          <Facts lines={3} facts={[dates.day(day), turnInWords(pickups, home)]} />
+          <Facts facts={[moved && { text: moved, tone: 'warning' }]} />
+        </>
       }
       trailing={<Avatars people={peopleOnDuty(pickups).flatMap((id) => home.person(id) ?? [])} />}
       onPress={onPress}

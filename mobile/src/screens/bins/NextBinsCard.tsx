@@ -1,5 +1,4 @@
 import { binNames, type BinDay, type Pickup } from '@porchlight/domain/bins/pickups';
-import { capitalised } from '@porchlight/domain/core/text';
 import { addDays, daysBetween } from '@porchlight/domain/time/moments';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -83,7 +82,7 @@ export function NextBinsCard({ binDay, onChange }: { binDay: BinDay; onChange?()
           </Text>
           {moved !== null && (
             <Text type="small" colour={ink}>
-              {capitalised(moved)}
+              {moved}
             </Text>
           )}
         </View>

@@ -14,14 +14,14 @@ export function turnInWords(pickups: readonly Pickup[], { person }: OpenHousehol
   return names.length === 0 ? null : `${listed(names)}’s turn`;
 }
 
-/** "moved from Mon", with the bins' names if only some of them were. Null when none was. */
+/** "Moved from Mon", with the bins' names if only some of them were. Null when none was. */
 export function moveInWords(pickups: readonly Pickup[], dates: Dates): string | null {
   const moved = pickups.filter(({ day, usualDay }) => day !== usualDay);
   const [first] = moved;
   if (!first) return null;
   const { day, usualDay } = first;
-  const which = moved.length < pickups.length ? `${binNames(moved)} ` : '';
-  if (moved.some((other) => other.usualDay !== usualDay)) return `${which}moved`;
+  const what = moved.length < pickups.length ? `${binNames(moved)} moved` : 'Moved';
+  if (moved.some((other) => other.usualDay !== usualDay)) return what;
   const isNear = Math.abs(daysBetween(usualDay, day)) < 4;
-  return `${which}moved from ${isNear ? dates.weekday(usualDay, 'short') : dates.date(usualDay)}`;
+  return `${what} from ${isNear ? dates.weekday(usualDay, 'short') : dates.date(usualDay)}`;
 }

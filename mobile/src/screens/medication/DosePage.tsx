@@ -6,6 +6,7 @@ import { doseAt, type Dose } from '@porchlight/domain/medication/today';
 import { isoInstant } from '@porchlight/domain/time/moments';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
@@ -56,21 +57,23 @@ function LinkedDose({ dose, answer }: { dose: Dose; answer: DoseLink['answer'] }
   if (!isAnswered(log)) return <DoseCard dose={dose} />;
   return (
     <>
-      {wasAnswered && correction !== 'closed' ? (
-        <Callout
-          kind="warning"
-          icon="information-circle"
-          lead={`Already logged as ${log.action}.`}
-          text="Nothing was changed."
-        />
-      ) : (
-        <Callout
-          kind="good"
-          icon="checkmark-circle"
-          lead={`Logged as ${log.action}.`}
-          text="Open it if that isn’t right."
-        />
-      )}
+      <View role="status">
+        {wasAnswered && correction !== 'closed' ? (
+          <EmptyView
+            icon="information"
+            hue="warning"
+            title={`Already logged as ${log.action}`}
+            hint="Nothing was changed."
+          />
+        ) : (
+          <EmptyView
+            icon="checkmark"
+            hue="good"
+            title={`Logged as ${log.action}`}
+            hint="Open it below if that isn’t right."
+          />
+        )}
+      </View>
       <Rows>
         <DoseRow dose={dose} onOpen={() => setCorrection('open')} />
       </Rows>
@@ -128,7 +131,7 @@ export function DosePage({ medicationId, scheduledAt, answer }: DoseLink): React
           hint="A dose shows here when its time comes."
         />
       )}
-      <Button kind="plain" label="Go to Home" onPress={() => go('Home')} />
+      <Button kind="quiet" label="Go to Home" onPress={() => go('Home')} />
     </Page>
   );
 }

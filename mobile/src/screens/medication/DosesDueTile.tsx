@@ -3,10 +3,10 @@ import { medications } from '@porchlight/domain/medication/medication';
 import { needsRefill } from '@porchlight/domain/medication/stock';
 import { dosesToAsk, type Dose } from '@porchlight/domain/medication/today';
 import type { ReactNode } from 'react';
-import { LinkButton } from '../../components/Button';
+import { StyleSheet } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
 import { Rows } from '../../components/Card';
 import { Facts } from '../../components/Facts';
-import { Heading } from '../../components/Heading';
 import { IconTile } from '../../components/Icon';
 import { Stack } from '../../components/layout';
 import { Row } from '../../components/Row';
@@ -14,11 +14,14 @@ import { go } from '../../navigation/go';
 import { useDates } from '../../state/dates';
 import { useRecords } from '../../state/records';
 import { useLook } from '../../theme/look';
+import { space } from '../../theme/scale';
 import { DoseCard } from './DoseCard';
 import { RefillPill } from './StockRow';
 import { useTodaysDoses } from './useTodaysDoses';
 
 const MOST_SHOWN = 2;
+const styles = StyleSheet.create({ chevron: { margin: -space.sm } });
+const openMedication = (): void => go('Medication');
 
 function NothingToAsk({ doses }: { doses: readonly Dose[] | undefined }): ReactNode {
   const all = useRecords(medications);
@@ -37,7 +40,7 @@ function NothingToAsk({ doses }: { doses: readonly Dose[] | undefined }): ReactN
         leading={<IconTile name="medkit" hue={hues.medication} />}
         title={doses ? 'No medication due' : 'Medication'}
         detail={<Facts facts={facts} />}
-        onPress={() => go('Medication')}
+        onPress={openMedication}
       />
     </Rows>
   );
@@ -50,14 +53,13 @@ export function DosesDueTile(): ReactNode {
   const hidden = asked.length - MOST_SHOWN;
   return (
     <Stack>
-      <Heading title="Medication due">
-        <LinkButton label={hidden > 0 ? counted(hidden, 'more dose') : 'All doses'} onPress={() => go('Medication')} />
-      </Heading>
       {asked.slice(0, MOST_SHOWN).map((dose) => (
         <DoseCard key={dose.id} dose={dose}>
           <RefillPill medication={dose.medication} />
+          <IconButton icon="chevron-forward" label="All medication" onPress={openMedication} style={styles.chevron} />
         </DoseCard>
       ))}
+      {hidden > 0 && <Button kind="quiet" label={`See ${counted(hidden, 'more dose')}`} onPress={openMedication} />}
     </Stack>
   );
 }

@@ -77,7 +77,7 @@ export function doctorsReport(contents: ReportContents, dates: Dates): Printable
   const summary =
     tally.total === 0
       ? 'No doses were logged on these dates.'
-      : markup`<strong>${tally.percentTaken}% of ${counted(tally.total, 'dose')} taken.</strong> ${tallyInWords(tally)}`;
+      : markup`<strong>${tally.percentTaken}% of ${counted(tally.total, 'dose')} taken.</strong><br>${tallyInWords(tally)}`;
   const months = groupBy(dosesByDay(doses, dates.zone), ([day]) => `${dates.monthName(day)} ${day.slice(0, 4)}`);
   const logs = [...months].map(([month, days]) => {
     const rows = days.flatMap((day) => logRows(day, dates));
