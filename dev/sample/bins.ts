@@ -4,7 +4,7 @@ export async function addBins({ priya, dan, nell, arlo, on }: SampleFamily): Pro
   const fortnightly = { intervalWeeks: 2, remindAt: '19:00' };
   await priya.post('bin-types', {
     ...fortnightly,
-    name: 'Paper and card',
+    name: 'Paper',
     colour: '#1D5FA8',
     startDate: on(1),
     rotation: [dan.id, nell.id, priya.id],

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { printer } from '../src/device/printer';
 import { open, press, sample, standInDevice, startPhone } from './support/phone';
+import { standInNotifier } from './support/standInNotifier';
 import { standInPrinter } from './support/standInPrinter';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf' })) }));
@@ -14,8 +15,6 @@ jest.mock('expo-file-system', () => ({
     return { uri: parts.join('/'), move: async () => undefined };
   },
 }));
-
-const named = (name: string) => sample.medications.find((each: any) => each.name === name);
 
 it('makes an A4 PDF with a readable name, and hands it to the share sheet', async () => {
   await printer.exportPdf({ name: 'Medication report', html: '<p>Doses</p>' });
@@ -43,12 +42,17 @@ it('exports every log, and says so when the PDF can’t be made', async () => {
   expect(standIn.exported[0]!.html.match(/>(Taken|Skipped|Missed)<\/span>/g)).toHaveLength(sample['dose-logs'].length);
 });
 
-it('logs a notification’s answer, and changes nothing for a second one', async () => {
-  const { queued } = await startPhone();
-  const link = { medicationId: named('Folic acid').id, scheduledAt: '2027-01-07T12:30:00.000Z' };
-  await open('Dose', { ...link, answer: 'taken' });
+it('logs the answer on a reminder that it booked, and changes nothing for a second one', async () => {
+  const notifier = standInNotifier();
+  const { device, queued } = await startPhone({ notifier });
+  await act(async () => device.clock.advance(5000));
+  await waitFor(() => expect(notifier.bookings.size).toBeGreaterThan(0));
+  const { link } = [...notifier.bookings.values()].find(({ at }) => at === Date.parse('2027-01-07T12:30Z'))!;
+  const answer = (answer: string) =>
+    act(async () => notifier.tap({ link: { ...link, params: { ...link.params, answer } } } as any));
+  await answer('taken');
   expect(await screen.findByText('Logged as taken')).toBeTruthy();
-  await open('Dose', { ...link, answer: 'skipped' });
+  await answer('skipped');
   expect(await screen.findByText('Already logged as taken')).toBeTruthy();
   expect(queued()).toMatchObject([{ action: 'log', input: { action: 'taken', unlessAnswered: true } }]);
 });

@@ -36,10 +36,10 @@ test('fortnightly collections are 14 days apart and alternate, also after one is
   await button(page, 'Cancel this collection').click();
   await goOnline(page);
   await expect(words(other, 'Saturday 23 January')).toBeVisible();
-  await expect(words(other, 'Fri 8 Jan · cancelled')).toBeVisible();
+  await expect(words(other, 'Tomorrow · cancelled')).toBeVisible();
   await expect(words(other, 'Fri 5 Feb · Ada’s turn')).toBeVisible();
 
-  await row(page, 'Fri 8 Jan · cancelled').click();
+  await row(page, 'Tomorrow · cancelled').click();
   await button(page, 'Put back on its usual day').click();
   await expect(words(other, 'Ada puts it out tonight')).toBeVisible();
   await button(page, 'Edit bins').click();

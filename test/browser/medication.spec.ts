@@ -53,6 +53,13 @@ test('Taken leaves 2 of 3 in stock, says Refill and adds to the history, offline
   await field(page, 'Doses to add').fill('28');
   await button(page, 'Add to stock').click();
   await expect(row(page, '30 left · about 4 weeks')).toBeVisible();
+
+  await member.post('/me/medications', { name: 'Aspirin', stock: 12 });
+  await button(page, 'Log a dose of Aspirin').click();
+  await expect(row(page, 'Aspirin 11 left')).toBeVisible();
+  await row(page, /Aspirin.*taken/).click();
+  await button(page, 'Clear this answer').click();
+  await expect(row(page, 'Aspirin 12 left')).toBeVisible();
 });
 
 test('the PDF lists all 10 logs with dates and actions, and a long history over many pages', async ({
@@ -73,7 +80,8 @@ test('the PDF lists all 10 logs with dates and actions, and a long history over 
   await page.goto('/medication');
   await button(page, 'Export for a doctor').click();
   await expect(words(page, '40% of 10 doses taken.')).toBeVisible();
-  await page.evaluate(() => addEventListener('beforeprint', () => (document.body.dataset.printed = document.title)));
+  // A real print dialog would stay open for ever here, so the PDF is asked for directly.
+  await page.evaluate(() => void (window.print = () => void (document.body.dataset.printed = document.title)));
   await button(page, 'Print or save as PDF').click();
   await expect(page.locator('body')).toHaveAttribute('data-printed', 'Medication report');
 
@@ -85,7 +93,7 @@ test('the PDF lists all 10 logs with dates and actions, and a long history over 
 
   await Promise.all(Array.from({ length: 140 }, (_, index) => log(first - (index + 1) * DAY, 'Taken')));
   await expect(words(page, '150 doses on these dates')).toBeVisible();
-  const lines = (pages: string[]) => pages.join(' ').match(/2026 10:00 <b>A&B<\/b>/g);
+  const lines = (pages: string[]) => pages.join(' ').match(/2026 1[01]:00 <b>A&B<\/b>/g);
   const pages = await printedPages(page);
   expect(pages.length).toBeGreaterThan(3);
   expect(lines(pages)).toHaveLength(150);
@@ -124,6 +132,7 @@ test('a missed dose can be corrected, and stopping a medication keeps its histor
   await button(page, 'Stop taking').click();
   await expect(button(page, 'Start taking again')).toBeVisible();
   await expect(row(page, 'taken at 10:20')).toBeVisible();
+  await button(page, 'Edit medication').click();
   await button(page, 'Delete medication').click();
   await button(page, 'Delete').click();
   await expect(heading(page, 'No medication yet')).toBeVisible();

@@ -25,6 +25,7 @@ export const PAPER_STYLES = `
     .paper section { content-visibility: auto; contain-intrinsic-size: auto 2000px; }
   }
   @media screen and (max-width: 480px) {
-    .paper { font-size: 12px; }
+    .paper { padding: 12px; font-size: 12px; }
+    .paper th { padding-right: 2px; font-size: 10px; }
   }
 `;

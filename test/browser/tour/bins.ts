@@ -6,7 +6,7 @@ export const BINS_STOPS: Stop[] = [
   ['bins-move', '/bins', /^Glass and Rubbish Fri 15 Jan/],
   ['bins-cancelled', '/bins', 'cancelled'],
   ['bins-list', '/bins/all'],
-  ['bins-editor', '/bins/all', 'Paper and card'],
+  ['bins-editor', '/bins/all', /^Paper Every/],
   ['bins-new', '/bins/new'],
   ['bins-together', '/bins', 'Move or cancel', (page) => field(page, 'Move to').fill('2027-01-11'), 'Move collection'],
 ];

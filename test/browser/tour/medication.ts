@@ -29,7 +29,7 @@ export const MEDICATION_STOPS: Stop[] = [
   ['medication-editor', '/medication', /^Metformin \d+ left/, 'Edit medication'],
   ['medication-refill', '/medication', 'Refill Metformin'],
   ['medication-stopped', '/medication', 'Cetirizine'],
-  ['medication-delete', '/medication', /^Metformin \d+ left/, 'Delete medication'],
+  ['medication-delete', '/medication', /^Metformin \d+ left/, 'Edit medication', 'Delete medication'],
   ['medication-new', '/medication/new'],
   ['medication-report', '/medication/report'],
   ['medication-nothing-due', '/medication/dose'],

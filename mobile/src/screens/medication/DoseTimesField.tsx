@@ -14,7 +14,7 @@ const USUAL_TIMES = [FIRST_TIME, '20:00', '14:00', '22:00', '12:00', '18:00'];
 
 export function DoseTimesField({ value: times, onChange, error }: FieldBinding<string[]>): ReactNode {
   const dates = useDates();
-  const another = USUAL_TIMES.find((time) => !times.includes(time)) ?? FIRST_TIME;
+  const another = USUAL_TIMES.slice(times.length).find((time) => !times.includes(time)) ?? FIRST_TIME;
   return (
     <Labelled
       label="Times of day"

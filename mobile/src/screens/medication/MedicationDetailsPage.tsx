@@ -4,8 +4,8 @@ import { medications, type Medication } from '@porchlight/domain/medication/medi
 import { isOnOtherClock } from '@porchlight/domain/medication/schedule';
 import { needsRefill } from '@porchlight/domain/medication/stock';
 import { isoInstant } from '@porchlight/domain/time/moments';
-import { use, useMemo, useState, type ReactNode } from 'react';
-import { confirmFirst } from '../../components/ask';
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Button, RoundButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
@@ -18,6 +18,7 @@ import { go } from '../../navigation/go';
 import { useAct } from '../../state/actions';
 import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
+import { useRecord } from '../../state/records';
 import { DoseHistoryList } from './DoseHistoryList';
 import { placeOf, timesInWords } from './doseWords';
 import { RefillSheet } from './RefillSheet';
@@ -77,25 +78,14 @@ function WhileTaking({ medication }: { medication: Medication }): ReactNode {
 function MedicationDetails({ medication }: { medication: Medication }): ReactNode {
   const act = useAct();
   const dates = useDates();
-  const onBack = use(BackContext);
   const alone = useMemo(() => [medication], [medication]);
   const { id, name, dose, stoppedAt } = medication;
 
-  async function remove(): Promise<void> {
-    const instead = stoppedAt === null ? ' To keep the history, choose Stop taking instead.' : '';
-    if (!(await confirmFirst('Delete this medication?', `“${name}” and all its history will go.${instead}`, 'Delete')))
-      return;
-    if ((await act(medicationActions.delete, id)) === null) onBack?.();
-  }
-
-  const actions = (
-    <>
-      <RoundButton icon="trash-outline" label="Delete medication" onPress={remove} />
-      <RoundButton icon="create-outline" label="Edit medication" onPress={() => go('EditMedication', { id })} />
-    </>
+  const edit = (
+    <RoundButton icon="create-outline" label="Edit medication" onPress={() => go('EditMedication', { id })} />
   );
   return (
-    <Page title={name} subtitle={dose} actions={actions} isFixed>
+    <Page title={name} subtitle={<Facts facts={[dose]} lines={4} />} actions={edit} isFixed>
       <DoseHistoryList of={alone}>
         {stoppedAt === null ? (
           <WhileTaking medication={medication} />
@@ -116,6 +106,15 @@ function MedicationDetails({ medication }: { medication: Medication }): ReactNod
 }
 
 export function MedicationDetailsPage({ id }: { id: string }): ReactNode {
+  const onBack = use(BackContext);
+  const exists = useRecord(medications, id) !== undefined;
+  const [hasExisted, setHasExisted] = useState(exists);
+  if (exists && !hasExisted) setHasExisted(true);
+  // Deleting it in the editor leads back to the list, and not to a page about nothing.
+  const shouldLeave = useIsFocused() && hasExisted && !exists;
+  useEffect(() => {
+    if (shouldLeave) onBack?.();
+  }, [shouldLeave, onBack]);
   return (
     <WithRecord collection={medications} id={id}>
       {(medication) => <MedicationDetails medication={medication} />}

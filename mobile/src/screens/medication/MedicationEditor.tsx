@@ -4,6 +4,7 @@ import { medicationActions } from '@porchlight/domain/medication/actions';
 import { medications, type Medication } from '@porchlight/domain/medication/medication';
 import { isOnOtherClock } from '@porchlight/domain/medication/schedule';
 import type { ReactNode } from 'react';
+import { confirmFirst } from '../../components/ask';
 import { LinkButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { EditorPage } from '../../components/EditorPage';
@@ -11,7 +12,7 @@ import { Field } from '../../components/Field';
 import { Labelled } from '../../components/Labelled';
 import { Columns } from '../../components/layout';
 import { WithRecord } from '../../components/WithRecord';
-import { useSubmit } from '../../state/actions';
+import { useAct, useSubmit } from '../../state/actions';
 import { useDates } from '../../state/dates';
 import { useForm } from '../../state/useForm';
 import { DoseTimesField, FIRST_TIME } from './DoseTimesField';
@@ -27,8 +28,13 @@ function withNumbers({ stock, lowStock, ...rest }: Typed): Pick<Medication, keyo
   };
 }
 
+function confirmDeletion({ name, stoppedAt }: Medication): Promise<boolean> {
+  const instead = stoppedAt === null ? ' To keep the history, go back and choose Stop taking.' : '';
+  return confirmFirst('Delete this medication?', `“${name}” and all its history will go.${instead}`, 'Delete');
+}
+
 function MedicationEditor({ medication }: { medication?: Medication }): ReactNode {
-  const submit = useSubmit();
+  const [submit, act] = [useSubmit(), useAct()];
   const dates = useDates();
   const here = dates.region.timeZone;
   const form = useForm<Typed>(
@@ -45,8 +51,12 @@ function MedicationEditor({ medication }: { medication?: Medication }): ReactNod
         ? submit(medicationActions.edit, medication.id, changedFields(withNumbers(initial), withNumbers(values)))
         : submit(medicationActions.create, withNumbers(values)),
   );
+  const removal = medication && {
+    label: 'Delete medication',
+    run: async () => (await confirmDeletion(medication)) && act(medicationActions.delete, medication.id),
+  };
   return (
-    <EditorPage title={medication ? 'Edit medication' : 'New medication'} form={form}>
+    <EditorPage title={medication ? 'Edit medication' : 'New medication'} form={form} exits={[removal]}>
       <Field
         label="Name"
         placeholder="What do you take?"

@@ -1,8 +1,8 @@
 import type { Medication } from '@porchlight/domain/medication/medication';
 import { dosesToAsk, type Dose } from '@porchlight/domain/medication/today';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
 import { Rows } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { Heading } from '../../components/Heading';
 import { Row } from '../../components/Row';
 import { go } from '../../navigation/go';
@@ -45,7 +45,14 @@ export function TodayView({ all, doses }: { all: readonly Medication[]; doses: r
                 key={medication.id}
                 title={medication.name}
                 detail={medication.dose}
-                trailing={<Button kind="quiet" label="Log a dose" onPress={() => logDose({ medication }, 'taken')} />}
+                trailing={
+                  <Chip
+                    icon="add"
+                    label="Log"
+                    spokenLabel={`Log a dose of ${medication.name}`}
+                    onPress={() => logDose({ medication }, 'taken')}
+                  />
+                }
               />
             ),
         )}

@@ -28,5 +28,5 @@ export function outcomeOf({ state, scheduledAt, log }: Dose, dates: Dates): Fact
 
 /** "26 taken · 1 skipped · 2 missed" */
 export function tallyInWords(tally: DoseTally): string {
-  return DOSE_ACTIONS.map((action) => `${tally[action].toLocaleString('en-GB')} ${action}`).join(' · ');
+  return DOSE_ACTIONS.map((action) => `${tally[action].toLocaleString('en-GB')}\u00a0${action}`).join(' · ');
 }
