@@ -47,9 +47,9 @@ it('logs the answer on a reminder that it booked, and changes nothing for a seco
   const { device, queued } = await startPhone({ notifier });
   await act(async () => device.clock.advance(5000));
   await waitFor(() => expect(notifier.bookings.size).toBeGreaterThan(0));
-  const { link } = [...notifier.bookings.values()].find(({ at }) => at === Date.parse('2027-01-07T12:30Z'))!;
+  const { key, link } = [...notifier.bookings.values()].find(({ at }) => at === Date.parse('2027-01-07T12:30Z'))!;
   const answer = (answer: string) =>
-    act(async () => notifier.tap({ link: { ...link, params: { ...link.params, answer } } } as any));
+    act(async () => notifier.tap({ key, link: { ...link, params: { ...link.params, answer } } }));
   await answer('taken');
   expect(await screen.findByText('Logged as taken')).toBeTruthy();
   await answer('skipped');

@@ -42,6 +42,9 @@ test('fortnightly collections are 14 days apart and alternate, also after one is
   await row(page, 'Tomorrow · cancelled').click();
   await button(page, 'Put back on its usual day').click();
   await expect(words(other, 'Ada puts it out tonight')).toBeVisible();
+  await expect(words(page, 'Back on its usual day')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(words(other, 'Tomorrow · cancelled')).toBeVisible();
   await button(page, 'Edit bins').click();
   await row(page, 'Every 2 weeks on Friday').click();
   await button(page, 'Delete bin').click();

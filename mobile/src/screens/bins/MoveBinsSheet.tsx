@@ -2,7 +2,7 @@ import { binActions, mustBeMovable } from '@porchlight/domain/bins/actions';
 import { binNames, type BinDay, type Pickup } from '@porchlight/domain/bins/pickups';
 import { invalid } from '@porchlight/domain/core/refusal';
 import { addDays, type Day } from '@porchlight/domain/time/moments';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { DateField } from '../../components/DateField';
@@ -16,38 +16,45 @@ import { useDates } from '../../state/dates';
 import { useForm } from '../../state/useForm';
 import { BinMark } from './BinMark';
 
-/** Moves, cancels or puts back one day's collection, for all of its bins or some. */
-export function MoveBinsSheet({ binDay, onClose }: { binDay: BinDay; onClose(): void }): ReactNode {
-  const submit = useSubmit();
-  const dates = useDates();
-  const { day, pickups, isCancelled } = binDay;
-  const form = useForm({ to: addDays(day, 1), ticked: pickups.map(() => true) }, async ({ to }) => {
-    if (to < dates.today) throw invalid('to', 'Choose today or a later day.');
-    await change(`Moved to ${dates.fullDate(to)}`, () => to);
-  });
-  const { ticked } = form.values;
-  const chosen = pickups.filter((_, index) => ticked[index]);
+/** Where a collection is to go. Null cancels it. */
+type DayFor = (pickup: Pickup) => Day | null;
 
-  async function moveEach(dayFor: (pickup: Pickup) => Day | null): Promise<void> {
+const whereItWas: DayFor = ({ day, isCancelled }) => (isCancelled ? null : day);
+
+function useMoveWithUndo(): (pickups: readonly Pickup[], message: string, dayFor: DayFor) => Promise<void> {
+  const submit = useSubmit();
+  async function moveEach(pickups: readonly Pickup[], dayFor: DayFor): Promise<void> {
     // Checked first, so that either all of them move or none does.
-    for (const pickup of chosen) mustBeMovable(pickup.bin, pickup.usualDay, dayFor(pickup));
-    for (const pickup of chosen)
+    for (const pickup of pickups) mustBeMovable(pickup.bin, pickup.usualDay, dayFor(pickup));
+    for (const pickup of pickups)
       await submit(binActions.move, pickup.bin.id, { date: pickup.usualDay, to: dayFor(pickup) });
   }
+  return async (pickups, message, dayFor) => {
+    await moveEach(pickups, dayFor);
+    toast(message, { label: 'Undo', onPress: () => moveEach(pickups, whereItWas).catch(toastProblem) });
+  };
+}
 
-  async function change(message: string, dayFor: (pickup: Pickup) => Day | null): Promise<void> {
-    await moveEach(dayFor);
-    toast(message, { label: 'Undo', onPress: () => moveEach(() => (isCancelled ? null : day)).catch(toastProblem) });
-  }
+/** Moves, cancels or puts back one day's collection, for all of its bins or some. */
+export function MoveBinsSheet({ binDay, onClose }: { binDay: BinDay; onClose(): void }): ReactNode {
+  const move = useMoveWithUndo();
+  const dates = useDates();
+  const { day, pickups, isCancelled } = binDay;
+  const [ticked, setTicked] = useState(pickups.map(() => true));
+  const chosen = pickups.filter((_, index) => ticked[index]);
+  const form = useForm({ to: addDays(day, 1) }, async ({ to }) => {
+    if (to < dates.today) throw invalid('to', 'Choose today or a later day.');
+    await move(chosen, `Moved to ${dates.fullDate(to)}`, () => to);
+  });
 
-  function closeAnd(...what: Parameters<typeof change>): Promise<void> {
+  function closeAnd(message: string, dayFor: DayFor): Promise<void> {
     onClose();
-    return change(...what).catch(toastProblem);
+    return move(chosen, message, dayFor).catch(toastProblem);
   }
 
   function toggle(index: number): void {
     const toggled = ticked.map((isTicked, at) => isTicked !== (at === index));
-    if (toggled.includes(true)) form.set({ ticked: toggled });
+    if (toggled.includes(true)) setTicked(toggled);
   }
 
   const others = (

@@ -9,6 +9,7 @@ import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Button, RoundButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
+import { Facts } from '../../components/Facts';
 import { Columns } from '../../components/layout';
 import { BackContext, Page } from '../../components/Page';
 import { Row } from '../../components/Row';

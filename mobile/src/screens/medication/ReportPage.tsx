@@ -17,7 +17,7 @@ import { useDates } from '../../state/dates';
 import { useIsLoading, useRecords } from '../../state/records';
 import { useProfile } from '../../state/spaceRecords';
 import { useLook } from '../../theme/look';
-import { doctorsReport, type ReportContents } from './doctorsReport';
+import { doctorsReport, REPORT_NAME, type ReportContents } from './doctorsReport';
 import { tallyInWords } from './doseWords';
 
 /** So many days up to today, or dates of the person's own. */
@@ -41,18 +41,20 @@ export function ReportPage(): ReactNode {
   const [isBusy, setBusy] = useState(false);
 
   const history = useMemo(() => doseHistory(all, logs), [all, logs]);
-  const { span, tally, report } = useMemo(() => {
+  const contents = useMemo((): ReportContents => {
     const { today, zone } = dates;
     const chosen = typeof period === 'number' ? lastDays(period, today) : period;
     const span = chosen === 'all' ? wholeSpan(history, today, zone) : chosen;
-    const doses = dosesWithin(history, span, zone);
-    return { span, tally: tallyDoses(doses), report: doctorsReport({ personName, span, all, doses }, dates) };
+    return { personName, span, all, doses: dosesWithin(history, span, zone) };
   }, [period, history, all, personName, dates]);
+  const preview = useMemo(() => Preview && <Preview {...doctorsReport(contents, dates)} />, [Preview, contents, dates]);
+  const { span, doses } = contents;
+  const tally = tallyDoses(doses);
   const isBackwards = span.to < span.from;
 
   async function makePdf(): Promise<void> {
     setBusy(true);
-    await exportPdf(report).catch(() => warn('The PDF couldn’t be made. Please try again.'));
+    await exportPdf(doctorsReport(contents, dates)).catch(() => warn('The PDF couldn’t be made. Please try again.'));
     setBusy(false);
   }
 
@@ -76,14 +78,12 @@ export function ReportPage(): ReactNode {
         onPress={makePdf}
       />
       {Preview ? (
-        <Card style={styles.preview}>
-          <Preview {...report} />
-        </Card>
+        <Card style={styles.preview}>{preview}</Card>
       ) : (
         <Rows>
           <Row
             leading={<IconTile name="document-text" hue={hues.medication} />}
-            title={report.name}
+            title={REPORT_NAME}
             detail={personName}
           />
           <Row title="Your medications" detail="Each with its dose, its times and the share taken" />

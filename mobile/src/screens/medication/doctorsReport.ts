@@ -18,7 +18,7 @@ export interface ReportContents {
   doses: readonly LoggedDose[];
 }
 
-const REPORT_NAME = 'Medication report';
+export const REPORT_NAME = 'Medication report';
 /** Each column's heading and its share of the width. */
 const MEDICATION_COLUMNS = { Medication: 37, Taken: 14, Skipped: 18, Missed: 16, 'Share taken': 15 };
 const LOG_COLUMNS = { Date: 27, Time: 15, Medication: 35, Action: 23 };
