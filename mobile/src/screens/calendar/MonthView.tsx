@@ -20,7 +20,7 @@ import { daysFrom, keyOf, useOccurrencesByDay } from './useOccurrences';
 const SIX_WEEKS = 42;
 const SIDE_BY_SIDE_FROM = 1040;
 
-const styles = StyleSheet.create({ grid: { minHeight: 360 }, aside: { width: 320 } });
+const styles = StyleSheet.create({ grid: { minHeight: 360 }, aside: { width: 360 } });
 
 /** The month, and the chosen day's holidays, events and moods. */
 export function MonthView({ day, onChoose }: { day: Day; onChoose(day: Day): void }): ReactNode {

@@ -2,7 +2,6 @@ import type { CalendarFeed } from '@porchlight/domain/calendar/feed';
 import { counted } from '@porchlight/domain/core/text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Facts } from '../../components/Facts';
 import { IconTile } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -43,14 +42,7 @@ export function OfferedCalendarRow({ sync, calendar, feed }: Props): ReactNode {
       <SwitchRow
         leading={<IconTile name="calendar" size={TILE} hue={feed ? hueOf(feed.colour) : hues.quiet} />}
         title={calendar.name}
-        detail={
-          <Facts
-            facts={[
-              calendar.account !== calendar.name && calendar.account,
-              isSending ? 'Reading…' : feed && counted(feed.eventCount, 'event'),
-            ]}
-          />
-        }
+        detail={isSending ? 'Reading its events…' : calendar.account !== calendar.name && calendar.account}
         value={isSending || feed !== undefined}
         disabled={isSending}
         onChange={() => (feed ? remove(feed) : choose())}
@@ -64,7 +56,7 @@ export function OfferedCalendarRow({ sync, calendar, feed }: Props): ReactNode {
             </Text>
           }
           label={`Options for ${calendar.name}: ${audienceOf(feed)}`}
-          value={audienceOf(feed)}
+          value={`${audienceOf(feed)} · ${counted(feed.eventCount, 'event')}`}
           onPress={() => go('CalendarOptions', { id: feed.id })}
         />
       )}
