@@ -34,8 +34,17 @@ describe('the last administrator', () => {
     await admin.ok('PATCH', `members/${member.id}`, { role: 'admin' });
     const act = (who: ApiUser, other: ApiUser) =>
       statusOf(who, method, `members/${(isMutual ? other : who).id}`, { role: 'member' });
+    // Neither write starts until both requests have arrived.
+    const { ledger } = server.backend;
+    const write = ledger.write.bind(ledger);
+    const held: (() => void)[] = [];
+    const holding = jest.spyOn(ledger, 'write').mockImplementation(async (...given) => {
+      await new Promise<void>((release) => held.push(release) === 2 && held.forEach((each) => each()));
+      return write(...given);
+    });
     const statuses = await Promise.all([act(admin, member), act(member, admin)]);
-    expect(statuses.sort()).toEqual([200, isMutual ? 403 : 409]);
+    holding.mockRestore();
+    expect(statuses.sort()).toEqual([200, 409]);
     expect((await membersOf(child)).filter(({ role }) => role === 'admin')).toHaveLength(1);
   });
 });

@@ -39,6 +39,11 @@ it('refuses an end before the start', () =>
     status: 400,
   }));
 
+it('refuses a repeat whose occurrences would pile up by the hundred', () =>
+  expect(add({ startAt: '2027-01-09', endAt: '2207-01-09', rrule: 'FREQ=DAILY' })).rejects.toMatchObject({
+    details: { endAt: expect.stringContaining('pile up') },
+  }));
+
 it('lets only its owner make an event personal', async () => {
   const { id } = await add({ startAt: '2027-01-09' });
   await expect(home.as(home.member)(eventActions.edit, id, { visibility: 'personal' })).rejects.toMatchObject({

@@ -32,10 +32,6 @@
       * {
         scrollbar-width: thin;
       }
-      /* It grows with its text, as on a phone. */
-      textarea {
-        field-sizing: content;
-      }
       :focus-visible {
         outline: 2px solid var(--accent);
         outline-offset: -2px;

@@ -1,51 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { recipeActions } from '@porchlight/domain/recipes/actions';
-import sharp from 'sharp';
 import type { ApiUser } from '../../dev/apiUser';
-import { Album } from '../../mobile/src/photos/album';
-import { PhotoQueue } from '../../mobile/src/photos/photoQueue';
-import { standInPhotos } from '../../mobile/tests/support/standInPhotos';
+import { DeviceWithPhotos } from '../support/deviceWithPhotos';
 import { serverPerFile } from '../support/serverPerFile';
-import { LOSES_REPLIES, OFFLINE, ONLINE, SyncingDevice, type Network } from '../support/syncingDevice';
+import { LOSES_REPLIES, OFFLINE, ONLINE } from '../support/syncingDevice';
 
 const server = serverPerFile();
-const jpeg = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-  .jpeg()
-  .toBuffer();
-
-class DeviceWithPhotos extends SyncingDevice {
-  readonly files = standInPhotos().files;
-  album!: Album;
-  queue!: PhotoQueue;
-  stopQueue?: () => void;
-
-  async start() {
-    this.stopQueue?.();
-    const { engine, store, clock, files } = await super.start();
-    this.album = new Album(engine, files);
-    this.queue = new PhotoQueue({
-      engine,
-      store,
-      clock,
-      album: this.album,
-      onRefused: (why) => this.refusals.push(why),
-    });
-    this.stopQueue = this.queue.start();
-    return this;
-  }
-
-  async choose(recordId: string, bytes: any = jpeg) {
-    const id = randomUUID();
-    await this.queue.add({ id, recordId, collection: 'recipes', householdId: this.user.householdId }, await bytes);
-    return id;
-  }
-
-  async sendOver(network: Network) {
-    await this.useNetwork(network);
-    await this.queue.sendAll();
-    await this.engine.idle();
-  }
-}
 
 async function offlineWithARecipe(user: ApiUser) {
   const device = await new DeviceWithPhotos(user).start();

@@ -1,10 +1,10 @@
 import type { Change } from '@porchlight/domain/core/draft';
-import { households, members } from '@porchlight/domain/households/household';
 import { isoInstant } from '@porchlight/domain/time/moments';
 import { OneOf, type Reader, type Transaction } from '../models/storage';
-import { spaces, tableOf } from '../models/tables';
+import { spaces } from '../models/tables';
 import { deliverPending, stageNotices, type NoticeWorld } from './notices/pending';
 import { outlivedBy, withdrawNotices } from './notices/withdrawal';
+import { Rosters } from './rosters';
 import type { SpaceRef } from './spaces';
 import { stageChanges } from './staging';
 import { Write } from './write';
@@ -15,6 +15,7 @@ export type SpacesToLock = readonly SpaceRef[] | ((reader: Reader) => Promise<re
 /** The one path by which records change: for requests, jobs and imports alike. */
 export class Ledger {
   private readonly lastInLine = new Map<string, Promise<unknown>>();
+  private readonly rosters = new Rosters();
   private noticeWork: Promise<void> = Promise.resolve();
 
   constructor(private readonly world: NoticeWorld) {}
@@ -36,6 +37,7 @@ export class Ledger {
       }),
     );
     if (!finished) return this.write(wanted, work);
+    this.rosters.carryForward(finished.write, finished.changes);
     storage.publish(finished.write.signals);
     if (finished.hasNotices) this.afterwards(() => deliverPending(this.world));
     for (const outlived of outlivedBy(finished.changes))
@@ -56,17 +58,11 @@ export class Ledger {
   }
 
   private async lock(transaction: Transaction, refs: readonly SpaceRef[]): Promise<Write> {
-    const ids = new OneOf(refs.map((ref) => ref.id));
-    const [heads, homes, people] = await Promise.all([
-      transaction.lock(spaces, { id: ids }),
-      transaction.find(tableOf(households), { id: ids }),
-      transaction.find(tableOf(members), { householdId: ids }),
-    ]);
+    const heads = await transaction.lock(spaces, { id: new OneOf(refs.map((ref) => ref.id)) });
     const write = new Write(transaction, isoInstant(this.world.clock.now()));
     for (const head of heads) {
-      const household = homes.find((home) => home.id === head.id) ?? null;
-      const here = people.filter((member) => member.householdId === head.id);
-      write.open({ kind: household ? 'household' : 'user', id: head.id }, head, household, here);
+      const { household, members } = await this.rosters.at(head, transaction);
+      write.open({ kind: household ? 'household' : 'user', id: head.id }, head, household, members);
     }
     return write;
   }

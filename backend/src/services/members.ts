@@ -1,12 +1,19 @@
 import { calendarFeeds } from '@porchlight/domain/calendar/feed';
+import { Refusal, refusal } from '@porchlight/domain/core/refusal';
 import { releaseMember } from '@porchlight/domain/execute';
 import { memberships, type Member } from '@porchlight/domain/households/household';
 import type { Backend } from '../backend';
 import { OneOf, remove } from '../models/storage';
 import { feedAddresses, invites } from '../models/tables';
 import { runCommand, type CommandRequest } from './commands';
-import { ownSpace } from './spaces';
+import { enterSpace, ownSpace } from './spaces';
 import type { OpenSpace, Write } from './write';
+
+const justDemoted = refusal(
+  409,
+  'just_demoted',
+  'Another administrator has just changed your place in this household.',
+);
 
 /** Keeps a person's own list of households in step with their record in one of them. */
 export async function mirrorMembership(write: Write, member: Member): Promise<void> {
@@ -29,8 +36,9 @@ export async function clearUpAfter(write: Write, { id: householdId, draft }: Ope
 }
 
 /** Changes a member's access, or takes them out of the household. */
-export function changeMember(backend: Backend, request: CommandRequest<Member>): Promise<Member | null> {
-  const { space, recordId } = request;
+export async function changeMember(backend: Backend, request: CommandRequest<Member>): Promise<Member | null> {
+  const { space, recordId, session } = request;
+  const wasAdmin = (await enterSpace(backend.storage, space, session.userId)).role === 'admin';
   return runCommand(backend, request, {
     spaces: recordId === null ? [space] : [space, ownSpace(recordId)],
     async follow(write, member) {
@@ -38,5 +46,7 @@ export function changeMember(backend: Backend, request: CommandRequest<Member>):
       await mirrorMembership(write, member);
       if (member.leftAt !== null) await clearUpAfter(write, write.space(space), member.id);
     },
+  }).catch((error: unknown) => {
+    throw wasAdmin && error instanceof Refusal && error.status === 403 ? justDemoted() : error;
   });
 }

@@ -78,8 +78,9 @@ export function stageChanges({ edits, signals, now }: Write, space: OpenSpace): 
   if (changes.length === 0) return changes;
   const { id, head } = space;
   const version = (head?.version ?? 0) + 1;
+  space.nextStamp = randomUUID().slice(-12);
   edits.push(
-    put(spaces, [{ id, version, stamp: randomUUID().slice(-12) }]),
+    put(spaces, [{ id, version, stamp: space.nextStamp }]),
     put(
       changeMarks,
       changes.flatMap((change) => marksFor(change, id, version, now)),

@@ -21,6 +21,8 @@ export interface OpenSpace extends SpaceRef {
   household: Household | null;
   members: Member[];
   draft: Draft;
+  /** Set once its changes have been staged, if it has any. */
+  nextStamp?: string;
 }
 
 /** One transaction's work. Nothing in it is stored or told until it has all succeeded. */

@@ -3,9 +3,10 @@ import { invalid, notAllowed, refusal } from '../core/refusal';
 import { onlyMembers } from '../households/household';
 import { addDays, isDay } from '../time/moments';
 import { parseRule } from '../time/rule';
-import { mustRepeatSafely } from '../time/screening';
+import { mustRepeatSafely, overlapProblem } from '../time/screening';
 import { BIRTHDAY_COLOUR, DEFAULT_EVENT_COLOUR } from './colours';
 import type { CalendarEvent, EventFields } from './event';
+import { lengthOf, seriesOf } from './occurrences';
 
 export const importedReadOnly = refusal(
   403,
@@ -38,6 +39,9 @@ export function settled(event: CalendarEvent): CalendarEvent {
   if (result.rrule !== null) {
     if (event.seriesId !== null) throw invalid('rrule', 'One occurrence can’t have a repeat of its own.');
     mustRepeatSafely(result.rrule, result.startAt, result.timeZone);
+    const series = seriesOf(result);
+    const problem = series && overlapProblem(series, lengthOf(result));
+    if (problem) throw invalid('endAt', problem);
   }
   return result;
 }

@@ -1,7 +1,15 @@
 import { boundedMemo } from '../core/lists';
 import { invalid } from '../core/refusal';
 import { isDay, midnightOf, wallOf, type Moment } from './moments';
-import { explicitRule, PERIOD_LENGTH, repeatsWithinADay, untilWall, walk, type Series } from './recurrence';
+import {
+  expandSeries,
+  explicitRule,
+  PERIOD_LENGTH,
+  repeatsWithinADay,
+  untilWall,
+  walk,
+  type Series,
+} from './recurrence';
 import { parseRule, type Rule } from './rule';
 import { DAY, HOUR, MINUTE, zoneNamed, type Wall } from './zones';
 
@@ -79,6 +87,13 @@ export function seriesProblem(series: Series): string | null {
   if (hoursInADay * minutes * seconds > MOST_IN_A_DAY) return TOO_OFTEN;
   if ((rule.BYSETPOS?.length ?? 0) > MOST_POSITIONS) return UNREADABLE_RULE;
   return (length < DAY ? stepProblem(series, length * (rule.INTERVAL ?? 1)) : null) ?? dateProblem(series);
+}
+
+/** Why an event this long can't repeat like this: every window would hold all of its overlapping occurrences. */
+export function overlapProblem(series: Series, length: number): string | null {
+  if (length <= DAY) return null;
+  const overlapping = expandSeries(series, series.start, series.start + length, MOST_IN_A_DAY + 1);
+  return overlapping.length > MOST_IN_A_DAY ? 'It lasts so long that its repeats would pile up. Check its end.' : null;
 }
 
 /** Refuses a repeat made in the app that can't be kept. */

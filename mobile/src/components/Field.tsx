@@ -22,6 +22,9 @@ export interface FieldProps extends Omit<TextInputProps, 'value' | 'onChange'>, 
   ref?: Ref<TextInput>;
 }
 
+/** Has a multiline field grow with its text in a browser, as it does by itself on a phone. */
+const GROWS_WITH_TEXT: object = Platform.select({ web: { fieldSizing: 'content' }, default: {} });
+
 const useStyles = themed(({ colours, type }) => ({
   // iOS sets one line of text off centre when it has a line height.
   input: {
@@ -35,13 +38,10 @@ const useStyles = themed(({ colours, type }) => ({
     paddingLeft: 0,
     paddingRight: space.md,
   },
-  tall: { lineHeight: type.body.lineHeight, minHeight: 104, textAlignVertical: 'top' },
+  tall: { ...GROWS_WITH_TEXT, lineHeight: type.body.lineHeight, minHeight: 104, textAlignVertical: 'top' },
   round: { borderRadius: radius.xl, paddingLeft: space.lg },
   bare: { minHeight: reach.least, paddingLeft: 0, borderWidth: 0, backgroundColor: 'transparent', boxShadow: 'none' },
 }));
-
-/** Has a multiline field grow with its text in a browser, as it does by itself on a phone. */
-export const GROWS_WITH_TEXT: object = Platform.select({ web: { fieldSizing: 'content' }, default: {} });
 
 /** Focuses a field with the cursor after so many characters. */
 export function focusAt(input: TextInput, place: number): void {

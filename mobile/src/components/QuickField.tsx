@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
-import { Field, GROWS_WITH_TEXT, type FieldProps } from './Field';
+import { Field, type FieldProps } from './Field';
 
-const styles = StyleSheet.create({ short: { ...GROWS_WITH_TEXT, minHeight: 0, maxHeight: 140 } });
+const styles = StyleSheet.create({ short: { minHeight: 0, maxHeight: 140 } });
 
 /** A field where Enter submits and keeps the focus. It is multiline underneath, since a single line loses a paste's line breaks. */
 export function QuickField({ onEnter, style, ...field }: FieldProps & { onEnter(): unknown }): ReactNode {

@@ -7,13 +7,21 @@ import { tableOf } from '../../models/tables';
 import type { Ledger } from '../ledger';
 import { ownSpace } from '../spaces';
 
+/** Ids come from devices, so one names a record only within its own space. */
+function placeOf({ collection, before }: Change): string {
+  return Reflect.get(Object(before), collection.space === 'user' ? 'userId' : 'householdId') as string;
+}
+
 /** Look-ups for the notices that quote a record which has just been deleted, or a household that someone has left. */
 export function outlivedBy(changes: readonly Change[]): Where<Notice>[] {
   const removals = changes.filter((change) => !change.after && change.collection !== notices);
   if (removals.length === 0) return [];
   const departures = removals.filter((change) => change.collection === memberships);
   return [
-    { aboutRecord: new OneOf(removals.map((change) => change.id)) },
+    ...[...groupBy(removals, placeOf)].map(([place, gone]) => ({
+      [gone[0]?.collection.space === 'user' ? 'userId' : 'aboutHousehold']: place,
+      aboutRecord: new OneOf(gone.map((change) => change.id)),
+    })),
     ...departures.map(({ id, before }) => ({ userId: (before as Membership).userId, aboutHousehold: id })),
   ];
 }

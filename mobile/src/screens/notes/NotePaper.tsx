@@ -2,7 +2,7 @@ import { mayChange } from '@porchlight/domain/core/action';
 import { notes, type Note, type NoteContent } from '@porchlight/domain/notes/note';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Field, GROWS_WITH_TEXT } from '../../components/Field';
+import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { useHousehold } from '../../state/household';
 import type { FieldBinding } from '../../state/useForm';
@@ -16,7 +16,7 @@ import { faultIn, type NoteTyping } from './typing';
 const useStyles = themed(({ type }) => ({
   paper: { flexGrow: 1, padding: space.lg, paddingTop: space.xs, borderRadius: radius.lg },
   title: { ...type.heading, paddingTop: space.md, paddingBottom: space.xs },
-  body: { ...GROWS_WITH_TEXT, minHeight: 360, paddingTop: space.xs, paddingRight: 0 },
+  body: { minHeight: 360, paddingTop: space.xs, paddingRight: 0 },
 }));
 
 interface Props {

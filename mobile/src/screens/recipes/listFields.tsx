@@ -10,7 +10,7 @@ import type { Ingredient } from '@porchlight/domain/recipes/recipe';
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { IconButton } from '../../components/Button';
-import { Field, GROWS_WITH_TEXT } from '../../components/Field';
+import { Field } from '../../components/Field';
 import { Inline, layout, Stack } from '../../components/layout';
 import { MoveButtons } from '../../components/MoveButtons';
 import { QuickField } from '../../components/QuickField';
@@ -24,7 +24,7 @@ type ListBinding<Item> = FieldBinding<ListInHand<Item>>;
 const useStyles = themed(({ fontScale }) => ({
   line: { alignItems: 'flex-start' },
   amount: { width: 104 * fontScale, maxWidth: '40%' },
-  growing: { ...GROWS_WITH_TEXT, minHeight: 0 },
+  growing: { minHeight: 0 },
   remove: { marginHorizontal: -space.sm },
   stepHead: { marginRight: -space.sm, marginTop: -space.xs },
 }));
