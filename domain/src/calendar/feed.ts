@@ -59,4 +59,7 @@ export const calendarFeeds: Collection<CalendarFeed> = {
   event: () => 'feed.changed',
   privateTo: ownerIfPersonal,
   author: (feed) => feed.ownerId,
+  // Its address leaves with its owner, so what was shared stays as it last was.
+  withoutMember: (feed, userId) =>
+    feed.ownerId === userId && feed.kind === 'address' ? { ...feed, kind: 'file', problem: null } : feed,
 };

@@ -22,7 +22,7 @@ export const doseReminders: ReminderSource = {
   reads: [medications, doseLogs],
   plan(view, { from, to }) {
     const start = isoInstant(from);
-    const ahead = view.rows(doseLogs).filter((log) => log.scheduledAt > start);
+    const ahead = view.rows(doseLogs).filter((log) => log.scheduledAt > start && log.action !== 'missed');
     const logged = new Set(ahead.map((log) => doseKey(log.medicationId, log.scheduledAt)));
     return view.rows(medications).flatMap((medication) =>
       expectedDoses(medication, from + 1, to)

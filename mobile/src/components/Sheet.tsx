@@ -1,15 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme/look';
 import { pageWidth, radius, shadow, space } from '../theme/scale';
@@ -44,6 +34,12 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
+/** Not a Pressable, which would be the first thing in the sheet to take the keyboard's focus. */
+export function Backdrop({ onClose }: Pick<SheetProps, 'onClose'>): ReactNode {
+  const press = Platform.OS === 'web' ? { onClick: onClose } : { onTouchEnd: onClose };
+  return <View aria-hidden style={StyleSheet.absoluteFill} {...press} />;
+}
+
 export function SheetHead({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
   return (
     <Inline gap="md" style={useStyles().head}>
@@ -74,7 +70,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && layout.centred]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onClose={onClose} />
         <Animated.View
           style={[
             styles.panel,

@@ -1,10 +1,11 @@
 import type { CalendarEvent } from '@porchlight/domain/calendar/event';
+import { lengthOf } from '@porchlight/domain/calendar/occurrences';
 import { LIMITS } from '@porchlight/domain/core/limits';
 import { unique } from '@porchlight/domain/core/lists';
 import { compareText, counted } from '@porchlight/domain/core/text';
 import { dayOfWall, isoInstant, midnightOf, momentAt, type Moment } from '@porchlight/domain/time/moments';
 import { parseRule, ruleText } from '@porchlight/domain/time/rule';
-import { NEVER, seriesProblem, UNREADABLE_RULE } from '@porchlight/domain/time/screening';
+import { NEVER, overlapProblem, seriesProblem, UNREADABLE_RULE } from '@porchlight/domain/time/screening';
 import { DAY, toInstant } from '@porchlight/domain/time/zones';
 import type { Component, Property } from './components';
 import { IN_UTC, type FileZone, type FileZones } from './fileZones';
@@ -83,7 +84,7 @@ function extraDate(
 }
 
 /** The rules that give any dates, screened and in one spelling. */
-function rulesOf(event: Component, start: Start): string[] {
+function rulesOf(event: Component, start: Start, length: number): string[] {
   if (event.properties.EXRULE)
     throw new BrokenEvent('It leaves dates out by a rule (EXRULE), which calendars no longer use.');
   const texts = (event.properties.RRULE ?? []).map(({ value }) => value.trim()).filter(Boolean);
@@ -92,7 +93,8 @@ function rulesOf(event: Component, start: Start): string[] {
     const written = parseRule(text);
     if (!written) throw new BrokenEvent(UNREADABLE_RULE);
     const rule = start.isDate ? { ...written, BYHOUR: undefined, BYMINUTE: undefined, BYSECOND: undefined } : written;
-    const problem = seriesProblem({ rule, start: start.wall, zone: start.place.zone, keepsShortMonths: false });
+    const series = { rule, start: start.wall, zone: start.place.zone, keepsShortMonths: false };
+    const problem = seriesProblem(series) ?? overlapProblem(series, length);
     if (problem !== null && problem !== NEVER) throw new BrokenEvent(problem);
     return problem ? [] : ruleText(rule);
   });
@@ -107,11 +109,13 @@ export function readTimes(event: Component, start: Start, zones: FileZones): Eve
   const { DTEND, DURATION, EXDATE, RDATE } = event.properties;
   // Some programs copy a series' rule and dates into each of its changed occurrences.
   const isOverride = event.properties['RECURRENCE-ID'] !== undefined;
+  const startAt = momentAt(start.wall, start.isDate, start.place.zone);
+  const endAt = endAfter(start, (DTEND ?? DURATION)?.[0], zones);
   return {
     allDay: start.isDate,
-    startAt: momentAt(start.wall, start.isDate, start.place.zone),
-    endAt: endAfter(start, (DTEND ?? DURATION)?.[0], zones),
-    rules: isOverride ? [] : rulesOf(event, start),
+    startAt,
+    endAt,
+    rules: isOverride || !event.properties.RRULE ? [] : rulesOf(event, start, lengthOf({ startAt, endAt })),
     excludedDates: eachValue(isOverride ? [] : EXDATE).map((date) =>
       occurrenceAt(placedTime(date, zones, 'excluded date'), start),
     ),

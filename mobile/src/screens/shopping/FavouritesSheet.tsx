@@ -3,7 +3,7 @@ import { shoppingActions } from '@porchlight/domain/shopping/actions';
 import { itemFavourites, shoppingItems, type ItemFavourite } from '@porchlight/domain/shopping/item';
 import { byName, foldedName } from '@porchlight/domain/core/text';
 import { useState, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Pill } from '../../components/Chip';
@@ -11,7 +11,7 @@ import { EmptyView } from '../../components/EmptyView';
 import { Facts } from '../../components/Facts';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { SheetHead } from '../../components/Sheet';
+import { Backdrop, SheetHead } from '../../components/Sheet';
 import { useAct } from '../../state/actions';
 import { useRecords } from '../../state/records';
 import { themed, useLook } from '../../theme/look';
@@ -76,7 +76,7 @@ export function FavouritesSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Favourites" onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onClose={onClose} />
         <View style={styles.column}>
           <BottomSheet
             snapPoints={SNAP_POINTS}
