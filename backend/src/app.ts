@@ -40,12 +40,20 @@ const ROUTES = [
 ];
 const SHUTDOWN_GRACE_MS = 10_000;
 
+/** Each chunk is a trip to another thread, so they are large. */
+const chunkSize = 64 * 1024;
+const QUICK_COMPRESSION = {
+  level: 1,
+  chunkSize,
+  brotli: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 const noSuchRoute: RequestHandler = (_request, _response, next) => next(notFound('There is nothing at that address.'));
 
 function buildRoutes(backend: Backend): Express {
   const app = express().set('trust proxy', backend.settings.TRUST_PROXY).set('etag', false);
   app.use(safetyHeaders(backend));
-  app.use(compression({ level: 2, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } }));
+  app.use(compression(QUICK_COMPRESSION));
   app.get('/health', neverCached, async (_request, response) => {
     await backend.storage.find(spaces, { id: EVERYONE });
     response.json({ status: 'ok' });
