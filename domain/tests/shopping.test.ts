@@ -61,6 +61,31 @@ it('keeps one open line for a name and store, and applies later changes made aga
   expect(await tick(second)).toMatchObject({ id: first, bought: true });
 });
 
+it.each([
+  ['Onion', 'Onions'],
+  ['Tomato', 'Tomatoes'],
+  ['Avocado', 'Avocados'],
+  ['Berry', 'Berries'],
+  ['Cookie', 'Cookies'],
+  ['Red chilli', 'Red chillies'],
+  ['Peach', 'Peaches'],
+  ['Quiche', 'Quiches'],
+  ['Bay leaf', 'Bay leaves'],
+  ['Red pepper', 'Red peppers'],
+])('keeps %s and %s on one line, at the store that it remembers', async (one, many) => {
+  await add(one, { qty: '1', store: 'Market' });
+  await add(many, { qty: '2' });
+  await add(one, { qty: '1' });
+  expect(home.all(shoppingItems)).toMatchObject([{ name: many, qty: '4', store: 'Market' }]);
+  expect(home.all(itemFavourites)).toHaveLength(1);
+});
+
+it('keeps apart things whose names are only alike', async () => {
+  const names = ['Pepper', 'Peppers', 'Glass', 'Glasses', 'Pasta', 'Paste', 'Pasty', 'Gloves S', 'Gloves'];
+  for (const name of names) await add(name);
+  expect(home.all(shoppingItems).map((item) => item.name)).toEqual(names);
+});
+
 it('starts a new line for something that has been bought', async () => {
   await tick((await add('Milk')).id);
   await add('Milk');

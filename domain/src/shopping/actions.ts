@@ -15,6 +15,7 @@ import {
   type ItemFavourite,
   type ShoppingItem,
 } from './item';
+import { thingNamed } from './names';
 import { combineQuantities } from './quantities';
 
 const MOST_ALIASES = 200;
@@ -32,9 +33,9 @@ async function memoryOf(name: string, { draft, spaceId }: RuleContext): Promise<
 
 const lineKeys = new WeakMap<ShoppingItem, string>();
 const lineKey = (item: ShoppingItem): string =>
-  entryOf(lineKeys, item, () => `${fold(item.name)}\n${fold(item.store ?? '')}`);
+  entryOf(lineKeys, item, () => `${thingNamed(item.name)}\n${fold(item.store ?? '')}`);
 
-/** The item, or the open line for the same thing and store that it has become part of. */
+/** The item, or the open line for the same thing and store that it has become part of, under the plural of the two names. */
 async function merged(item: ShoppingItem, { draft }: RuleContext): Promise<ShoppingItem> {
   if (item.bought) return item;
   const open = await draft.where(shoppingItems, { bought: false });
@@ -44,7 +45,8 @@ async function merged(item: ShoppingItem, { draft }: RuleContext): Promise<Shopp
   if (qty !== null && !fitsIn(qty, LIMITS.name)) return item;
   draft.remove(shoppingItems, item);
   const aliases = [...line.aliases, ...item.aliases, item.id].slice(-MOST_ALIASES);
-  return { ...line, qty, category: line.category ?? item.category, room: line.room ?? item.room, aliases };
+  const name = fold(item.name).length > fold(line.name).length ? item.name : line.name;
+  return { ...line, name, qty, category: line.category ?? item.category, room: line.room ?? item.room, aliases };
 }
 
 const newItem = itemFields.partial().extend({ id: field.id.optional(), name: itemFields.shape.name });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { inHousehold, type Collection } from '../core/collection';
 import * as field from '../core/fields';
 import { derivedId } from '../core/ids';
-import { fold } from '../core/text';
+import { thingNamed } from './names';
 
 const label = field.orNull(field.line());
 
@@ -49,5 +49,5 @@ export const itemFavourites: Collection<ItemFavourite> = {
 };
 
 export function favouriteId(householdId: string, name: string): string {
-  return derivedId(householdId, itemFavourites.name, fold(name));
+  return derivedId(householdId, itemFavourites.name, thingNamed(name));
 }

@@ -1,7 +1,8 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { byName } from '@porchlight/domain/core/text';
 import { shoppingActions } from '@porchlight/domain/shopping/actions';
 import { itemFavourites, shoppingItems, type ItemFavourite } from '@porchlight/domain/shopping/item';
-import { byName, foldedName } from '@porchlight/domain/core/text';
+import { thingOf } from '@porchlight/domain/shopping/names';
 import { useState, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -68,7 +69,7 @@ export function FavouritesSheet({ onClose }: { onClose(): void }): ReactNode {
   const listed = new Set(
     useRecords(shoppingItems)
       .filter((item) => !item.bought)
-      .map(foldedName),
+      .map(thingOf),
   );
   // One unstarred by a slip stays in view until the sheet closes, so that it can be starred again.
   const [starredAtFirst] = useState(() => new Set(remembered.filter((each) => each.starred).map((each) => each.id)));
@@ -94,7 +95,7 @@ export function FavouritesSheet({ onClose }: { onClose(): void }): ReactNode {
             <BottomSheetFlatList
               data={favourites}
               renderItem={({ item }: { item: ItemFavourite }) => (
-                <FavouriteRow favourite={item} isListed={listed.has(foldedName(item))} />
+                <FavouriteRow favourite={item} isListed={listed.has(thingOf(item))} />
               )}
               ListEmptyComponent={
                 <EmptyView

@@ -7,22 +7,24 @@ import { labelsInUse } from '@porchlight/domain/shopping/listing';
 import { useMemo, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Chip, ChipStrip } from '../../components/Chip';
-import { Field } from '../../components/Field';
+import { Field, type FieldProps } from '../../components/Field';
 import { FormSheet } from '../../components/FormSheet';
 import { Columns, Stack } from '../../components/layout';
 import { useSubmit } from '../../state/actions';
 import { useRecords } from '../../state/records';
-import { useForm, type FieldBinding } from '../../state/useForm';
+import { useForm } from '../../state/useForm';
+import { CardButton } from './CardButton';
 import { GROUPINGS } from './groupings';
 import { useRemoveItems } from './useRemoveItems';
 
+const MOST_OFFERED = 12;
 const USUAL: Record<Grouping, string[]> = {
   store: [],
   category: CATEGORIES,
   room: ['Kitchen', 'Bathroom', 'Living room', 'Bedroom', 'Garden'],
 };
 
-function PlaceField({ grouping, ...field }: FieldBinding<string> & { grouping: Grouping; label: string }): ReactNode {
+function PlaceField({ grouping, ...field }: FieldProps & { grouping: Grouping }): ReactNode {
   const remembered = useRecords(itemFavourites);
   const known = useMemo(
     () => unique([...labelsInUse(remembered, grouping), ...USUAL[grouping]]),
@@ -30,16 +32,13 @@ function PlaceField({ grouping, ...field }: FieldBinding<string> & { grouping: G
   );
   const typed = fold(field.value);
   const others = known.filter((label) => fold(label) !== typed);
-  const offered = (others.length < known.length ? others : others.filter((label) => fold(label).includes(typed))).slice(
-    0,
-    12,
-  );
+  const offered = others.length < known.length ? others : others.filter((label) => fold(label).includes(typed));
   return (
     <Stack gap="sm">
       <Field autoCapitalize="words" {...field} />
       {offered.length > 0 && (
         <ChipStrip>
-          {offered.map((label) => (
+          {offered.slice(0, MOST_OFFERED).map((label) => (
             <Chip key={label} label={label} onPress={() => field.onChange(label)} />
           ))}
         </ChipStrip>
@@ -61,6 +60,12 @@ export function ItemSheet({ item, onClose }: { item: ShoppingItem; onClose(): vo
     },
     (_values, changes) => submit(shoppingActions.edit, item.id, changes),
   );
+  async function leave(): Promise<boolean> {
+    const isSaved = !form.isDirty || (await form.submit());
+    if (isSaved) onClose();
+    return isSaved;
+  }
+  const card = <CardButton store={form.values.store.trim() || null} onLeave={leave} />;
   return (
     <FormSheet
       title="Edit item"
@@ -73,7 +78,13 @@ export function ItemSheet({ item, onClose }: { item: ShoppingItem; onClose(): vo
         <Field label="Quantity" placeholder="2, or 500 g" autoCapitalize="none" {...form.bind('qty')} />
       </Columns>
       {GROUPINGS.map(({ value, label }) => (
-        <PlaceField key={value} grouping={value} label={label} {...form.bind(value)} />
+        <PlaceField
+          key={value}
+          grouping={value}
+          label={label}
+          after={value === 'store' && card}
+          {...form.bind(value)}
+        />
       ))}
     </FormSheet>
   );

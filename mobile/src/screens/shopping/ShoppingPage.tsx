@@ -1,7 +1,8 @@
 import { mayChange } from '@porchlight/domain/core/action';
 import { LIMITS } from '@porchlight/domain/core/limits';
+import { byName } from '@porchlight/domain/core/text';
 import { itemFavourites, shoppingItems, type Grouping, type ShoppingItem } from '@porchlight/domain/shopping/item';
-import { byName, foldedName } from '@porchlight/domain/core/text';
+import { thingOf } from '@porchlight/domain/shopping/names';
 import { groupItems } from '@porchlight/domain/shopping/listing';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
@@ -61,7 +62,7 @@ export function ShoppingPage(): ReactNode {
   const [editing, setEditing] = useState<ShoppingItem | null>(null);
   const [showsFavourites, setShowsFavourites] = useState(false);
   const input = useRef<TextInput>(null);
-  const starred = useMemo(() => new Set(remembered.filter((each) => each.starred).map(foldedName)), [remembered]);
+  const starred = useMemo(() => new Set(remembered.filter((each) => each.starred).map(thingOf)), [remembered]);
 
   return (
     <Page
@@ -83,7 +84,7 @@ export function ShoppingPage(): ReactNode {
         renderItem={(item) => (
           <ItemRow
             item={item}
-            isStarred={starred.has(foldedName(item))}
+            isStarred={starred.has(thingOf(item))}
             showsStore={grouping !== 'store'}
             onOpen={setEditing}
           />
