@@ -1,10 +1,11 @@
+import fc from 'fast-check';
 import { eventActions } from '../src/calendar/actions';
 import { BIRTHDAY_COLOUR } from '../src/calendar/colours';
 import { events } from '../src/calendar/event';
 import { laneWeek } from '../src/calendar/lanes';
 import { occurrencesByDay, occurrencesIn, windowOfDays } from '../src/calendar/occurrences';
 import { addDays } from '../src/time/moments';
-import { zoneNamed } from '../src/time/zones';
+import { HOUR, zoneNamed } from '../src/time/zones';
 import { testHousehold } from './support/household';
 
 const LONDON = zoneNamed('Europe/London');
@@ -88,6 +89,40 @@ describe('a weekly event on four Tuesdays', () => {
     expect(shown()).toEqual(['01-06T18:00 Swim', '01-20T18:00 Swim', '01-27T18:00 Swim']);
   });
 
+  it('takes along one whose title alone was changed when they all move', async () => {
+    await edit(SECOND, 'this', { title: 'Gala' });
+    await edit(THIRD, 'all', { startAt: '2027-01-20T18:00:00Z' });
+    expect(shown()).toEqual(['01-06T18:00 Swim', '01-13T18:00 Gala', '01-20T18:00 Swim', '01-27T18:00 Swim']);
+  });
+
+  it('stays on Tuesdays when they are all given a new time from one that was moved to a Friday', async () => {
+    await edit(SECOND, 'this', { startAt: '2027-01-15T09:00:00Z' });
+    await edit(SECOND, 'all', { startAt: '2027-01-15T10:00:00Z' });
+    expect(shown()).toEqual(['01-05T10:00 Swim', '01-15T10:00 Swim', '01-19T10:00 Swim', '01-26T10:00 Swim']);
+  });
+
+  it('doubles no day when the part before a split moves earlier', async () => {
+    await edit(THIRD, 'following', { title: 'Dive' });
+    await edit(SECOND, 'all', { startAt: '2027-01-12T16:00:00Z' });
+    expect(shown()).toEqual(['01-05T16:00 Swim', '01-12T16:00 Swim', '01-19T17:00 Dive', '01-26T17:00 Dive']);
+  });
+
+  it('still ends after four when the rest become fortnightly', async () => {
+    await edit(THIRD, 'following', { rrule: 'FREQ=WEEKLY;INTERVAL=2;BYDAY=TU;COUNT=4' });
+    expect(shown('2027-01-13', 90)).toEqual(['01-19T17:00 Swim', '02-02T17:00 Swim']);
+  });
+
+  it('leaves no record once the last that showed is deleted', async () => {
+    await cancel(SECOND, 'following');
+    await cancel('2027-01-05T17:00:00.000Z', 'this');
+    expect(home.all(events)).toEqual([]);
+  });
+
+  it('keeps just the one that was open when it stops repeating', async () => {
+    await edit(THIRD, 'all', { rrule: null, title: 'Gala' });
+    expect(shown()).toEqual(['01-19T17:00 Gala']);
+  });
+
   it('deletes this and following, with the changed ones among them', async () => {
     await edit(THIRD, 'this', { title: 'Gala' });
     await cancel(SECOND, 'following');
@@ -109,6 +144,74 @@ describe('a weekly event on four Tuesdays', () => {
   it('lets a delete beat a late edit', async () => {
     await cancel(SECOND, 'this');
     await expect(edit(SECOND, 'this', { title: 'Gala' })).rejects.toMatchObject({ status: 404 });
+  });
+});
+
+describe('a series changed from one of its dates', () => {
+  const dates = (first = '2027-01-01', days = 120) =>
+    shown(first, days)
+      .map((each) => each.slice(0, 5))
+      .join(' ');
+
+  // prettier-ignore
+  it.each([
+    ['monthly, moved to the 31st', '2027-02-20', 'FREQ=MONTHLY', '2027-03-20', 'all', { startAt: '2027-03-31' }, '02-28 03-31 04-30'],
+    ['monthly, moved over a month’s end', '2027-01-28', 'FREQ=MONTHLY', '2027-02-28', 'all', { startAt: '2027-03-01' }, '02-01 03-01 04-01'],
+    ['yearly since a leap year', '2016-02-20', 'FREQ=YEARLY', '2027-02-20', 'all', { startAt: '2027-03-05' }, '03-05'],
+    ['weekly, made monthly', '2027-01-05', 'FREQ=WEEKLY', '2027-02-16', 'all', { rrule: 'FREQ=MONTHLY' }, '01-16 02-16 03-16 04-16'],
+    ['weekly, made fortnightly', '2027-04-06', 'FREQ=WEEKLY', '2027-04-13', 'all', { rrule: 'FREQ=WEEKLY;INTERVAL=2' }, '04-13 04-27'],
+    ['given another weekday', '2027-04-13', 'FREQ=WEEKLY', '2027-04-20', 'all', { rrule: 'FREQ=WEEKLY;BYDAY=TH' }, '04-15 04-22 04-29'],
+    ['moved past its last day', '2027-01-05', 'FREQ=WEEKLY;UNTIL=20270119', '2027-01-19', 'all', { startAt: '2027-01-21' }, '01-07 01-14 01-21'],
+    ['put off by a week', '2027-01-05', 'FREQ=WEEKLY;UNTIL=20270119', '2027-01-05', 'all', { startAt: '2027-01-12' }, '01-12 01-19 01-26'],
+    ['with its Mondays moved past its Wednesdays', '2027-04-12', 'FREQ=WEEKLY;BYDAY=MO,WE', '2027-04-19', 'following', { startAt: '2027-04-22' }, '04-12 04-14 04-21 04-22 04-28 04-29'],
+    ['on the 31st, renamed from February on', '2027-01-31', 'FREQ=MONTHLY', '2027-02-28', 'following', { title: 'Rent' }, '01-31 02-28 03-31 04-30'],
+    ['on the 31st, given an end in February', '2027-01-31', 'FREQ=MONTHLY', '2027-02-28', 'all', { rrule: 'FREQ=MONTHLY;COUNT=3' }, '01-31 02-28 03-31'],
+  ])('falls where its editor said: %s', async (_what, startAt, rrule, start, scope, changes, expected) => {
+    const { id } = await add({ startAt, rrule });
+    await home.run(eventActions.editOccurrence, id, { start, scope, changes });
+    expect(dates()).toBe(expected);
+  });
+
+  it('keeps a Wednesday cancelled when its Wednesdays become Thursdays and its Mondays stay', async () => {
+    const { id } = await add({ startAt: '2027-01-04', rrule: 'FREQ=WEEKLY;BYDAY=MO,WE' });
+    await home.run(eventActions.cancelOccurrence, id, { start: '2027-01-13', scope: 'this' });
+    await home.run(eventActions.editOccurrence, id, {
+      start: '2027-01-06',
+      scope: 'all',
+      changes: { startAt: '2027-01-07' },
+    });
+    expect(dates('2027-01-01', 21)).toBe('01-04 01-07 01-11 01-18 01-21');
+  });
+
+  it('always happens where the person put it, and no fewer times than before', async () => {
+    const rules = [
+      'DAILY',
+      'DAILY;INTERVAL=3',
+      'WEEKLY',
+      'WEEKLY;INTERVAL=2;BYDAY=SU',
+      'MONTHLY',
+      'MONTHLY;BYDAY=-1SU',
+      'YEARLY',
+    ];
+    const move = fc.record({
+      rule: fc.constantFrom(...rules),
+      end: fc.constantFrom('COUNT=6', 'UNTIL=20280301'),
+      index: fc.nat(5),
+      hours: fc.integer({ min: -20, max: 20 }).map((halfDays) => halfDays * 12),
+      scope: fc.constantFrom('this', 'following', 'all'),
+    });
+    const everything = () => within(windowOfDays('2026-01-01', 3000, LONDON));
+    const check = fc.asyncProperty(move, async ({ rule, end, index, hours, scope }) => {
+      home = testHousehold();
+      const { id } = await add({ startAt: '2027-01-31T17:00:00Z', rrule: `FREQ=${rule};${end}` });
+      const before = everything();
+      const { start, startsAt } = before[index % before.length];
+      const startAt = new Date(startsAt + hours * HOUR).toISOString();
+      await home.run(eventActions.editOccurrence, id, { start, scope, changes: { startAt } });
+      expect(everything().map((each) => each.start)).toContain(startAt);
+      expect(everything().length).toBeGreaterThanOrEqual(before.length);
+    });
+    await fc.assert(check, { seed: 5, numRuns: 150 });
   });
 });
 

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { RRule } from 'rrule';
 import { expandSeries } from '../src/time/recurrence';
-import { followStart, repeatInFull } from '../src/time/repeatWords';
+import { firstDayOfRepeat, followStart } from '../src/time/repeatChanges';
+import { repeatInFull } from '../src/time/repeatWords';
 import { parseRule } from '../src/time/rule';
 import { seriesProblem } from '../src/time/screening';
 import { DAY, MINUTE, toInstant, toWall, UTC, zoneNamed } from '../src/time/zones';
@@ -92,3 +93,11 @@ it.each([
 it('moves a rule’s weekday along with its start', () => {
   expect(followStart('FREQ=MONTHLY;BYDAY=1TH', '2027-01-07', '2027-01-13')).toBe('FREQ=MONTHLY;BYDAY=2WE');
 });
+
+it.each([
+  ['FREQ=WEEKLY', '2027-01-07'],
+  ['FREQ=WEEKLY;BYDAY=MO,FR', '2027-01-08'],
+  ['FREQ=WEEKLY;INTERVAL=2;BYDAY=MO', '2027-01-11'],
+])('begins %s, chosen on Thursday 7 January, on %s', (rrule, first) =>
+  expect(firstDayOfRepeat(rrule, '2027-01-07')).toBe(first),
+);

@@ -72,6 +72,21 @@ describe('a repeating task', () => {
     expect(await tickAt('2027-01-09T12:00Z')).toEqual([]);
   });
 
+  it('still has no fourth time when the second is moved to another weekday', async () => {
+    await add({ dueAt: '2027-01-07', rrule: 'FREQ=WEEKLY;BYDAY=TH;COUNT=3' });
+    await tickAt('2027-01-07T12:00Z');
+    await home.run(taskActions.edit, open()[0].id, { dueAt: '2027-01-15', rrule: 'FREQ=WEEKLY;BYDAY=FR;COUNT=3' });
+    expect(await tickAt('2027-01-15T12:00Z')).toEqual(['2027-01-22']);
+    expect(await tickAt('2027-01-22T12:00Z')).toEqual([]);
+  });
+
+  it('goes back to the 31st after February’s is given a time and an end', async () => {
+    await add({ dueAt: '2027-01-31', rrule: 'FREQ=MONTHLY' });
+    await tickAt('2027-01-31T12:00Z');
+    await home.run(taskActions.edit, open()[0].id, { dueAt: '2027-02-28T09:00:00Z', rrule: 'FREQ=MONTHLY;COUNT=2' });
+    expect(await tickAt('2027-02-28T12:00Z')).toEqual(['2027-03-31T08:00:00.000Z']);
+  });
+
   it('moves on one date when two people skip the same one', async () => {
     const { id } = await add({ dueAt: '2027-01-11', rrule: 'FREQ=WEEKLY' });
     await home.run(taskActions.skip, id, { from: '2027-01-11' });

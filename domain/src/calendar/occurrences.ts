@@ -14,7 +14,7 @@ import {
 } from '../time/moments';
 import { expandSeries, type Series } from '../time/recurrence';
 import { parseRule } from '../time/rule';
-import { DAY, type Wall, type Zone } from '../time/zones';
+import { DAY, MINUTE, type Wall, type Zone } from '../time/zones';
 import { zoneOfEvent, type CalendarEvent } from './event';
 
 export interface Span {
@@ -174,6 +174,12 @@ export function occurrencesIn(all: readonly CalendarEvent[], window: TimeWindow,
 /** The first and last dates that an occurrence touches. One that ends at midnight doesn't touch the next day. */
 export function daysTouched({ start, startsAt, endsAt }: Occurrence, zone: Zone): [first: Day, last: Day] {
   return [dayOf(start, zone), dayOf(Math.max(startsAt, endsAt - 1), zone)];
+}
+
+/** Many feeds write a whole day as times, from midnight to midnight or to 23:59. */
+export function fillsDay({ startsAt, endsAt }: Occurrence, day: Day, zone: Zone): boolean {
+  const { from, to } = windowOfDays(day, 1, zone);
+  return startsAt <= from && endsAt >= to - MINUTE;
 }
 
 export function occurrencesByDay(all: readonly Occurrence[], { from, to, zone }: TimeWindow): Map<Day, Occurrence[]> {

@@ -2,14 +2,15 @@ import { mustBeFreeToChange, mustFind, type RuleContext } from '../core/action';
 import { LIMITS } from '../core/limits';
 import { changedFields, sameValue, unique } from '../core/lists';
 import { limitReached, notFound } from '../core/refusal';
-import { dayOf, dayOfWall, isoInstant, momentAt, wallOf, type Moment } from '../time/moments';
-import { expandSeries } from '../time/recurrence';
-import { followStart } from '../time/repeatWords';
-import { ruleText, withoutEnd } from '../time/rule';
-import { DAY, WEEK } from '../time/zones';
+import { dayOfWall, momentAt, wallOf, type Moment } from '../time/moments';
+import { expandSeries, periodsOn, repeatsWithinADay, untilWall } from '../time/recurrence';
+import { restarted } from '../time/repeatChanges';
+import { parseRule, ruleText, untilText, withoutEnd } from '../time/rule';
+import { DAY } from '../time/zones';
 import { mustBeOurs, mustOwnToHide, mustRemindAMember, settled } from './checks';
-import { events, zoneOfEvent, type CalendarEvent, type EventFields } from './event';
+import { events, type CalendarEvent, type EventFields } from './event';
 import { endFrom, seriesOf } from './occurrences';
+import { daysMoved, movedLike, movedWithSeries, timesFrom } from './seriesMoves';
 
 export const SCOPES = ['this', 'following', 'all'] as const;
 export type Scope = (typeof SCOPES)[number];
@@ -25,36 +26,34 @@ const INHERITED = [
   'colour',
 ] as const;
 
-/** Where a cancelled or changed occurrence belongs once its series has moved. */
-function movedWithSeries(start: Moment, before: CalendarEvent, after: CalendarEvent): Moment {
-  const [oldZone, zone] = [zoneOfEvent(before), zoneOfEvent(after)];
-  const shifted = wallOf(start, oldZone) + wallOf(after.startAt, zone) - wallOf(before.startAt, oldZone);
-  const series = seriesOf(after);
-  const nearby = series ? expandSeries(series, shifted - WEEK, shifted + WEEK) : [];
-  // A date that is still in the series stays. Otherwise "second Tuesday" can become a Wednesday a week away.
-  const sameDay = nearby.find((wall) => dayOfWall(wall) === dayOf(start, oldZone));
-  const monthly = series?.rule.FREQ === 'MONTHLY' && nearby.length === 1 ? nearby[0] : undefined;
-  return momentAt(sameDay ?? monthly ?? shifted, after.allDay, zone);
+/** A changed occurrence after an edit to its series, from which it inherits whatever it hadn't changed. */
+function following(
+  changed: CalendarEvent,
+  before: CalendarEvent,
+  after: CalendarEvent,
+  move: (start: Moment) => Moment,
+): CalendarEvent {
+  const inherited = INHERITED.filter((key) => sameValue(changed[key], before[key])).map((key) => [key, after[key]]);
+  const event = { ...changed, ...(Object.fromEntries(inherited) as Partial<EventFields>) };
+  if (after.rrule === null || changed.recurrenceId === null) return { ...event, seriesId: null, recurrenceId: null };
+  const recurrenceId = move(changed.recurrenceId);
+  const isOnTime = changed.startAt === changed.recurrenceId && changed.endAt === endFrom(changed.startAt, before);
+  return { ...event, recurrenceId, ...(isOnTime && timesFrom(recurrenceId, after)) };
 }
 
-/** Settles an edit to a whole event. A series takes its exceptions along, and they inherit what they hadn't changed. */
+/** Settles an edit to a whole event. A series takes its exceptions along, by as many `days` as it has moved. */
 export async function revised(
   edited: CalendarEvent,
   before: CalendarEvent,
   { draft }: RuleContext,
+  days = daysMoved(before, edited),
 ): Promise<CalendarEvent> {
   const after = settled(edited);
   if (before.rrule === null) return after;
-  const hasMoved = after.startAt !== before.startAt || after.timeZone !== before.timeZone;
-  const move = (start: Moment): Moment => (hasMoved ? movedWithSeries(start, before, after) : start);
-  for (const changed of await draft.where(events, { seriesId: before.id })) {
-    const inherited = INHERITED.filter((key) => sameValue(changed[key], before[key])).map((key) => [key, after[key]]);
-    const link =
-      after.rrule === null
-        ? { seriesId: null, recurrenceId: null }
-        : { recurrenceId: changed.recurrenceId && move(changed.recurrenceId) };
-    draft.put(events, { ...changed, ...(Object.fromEntries(inherited) as Partial<EventFields>), ...link });
-  }
+  const hasMoved = days !== 0 || after.startAt !== before.startAt || after.timeZone !== before.timeZone;
+  const move = (start: Moment): Moment => (hasMoved ? movedWithSeries(start, before, after, days) : start);
+  for (const changed of await draft.where(events, { seriesId: before.id }))
+    draft.put(events, following(changed, before, after, move));
   return { ...after, excludedDates: after.rrule === null ? [] : unique(before.excludedDates.map(move)) };
 }
 
@@ -92,11 +91,14 @@ async function splitAt({ series: event, start }: Chosen, context: RuleContext): 
   const series = seriesOf(event);
   if (!series || start === event.startAt) return event;
   const { rule, zone } = series;
-  const justBefore = isoInstant(Date.parse(start) - 1000).replace(/[-:]|\.\d+/g, '');
-  const earlier = rule.COUNT && expandSeries(series, series.start, wallOf(start, zone) - 1).length;
+  const wall = wallOf(start, zone);
+  const earlier = expandSeries(series, rule.COUNT ? series.start : periodsOn(rule, wall, -2), wall - 1);
+  // It ends on its own last day, so that moving it later on can't bring back a day that the rest has taken.
+  const last = earlier.at(-1) ?? Math.min(wall - DAY, untilWall(series));
+  const until = repeatsWithinADay(rule) ? momentAt(earlier.at(-1) ?? wall - 1000, false, zone) : dayOfWall(last);
   context.draft.put(events, {
     ...event,
-    rrule: ruleText({ ...withoutEnd(rule), UNTIL: event.allDay ? justBefore.slice(0, 8) : justBefore }),
+    rrule: ruleText({ ...withoutEnd(rule), UNTIL: untilText(until) }),
     excludedDates: event.excludedDates.filter((date) => date < start),
   });
   const id = context.newId('following');
@@ -108,48 +110,25 @@ async function splitAt({ series: event, start }: Chosen, context: RuleContext): 
     id,
     startAt: start,
     endAt: endFrom(start, event),
-    rrule: ruleText({ ...rule, COUNT: rule.COUNT && Math.max(1, rule.COUNT - (earlier ?? 0)) }),
+    rrule: ruleText({
+      ...restarted(rule, dayOfWall(series.start), dayOfWall(wall)),
+      COUNT: rule.COUNT && Math.max(1, rule.COUNT - earlier.length),
+    }),
     excludedDates: event.excludedDates.filter((date) => date >= start),
   };
 }
 
-/** The occurrence as a single event with the changes made. A new start alone keeps its length. */
-function asSingle(
-  { series, start, changed }: Chosen,
-  changes: Partial<EventFields>,
-  context: RuleContext,
-): CalendarEvent {
-  const single = changed ?? {
-    ...series,
-    id: context.newId('occurrence'),
-    startAt: start,
-    endAt: endFrom(start, series),
-    excludedDates: [],
-    seriesId: series.id,
-    recurrenceId: start,
-  };
-  const endAt = changes.startAt === undefined ? single.endAt : endFrom(changes.startAt, single);
-  return settled({ ...single, endAt, ...changes, rrule: null });
+/** The occurrence as a single event. */
+function asSingle({ series, start, changed }: Chosen, context: RuleContext): CalendarEvent {
+  const link = { seriesId: series.id, recurrenceId: start, rrule: null, excludedDates: [] };
+  return changed ?? { ...series, id: context.newId('occurrence'), ...timesFrom(start, series), ...link };
 }
 
-/** The series' times and rule, once it has moved as one of its occurrences did. */
-function movedLike(single: CalendarEvent, start: Moment, series: CalendarEvent): Partial<EventFields> {
-  const [oldZone, zone] = [zoneOfEvent(series), zoneOfEvent(single)];
-  const rrule = series.rrule && followStart(series.rrule, dayOf(start, oldZone), dayOf(single.startAt, zone));
-  const shifted = wallOf(series.startAt, oldZone) + wallOf(single.startAt, zone) - wallOf(start, oldZone);
-  // The first date must be one that the rule gives, or it would show as an occurrence too many.
-  const probe = seriesOf({ ...single, rrule });
-  const ruleDates = probe?.rule.BYDAY
-    ? expandSeries(
-        { ...probe, rule: { ...withoutEnd(probe.rule), INTERVAL: 1 }, start: shifted - 2 * WEEK },
-        shifted - WEEK,
-        shifted + WEEK,
-      )
-    : [];
-  const sameDay = ruleDates.find((wall) => dayOfWall(wall) === dayOf(series.startAt, oldZone));
-  const nearest = ruleDates.sort((a, b) => Math.abs(a - shifted) - Math.abs(b - shifted))[0];
-  const startAt = momentAt(start === series.startAt ? shifted : (sameDay ?? nearest ?? shifted), single.allDay, zone);
-  return { startAt, endAt: endFrom(startAt, single), allDay: single.allDay, rrule };
+/** A new repeat for the rest of a series. The times that have gone by still count, unless the number was changed too. */
+function withTurnsLeft(rrule: string, whole: CalendarEvent, rest: CalendarEvent): string {
+  const rule = parseRule(rrule);
+  if (!rule?.COUNT || rule.COUNT !== seriesOf(whole)?.rule.COUNT) return rrule;
+  return ruleText({ ...rule, COUNT: seriesOf(rest)?.rule.COUNT });
 }
 
 export async function editOccurrence(
@@ -163,22 +142,37 @@ export async function editOccurrence(
   if (chosen.series.rrule === null) return settled({ ...chosen.series, ...changes });
   if (!chosen.changed && chosen.series.excludedDates.includes(chosen.start))
     throw notFound('That occurrence was deleted.');
-  const single = asSingle(chosen, changes, context);
+  const shown = asSingle(chosen, context);
+  // A new start alone keeps its length.
+  const single = settled({ ...shown, ...timesFrom(changes.startAt ?? shown.startAt, shown), ...changes, rrule: null });
   if (scope === 'this') {
     context.draft.put(events, excluding(chosen.series, chosen.start));
     return single;
   }
   if (chosen.changed) context.draft.put(events, single);
   const series = scope === 'all' ? chosen.series : await splitAt(chosen, context);
-  const { startAt, endAt, ...others } = changes;
-  if (changes.rrule === null) {
+  const { startAt, endAt, allDay, timeZone, rrule, ...others } = changes;
+  if (rrule === null) {
     // What stays of a series that no longer repeats is the occurrence that the person had open.
     if (chosen.changed) context.draft.remove(events, single);
-    const times = { startAt: single.startAt, endAt: single.endAt, allDay: single.allDay };
-    return revised({ ...series, ...others, ...times }, series, context);
+    return revised({ ...single, id: series.id, seriesId: null, recurrenceId: null }, series, context);
   }
-  const times = (startAt ?? endAt) ? movedLike(single, chosen.start, series) : {};
-  return revised({ ...series, ...times, ...changedFields(chosen.series, others) }, series, context);
+  const edited = { ...series, ...changedFields(series, others) };
+  const newRule = rrule === chosen.series.rrule ? undefined : rrule && withTurnsLeft(rrule, chosen.series, series);
+  if (!(startAt ?? endAt ?? timeZone ?? newRule)) return revised(edited, series, context);
+  const moved = movedLike(edited, { start: chosen.start, shown, edited: single, rrule: newRule });
+  return revised(moved, series, context, daysMoved(shown, single));
+}
+
+/** Whether every one of a series' occurrences has been deleted, so that nobody could find it to delete the rest. */
+async function isSpent(event: CalendarEvent, { draft }: RuleContext): Promise<boolean> {
+  const series = seriesOf(event);
+  if (!series || !(series.rule.COUNT ?? series.rule.UNTIL)) return false;
+  const excluded = new Set(event.excludedDates);
+  const isLeft = expandSeries(series, series.start, Infinity, excluded.size + 1).some(
+    (wall) => !excluded.has(momentAt(wall, event.allDay, series.zone)),
+  );
+  return !isLeft && (await draft.where(events, { seriesId: event.id })).length === 0;
 }
 
 export async function removeChangedOccurrences(series: CalendarEvent, { draft }: RuleContext): Promise<void> {
@@ -194,10 +188,14 @@ export async function cancelOccurrence(
   const chosen = await choose(event, start, context);
   if (scope === 'this' && chosen.series.rrule !== null) {
     if (chosen.changed) context.draft.remove(events, chosen.changed);
-    return excluding(chosen.series, chosen.start);
+    context.draft.put(events, excluding(chosen.series, chosen.start));
+  } else {
+    const cancelled = scope === 'following' ? await splitAt(chosen, context) : chosen.series;
+    await removeChangedOccurrences(cancelled, context);
+    context.draft.remove(events, cancelled);
   }
-  const cancelled = scope === 'following' ? await splitAt(chosen, context) : chosen.series;
-  await removeChangedOccurrences(cancelled, context);
-  context.draft.remove(events, cancelled);
-  return (await context.draft.get(events, chosen.series.id)) ?? null;
+  const left = await context.draft.get(events, chosen.series.id);
+  if (!left || !(await isSpent(left, context))) return left ?? null;
+  context.draft.remove(events, left);
+  return null;
 }

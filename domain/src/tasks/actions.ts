@@ -7,7 +7,7 @@ import { invalid, notAllowed, refusal } from '../core/refusal';
 import { onlyMembers } from '../households/household';
 import { mustRepeatSafely } from '../time/screening';
 import { announced, announceVerdict } from './notices';
-import { nextDue, nextInstanceId } from './repeats';
+import { nextDue, nextInstanceId, placeInRepeat } from './repeats';
 import { taskFields, tasks, type Task } from './task';
 
 const awaitingApproval = refusal(409, 'awaiting_approval', 'That task is still waiting for approval.');
@@ -65,9 +65,7 @@ export const taskActions = {
 
   edit: on.edit(taskFields.partial(), (edited, before, context) => {
     if (sameValue(edited, before)) return before;
-    const task = { ...edited, untouched: false };
-    if (task.rrule !== before.rrule) task.turn = 1;
-    if (task.rrule !== before.rrule || task.dueAt !== before.dueAt) task.repeatsFrom = null;
+    const task = { ...edited, ...placeInRepeat(edited, before), untouched: false };
     const saved: Task = needsApproval(context) ? { ...task, ...NOT_DONE, status: 'pending_approval' } : task;
     return announced(checked(saved, context), before, context);
   }),

@@ -85,17 +85,28 @@ export function walk(rule: Rule, start: Wall, last: Wall, limit: number, from = 
   return found;
 }
 
-/** The start moved on by whole periods, to one period short of `from`, since rrule walks every step of the way. */
-function skipAhead(rule: Rule, start: Wall, from: Wall): Wall {
-  const interval = rule.INTERVAL ?? 1;
+const monthNumber = (wall: Wall): number => new Date(wall).getUTCFullYear() * 12 + new Date(wall).getUTCMonth();
+const monthsInPeriod = ({ FREQ, INTERVAL = 1 }: Rule): number => (FREQ === 'YEARLY' ? 12 : 1) * INTERVAL;
+
+/** In whole periods of the rule, rounded down. */
+export function periodsBetween(rule: Rule, start: Wall, to: Wall): number {
   const length = PERIOD_LENGTH[rule.FREQ];
-  if (length) return start + Math.max(0, Math.floor((from - start) / (length * interval)) - 1) * length * interval;
-  const monthNumber = (wall: Wall): number => new Date(wall).getUTCFullYear() * 12 + new Date(wall).getUTCMonth();
-  const months = rule.FREQ === 'YEARLY' ? interval * 12 : interval;
-  const periods = Math.floor((monthNumber(from) - monthNumber(start)) / months);
-  if (periods < 1) return start;
-  const month = monthNumber(start) + periods * months;
-  return Date.UTC(Math.floor(month / 12), month % 12) + (start - midnightOf(start));
+  if (length) return Math.floor((to - start) / (length * (rule.INTERVAL ?? 1)));
+  return Math.floor((monthNumber(to) - monthNumber(start)) / monthsInPeriod(rule));
+}
+
+/** A start from which an explicit rule gives the same dates, so many periods later or earlier. */
+export function periodsOn(rule: Rule, start: Wall, periods: number): Wall {
+  const length = PERIOD_LENGTH[rule.FREQ];
+  if (length) return start + periods * length * (rule.INTERVAL ?? 1);
+  const month = monthNumber(start) + periods * monthsInPeriod(rule);
+  return new Date(start - midnightOf(start)).setUTCFullYear(0, month);
+}
+
+/** The start moved on by whole periods to just short of `from`, since rrule walks every step of the way. */
+function skipAhead(rule: Rule, start: Wall, from: Wall): Wall {
+  const periods = periodsBetween(rule, start, from) - (PERIOD_LENGTH[rule.FREQ] ? 1 : 0);
+  return periods < 1 ? start : periodsOn(rule, start, periods);
 }
 
 export function untilWall({ rule, zone }: Pick<Series, 'rule' | 'zone'>): Wall {

@@ -1,7 +1,7 @@
 import { Info } from 'luxon';
 import { listed } from '../core/text';
-import { daysBetween, weekdayOf, type Day } from './moments';
-import { parseRule, ruleText, type Frequency, type Rule, type RuleDay } from './rule';
+import { weekdayOf, type Day } from './moments';
+import { parseRule, type Frequency, type Rule, type RuleDay } from './rule';
 import { WEEK } from './zones';
 
 const WORDS: Record<Frequency, [every: string, unit: string]> = {
@@ -74,23 +74,4 @@ export function repeatInFull(rrule: string, start: Day): string {
     ? rule.BYDAY.map((day) => (day.nth ? positionWords(day) : undefined))
     : dates.map((date) => (date > 0 ? ordinal(date) : date === -1 ? 'last day' : undefined));
   return parts.every((part) => part !== undefined) ? `${howOften(rule)} on the ${listed(parts)}` : howOften(rule);
-}
-
-/** The rule once its start has moved to a day that it doesn't name, so that "every Tuesday" can become Wednesday. */
-export function followStart(rrule: string, from: Day, to: Day): string {
-  const rule = parseRule(rrule);
-  if (!rule || from === to) return rrule;
-  if (rule.FREQ === 'MONTHLY' && rule.BYMONTHDAY?.join() === String(Number(from.slice(8)))) {
-    return ruleText({ ...rule, BYMONTHDAY: [Number(to.slice(8))] });
-  }
-  const days = rule.BYDAY ?? [];
-  if (rule.FREQ === 'MONTHLY' && days.length === 1 && days[0]?.nth) {
-    const positions = positionsOf(to);
-    const same = positions.filter((position) => position.nth === days[0]?.nth);
-    return ruleText({ ...rule, BYDAY: [...same, ...positions].slice(0, 1) });
-  }
-  const old = weekdayOf(Date.parse(from));
-  const weekday = (((old + daysBetween(from, to)) % 7) + 7) % 7;
-  if (rule.FREQ !== 'WEEKLY' || days.length === 0 || days.some((day) => day.weekday === weekday)) return rrule;
-  return ruleText({ ...rule, BYDAY: days.map((day) => (day.weekday === old ? { weekday } : day)) });
 }

@@ -43,6 +43,11 @@ export function untilAsIso(until: string): string {
   return until.replace(/^(\d{4})(\d\d)(\d\d)/, '$1-$2-$3').replace(/T(\d\d)(\d\d)(\d\d)Z?$/, 'T$1:$2:$3');
 }
 
+/** A date or an ISO instant, as UNTIL has it. */
+export function untilText(moment: string): string {
+  return moment.replace(/[-:]|\.\d+/g, '');
+}
+
 const ruleSchema = z.strictObject({
   FREQ: z.enum(FREQUENCIES),
   INTERVAL: whole(1, 10_000).optional(),
@@ -67,6 +72,8 @@ const ruleSchema = z.strictObject({
 /** An RFC 5545 recurrence rule, under the standard's own names. */
 export type Rule = z.output<typeof ruleSchema>;
 
+const SAYS_NOTHING = /^$|=$|^X-|^RSCALE=GREGORIAN$/;
+
 const parsedRules = boundedMemo<string, Rule | null>(5000);
 
 /** Null when the text is not a valid rule. rrule's own parser lets through values that hang it. */
@@ -74,9 +81,10 @@ export function parseRule(text: string): Rule | null {
   return parsedRules(text, () => {
     const parts = text
       .toUpperCase()
-      .replace(/^\s*RRULE:|\s/g, '')
+      .replace(/^\s*RRULE:|[\s\\]/g, '')
       .split(';')
-      .filter((part) => part !== '' && !part.endsWith('=') && !part.startsWith('X-') && part !== 'RSCALE=GREGORIAN');
+      .filter((part) => !SAYS_NOTHING.test(part))
+      .map((part) => (part.startsWith('UNTIL=') ? untilText(part).replace(/(=\d{8})Z$/, '$1') : part));
     return ruleSchema.safeParse(Object.fromEntries(parts.map((part) => part.split('=')))).data ?? null;
   });
 }

@@ -1,5 +1,7 @@
 import { counted } from '@porchlight/domain/core/text';
-import { addDays, weekdayOf, type Day } from '@porchlight/domain/time/moments';
+import { addDays, dayOfWall, weekdayOf, type Day } from '@porchlight/domain/time/moments';
+import { untilWall } from '@porchlight/domain/time/recurrence';
+import { firstDayOfRepeat } from '@porchlight/domain/time/repeatChanges';
 import {
   ordinal,
   positionsOf,
@@ -8,7 +10,8 @@ import {
   unitOf,
   weekdayName,
 } from '@porchlight/domain/time/repeatWords';
-import { parseRule, ruleText, untilAsIso, withoutEnd, type Frequency, type Rule } from '@porchlight/domain/time/rule';
+import { parseRule, ruleText, untilText, withoutEnd, type Frequency, type Rule } from '@porchlight/domain/time/rule';
+import type { Zone } from '@porchlight/domain/time/zones';
 import { useState, type ReactNode } from 'react';
 import { useDates } from '../state/dates';
 import type { FieldBinding } from '../state/useForm';
@@ -89,10 +92,12 @@ function DayOfMonth({ rule, start, onChange }: PartProps): ReactNode {
   );
 }
 
+const lastDayOf = (rule: Rule, zone: Zone): Day | undefined => rule.UNTIL && dayOfWall(untilWall({ rule, zone }));
+
 function Ending({ rule, start, onChange }: PartProps): ReactNode {
-  const until = (day: Day): Partial<Rule> => ({ UNTIL: day.replaceAll('-', '') });
+  const until = (day: Day): Partial<Rule> => ({ UNTIL: untilText(day) });
   const defaults = { never: {}, date: until(addDays(start, 90)), count: { COUNT: 5 } };
-  const lastDay = rule.UNTIL && untilAsIso(rule.UNTIL).slice(0, 10);
+  const lastDay = lastDayOf(rule, useDates().zone);
   return (
     <>
       <Labelled label="Ends">
@@ -124,28 +129,38 @@ function Ending({ rule, start, onChange }: PartProps): ReactNode {
   );
 }
 
+interface Props extends FieldBinding<string | null> {
+  start: Day;
+  /** Given the first day that the chosen repeat falls on, when that isn't `start`. */
+  onStartChange(day: Day): void;
+}
+
 /** A row that opens the choice of a repeat, in plain words. The value is an RRULE. */
-export function RepeatPicker({
-  value,
-  onChange,
-  error,
-  start,
-}: FieldBinding<string | null> & { start: Day }): ReactNode {
-  const [isOpen, setOpen] = useState(false);
+export function RepeatPicker({ value, onChange, error, start, onStartChange }: Props): ReactNode {
+  const dates = useDates();
+  const [opened, setOpened] = useState<{ value: string | null }>();
   const rule = value === null ? null : parseRule(value);
   const part = rule && { rule, start, onChange: (changed: Rule) => onChange(ruleText(changed)) };
   const interval = rule?.INTERVAL ?? 1;
-  const close = (): void => setOpen(false);
+  const lastDay = rule && lastDayOf(rule, dates.zone);
+  const ending = rule?.COUNT ? counted(rule.COUNT, 'time') : lastDay && `Until ${dates.date(lastDay)}`;
+
+  function close(): void {
+    const first = value === null || value === opened?.value ? start : firstDayOfRepeat(value, start);
+    if (first !== start) onStartChange(first);
+    setOpened(undefined);
+  }
+
   return (
     <>
       <Row
         icon="repeat"
         title="Repeat"
-        detail={<Facts facts={[error && { text: error, tone: 'danger' }]} />}
+        detail={<Facts facts={[error ? { text: error, tone: 'danger' } : ending]} />}
         value={value === null ? 'Never' : repeatInFull(value, start)}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpened({ value })}
       />
-      {isOpen && (
+      {opened && (
         <Sheet title="Repeat" onClose={close} footer={<Button label="Done" onPress={close} />}>
           <Segments
             label="How often"

@@ -9,7 +9,7 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { useDates } from '../../state/dates';
 import { useLook } from '../../theme/look';
-import { radius, space, TYPE_SCALE } from '../../theme/scale';
+import { radius, reach, space, TYPE_SCALE } from '../../theme/scale';
 import { EventMarks } from './EventMarks';
 import { spanInWords } from './eventWords';
 import { openOccurrence } from './useOccurrences';
@@ -19,6 +19,10 @@ import { openOccurrence } from './useOccurrences';
 const WIDTH_AT_LOAD = Dimensions.get('window').width;
 const SHORTEST_BLOCK = 27 * MINUTE;
 const MORNING = 8;
+/** The library's 100 points an hour, and then room to scroll the last hour clear of the add button. */
+const FULL_HEIGHT = 24 * 100 + reach.large + space.xl;
+/** A generous guess at a letter's width, in font sizes. */
+const LETTER_WIDTH = 0.6;
 
 type Block = TimelineEventProps & { occurrence: Occurrence };
 
@@ -30,6 +34,7 @@ interface Props {
 
 const styles = StyleSheet.create({
   block: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 6, paddingVertical: space.xs, borderLeftWidth: 3 },
+  narrow: { paddingLeft: 3, paddingRight: 0 },
 });
 
 /**
@@ -51,29 +56,38 @@ function blockOf(occurrence: Occurrence, day: Day, shownAs: Day, zone: Zone): Bl
 
 function BlockView({ occurrence, height, width }: Block & TimelinePackedEventProps): ReactNode {
   const { event } = occurrence;
+  const dates = useDates();
   const { hueOf, type } = useLook();
   const { strong, tint } = hueOf(event.colour);
-  const [, times] = spanInWords(occurrence, useDates());
-  const size = width < 140 ? 'tag' : 'label';
+  const [, times] = spanInWords(occurrence, dates);
+  const isNarrow = width < 140;
+  const size = isNarrow ? 'tag' : 'label';
   const lines = Math.floor((height - space.sm) / type[size].lineHeight);
+  const titleLines = Math.max(1, lines - (event.location === null ? 1 : 2));
+  const fits = (text: string): boolean => text.length * type[size].fontSize * LETTER_WIDTH <= width - space.sm;
+  // A word too long for the block would be split over two lines, so then each has a line of its own and is cut short.
+  const words = event.title.split(' ');
+  const wraps = !isNarrow || words.every(fits);
   return (
     <Tap
       label={`${event.title}, ${times}`}
       onPress={() => openOccurrence(occurrence)}
-      style={[styles.block, { backgroundColor: tint, borderColor: strong }]}
+      style={[styles.block, isNarrow && styles.narrow, { backgroundColor: tint, borderColor: strong }]}
     >
-      <Inline gap="xs">
-        <Text type={size} colour={strong} lines={Math.max(1, lines - 2)} style={layout.fill}>
-          {event.title}
-        </Text>
-        {size === 'label' && <EventMarks event={event} size={15} colour={strong} />}
-      </Inline>
+      {(wraps ? [event.title] : words.slice(0, titleLines)).map((part, index) => (
+        <Inline key={index} gap="xs">
+          <Text type={size} colour={strong} lines={wraps ? titleLines : 1} style={layout.fill}>
+            {part}
+          </Text>
+          {!isNarrow && <EventMarks event={event} size={15} colour={strong} />}
+        </Inline>
+      ))}
       {lines > 1 && (
         <Text type="fine" colour={strong} lines={1}>
-          {times}
+          {fits(times) ? times : dates.time(occurrence.start)}
         </Text>
       )}
-      {lines > 2 && (
+      {lines > 2 && event.location !== null && (
         <Text type="fine" colour={strong} lines={1}>
           {event.location}
         </Text>
@@ -100,7 +114,7 @@ export function DayTimeline({ columns, width, gutter }: Props): ReactNode {
   const inset = WIDTH_AT_LOAD - (width - gutter);
   const theme = {
     calendarBackground: colours.card,
-    contentStyle: { marginLeft: gutter - inset },
+    contentStyle: { marginLeft: gutter - inset, minHeight: FULL_HEIGHT },
     line: { backgroundColor: colours.line, opacity: 0.6, minWidth: width, marginLeft: space.md },
     verticalLine: { backgroundColor: colours.line, maxHeight: '100%' },
     timeLabel: {

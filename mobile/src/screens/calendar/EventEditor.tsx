@@ -4,8 +4,8 @@ import type { Occurrence } from '@porchlight/domain/calendar/occurrences';
 import type { Scope } from '@porchlight/domain/calendar/seriesEdits';
 import { invalid } from '@porchlight/domain/core/refusal';
 import { shorten } from '@porchlight/domain/core/text';
-import { dayOf } from '@porchlight/domain/time/moments';
-import { followStart } from '@porchlight/domain/time/repeatWords';
+import { addDays, dayOf, daysBetween, timeOf, type Day } from '@porchlight/domain/time/moments';
+import { followStart } from '@porchlight/domain/time/repeatChanges';
 import type { ReactNode } from 'react';
 import { ask } from '../../components/ask';
 import { Rows } from '../../components/Card';
@@ -23,7 +23,7 @@ import { useHousehold } from '../../state/household';
 import { useRecord } from '../../state/records';
 import { useForm } from '../../state/useForm';
 import { EVENT_COLOURS } from '../../theme/palette';
-import { EventTimeFields } from './EventTimeFields';
+import { EventTimeFields, startingOn } from './EventTimeFields';
 import { RemindedPicker } from './RemindedPicker';
 
 const SCOPES: Option<Scope>[] = [
@@ -49,9 +49,10 @@ function useSave(
 
     const followed = initial.rrule && followStart(initial.rrule, dayOf(initial.startAt, zone), dayOf(startAt, zone));
     const hasNewRule = values.rrule !== followed && values.rrule !== initial.rrule;
-    const scope = values.isBirthday
-      ? 'all'
-      : await ask({ title: 'Change which events?', answers: SCOPES.slice(hasNewRule ? 1 : 0) });
+    const scope =
+      values.isBirthday && initial.isBirthday
+        ? 'all'
+        : await ask({ title: 'Change which events?', answers: SCOPES.slice(hasNewRule ? 1 : 0) });
     if (!scope) return false;
     return submit(eventActions.editOccurrence, event.id, {
       start,
@@ -93,6 +94,14 @@ export function EventEditor({ fields, occurrence }: { fields: EventFields; occur
     useSave(occurrence),
   );
   const { allDay, startAt, isBirthday, visibility, reminders } = form.values;
+  // One Tuesday that was moved to a Friday still repeats "every Tuesday".
+  const daysOff = daysBetween(
+    dayOf(occurrence?.event.recurrenceId ?? fields.startAt, zone),
+    dayOf(fields.startAt, zone),
+  );
+  function startOn(day: Day): void {
+    if (daysOff === 0) form.set(startingOn(day, timeOf(startAt, zone), form.values, zone));
+  }
   return (
     <EditorPage
       title={occurrence ? 'Edit event' : 'New event'}
@@ -102,7 +111,13 @@ export function EventEditor({ fields, occurrence }: { fields: EventFields; occur
       <Field label="Title" placeholder="What’s happening?" autoFocus={!occurrence} {...form.bind('title')} />
       <EventTimeFields value={form.values} errors={form.errors} onChange={form.set} />
       <Rows>
-        {!isBirthday && <RepeatPicker start={dayOf(startAt, zone)} {...form.bind('rrule')} />}
+        {!isBirthday && (
+          <RepeatPicker
+            start={addDays(dayOf(startAt, zone), -daysOff)}
+            onStartChange={startOn}
+            {...form.bind('rrule')}
+          />
+        )}
         <ReminderPicker isDateOnly={allDay} {...form.bind('reminders')} />
       </Rows>
       {(!occurrence || occurrence.event.ownerId === me.id) && <VisibilityPicker {...form.bind('visibility')} />}

@@ -1,7 +1,8 @@
 import type { EventFields } from '@porchlight/domain/calendar/event';
 import { lengthOf } from '@porchlight/domain/calendar/occurrences';
 import { addDays, dayOf, dayOfWall, isoInstant, momentOn, timeOf, type Day } from '@porchlight/domain/time/moments';
-import { followStart } from '@porchlight/domain/time/repeatWords';
+import { followStart } from '@porchlight/domain/time/repeatChanges';
+import { DAY, type Zone } from '@porchlight/domain/time/zones';
 import { useState, type ReactNode } from 'react';
 import { Rows } from '../../components/Card';
 import { DateField, TimeField } from '../../components/DateField';
@@ -17,25 +18,29 @@ interface Props {
   onChange(changes: Partial<Timing>): void;
 }
 
+/** Moving the start takes the end and the repeat along. */
+export function startingOn(day: Day, time: string | null, value: Timing, zone: Zone): Partial<Timing> {
+  const startAt = momentOn(day, time, zone);
+  const end = Date.parse(startAt) + Math.max(value.allDay ? DAY : 0, lengthOf(value));
+  return {
+    startAt,
+    endAt: value.allDay ? dayOfWall(end) : isoInstant(end),
+    rrule: value.rrule && followStart(value.rrule, dayOf(value.startAt, zone), day),
+  };
+}
+
 export function EventTimeFields({ value, errors, onChange }: Props): ReactNode {
   const { zone } = useDates();
   const { allDay, startAt, endAt, rrule, isBirthday } = value;
   // Kept while "All day" is on, so that turning it off again gives the times back.
   const [setAside, putAside] = useState<[string, string]>(['09:00', '10:00']);
+  // And the same while "Birthday" is on.
+  const [usual, setUsual] = useState({ allDay, rrule });
   const [startTime, endTime] = [timeOf(startAt, zone), timeOf(endAt, zone)];
   const firstDay = dayOf(startAt, zone);
   const lastDay = allDay ? addDays(endAt, -1) : dayOf(endAt, zone);
 
-  /** Moving the start takes the end and the repeat along. */
-  function moveStart(day: Day, time: string | null): void {
-    const start = momentOn(day, time, zone);
-    const end = Date.parse(start) + Math.max(0, lengthOf(value));
-    onChange({
-      startAt: start,
-      endAt: allDay ? dayOfWall(end) : isoInstant(end),
-      rrule: rrule && followStart(rrule, firstDay, day),
-    });
-  }
+  const moveStart = (day: Day, time: string | null): void => onChange(startingOn(day, time, value, zone));
 
   function setAllDay(isOn: boolean): void {
     if (startTime && endTime) putAside([startTime, endTime]);
@@ -50,8 +55,9 @@ export function EventTimeFields({ value, errors, onChange }: Props): ReactNode {
   }
 
   function setBirthday(isOn: boolean): void {
-    if (isOn) setAllDay(true);
-    onChange({ isBirthday: isOn, rrule: isOn ? 'FREQ=YEARLY' : null });
+    if (isOn) setUsual({ allDay, rrule });
+    if (allDay !== (isOn || usual.allDay)) setAllDay(!allDay);
+    onChange({ isBirthday: isOn, rrule: isOn ? 'FREQ=YEARLY' : usual.rrule });
   }
 
   const endError =

@@ -20,7 +20,7 @@ import { keyOf, useUpcoming } from './useOccurrences';
 function UpcomingRow({ occurrence }: { occurrence: Occurrence }): ReactNode {
   const dates = useDates();
   const day = dayOf(occurrence.start, dates.zone);
-  const time = dates.time(occurrence.start) || 'All day';
+  const [time] = timesOn(day, occurrence, dates);
   if (day < dates.today) return <EventRow occurrence={occurrence} when={timesOn(dates.today, occurrence, dates)} />;
   if (day === dates.today) return <EventRow occurrence={occurrence} when={[time, 'Today']} />;
   return <EventRow occurrence={occurrence} when={[dates.weekday(day, 'short'), dates.date(day)]} note={time} />;

@@ -1,4 +1,4 @@
-import { windowOfDays, type Occurrence } from '@porchlight/domain/calendar/occurrences';
+import { fillsDay, type Occurrence } from '@porchlight/domain/calendar/occurrences';
 import type { Day } from '@porchlight/domain/time/moments';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -52,10 +52,9 @@ export function TimelineView({
   const columns = useMemo(
     () =>
       daysFrom(first, count).map((day) => {
-        const { from, to } = windowOfDays(day, 1, zone);
-        const fillsDay = ({ startsAt, endsAt }: Occurrence): boolean => startsAt <= from && endsAt >= to;
+        const isWhole = (occurrence: Occurrence): boolean => fillsDay(occurrence, day, zone);
         const all = byDay.get(day) ?? [];
-        return { day, wholeDay: all.filter(fillsDay), timed: all.filter((each) => !fillsDay(each)) };
+        return { day, wholeDay: all.filter(isWhole), timed: all.filter((each) => !isWhole(each)) };
       }),
     [byDay, first, count, zone],
   );

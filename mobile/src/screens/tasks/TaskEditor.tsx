@@ -1,9 +1,9 @@
 import { shorten } from '@porchlight/domain/core/text';
 import { mayTick, taskActions } from '@porchlight/domain/tasks/actions';
-import { nextDue, remainingRepeat } from '@porchlight/domain/tasks/repeats';
+import { nextDue, placeInRepeat, remainingRepeat } from '@porchlight/domain/tasks/repeats';
 import { taskFields, type Task } from '@porchlight/domain/tasks/task';
 import { dayOf, momentOn, timeOf, type Day } from '@porchlight/domain/time/moments';
-import { followStart } from '@porchlight/domain/time/repeatWords';
+import { followStart } from '@porchlight/domain/time/repeatChanges';
 import type { ReactNode } from 'react';
 import { confirmFirst } from '../../components/ask';
 import { Callout } from '../../components/Callout';
@@ -68,8 +68,7 @@ export function TaskEditor({ task }: { task?: Task }): ReactNode {
   const { dueAt, rrule, reminderMinutes } = form.values;
   const day = dueAt && dayOf(dueAt, zone);
   const time = dueAt && timeOf(dueAt, zone);
-  const anchor =
-    task?.repeatsFrom && task.dueAt === dueAt && task.rrule === rrule ? dayOf(task.repeatsFrom, zone) : day;
+  const repeatsFrom = (task && placeInRepeat(form.values, task).repeatsFrom) ?? dueAt ?? today;
 
   // The person chose the time on their own clock, so that is the clock that it repeats by.
   const setDue = (newDay: Day, newTime: string | null): void =>
@@ -113,7 +112,8 @@ export function TaskEditor({ task }: { task?: Task }): ReactNode {
       <Rows>
         <RepeatPicker
           {...form.bind('rrule')}
-          start={anchor ?? today}
+          start={dayOf(repeatsFrom, zone)}
+          onStartChange={(first) => setDue(first, time)}
           onChange={(rule) => form.set({ rrule: rule, dueAt: dueAt ?? (rule && today) })}
         />
         <ReminderPicker
