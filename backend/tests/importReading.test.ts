@@ -112,6 +112,36 @@ it.each<[string, string[], string[]]>([
     [series('DTSTART;TZID=Island Time:20270415T100000', 'RRULE:FREQ=MONTHLY;COUNT=2'), ISLAND_TIME],
     ['04-15T07:00', '05-15T06:00'],
   ],
+  [
+    'a zone whose colon isn’t quoted',
+    [series('DTSTART;TZID=(UTC+05:30) Chennai, Mumbai:20270105T100000')],
+    ['01-05T04:30'],
+  ],
+  [
+    '“BST”, which isn’t Bangladesh’s',
+    ['X-WR-TIMEZONE:Europe/London', series('DTSTART;TZID=BST:20270705T100000')],
+    ['07-05T09:00'],
+  ],
+  [
+    'an abbreviation that the file defines',
+    [series('DTSTART;TZID=EST:20270705T100000'), ISLAND_TIME.replace('Island Time', 'EST')],
+    ['07-05T06:00'],
+  ],
+  [
+    'the last of an all-day series that ends at midnight in UTC',
+    ['X-WR-TIMEZONE:America/Denver', series('DTSTART;VALUE=DATE:20270105', 'RRULE:FREQ=WEEKLY;UNTIL=20270112T000000Z')],
+    ['01-05', '01-12'],
+  ],
+  [
+    'a rule escaped like text, with dashes in its end',
+    [series('DTSTART:20270105', 'RRULE:FREQ=WEEKLY\\;BYDAY=TU\\,TH\\;UNTIL=2027-01-07')],
+    ['01-05', '01-07'],
+  ],
+  [
+    'a council’s collections, which all have one UID',
+    ['05', '12', '19'].map((day) => series(`DTSTART:202701${day}`)),
+    ['01-05', '01-12', '01-19'],
+  ],
 ])('places %s', async (_what, parts, expected) => {
   expect((await upload(...parts)).summary.skipped).toBe(0);
   expect(await starts()).toEqual(expected);
@@ -134,6 +164,16 @@ it.each([
 ])('ends %s at the right time', async (_what, lines, end) => {
   await upload(series(...lines));
   expect(await occurrences()).toMatchObject([{ end }]);
+});
+
+it('gives a moved occurrence with no title of its own its series’ details, as Outlook expects', async () => {
+  await upload(
+    series(...WEEKLY, 'LOCATION:Hall', 'DESCRIPTION:Tea &amp\\; cake'),
+    vevent('UID:series', 'RECURRENCE-ID:20270112T170000Z', 'DTSTART:20270113T090000Z'),
+  );
+  expect(await user.list('events')).toMatchObject(
+    Array(2).fill({ title: 'Club', location: 'Hall', notes: 'Tea & cake' }),
+  );
 });
 
 it('turns alarms that show or sound into reminders, and no others', async () => {

@@ -65,11 +65,15 @@ function linesOf(bytes: Buffer): string[] {
 /** The parser's time grows with the square of a line's parameters. */
 const OVERLONG_PARAMETERS = /^(?:[^:"]|"[^"]{0,2000}"){2000}/;
 
+/** Outlook and others leave off the quotes that a zone such as `(UTC+01:00) Amsterdam, Berlin` needs for its colon. */
+const UNQUOTED_ZONE = /;TZID=([^";:]{0,80}(?:[+-]\d\d?:\d\d(?!\d)|:\/\/)[^";:]{0,120})(?=[;:])/i;
+
 function addProperty(component: Component, name: PropertyName, line: string): void {
   if (name === 'ATTENDEE' && !/DECLINED/i.test(line)) return;
   try {
     if (line.length > 2000 && OVERLONG_PARAMETERS.test(line)) throw new problems.BrokenEvent();
-    const [, parameters, , value] = ICAL.parse.property(line, DESIGN) as [
+    const mended = line[name.length] === ';' ? line.replace(UNQUOTED_ZONE, ';TZID="$1"') : line;
+    const [, parameters, , value] = ICAL.parse.property(mended, DESIGN) as [
       string,
       Property['parameters'],
       string,

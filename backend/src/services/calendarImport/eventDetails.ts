@@ -11,7 +11,9 @@ import { readLength, readTime } from './values';
 
 export const oneLine = (text: string, max: number): string => shorten(text.replace(/[\r\n\t]+/g, ' '), max);
 
-export const tidyTitle = (text: string): string => oneLine(text, LIMITS.name) || '(No title)';
+export const NO_TITLE = '(No title)';
+
+export const tidyTitle = (text: string): string => oneLine(text, LIMITS.name) || NO_TITLE;
 
 export const tidyLocation = (text: string): string | null => oneLine(text.replace(/,?\n+/g, ', '), 500) || null;
 
@@ -35,9 +37,9 @@ export function wasDeclinedBy(owners: readonly string[], event: Component): bool
   });
 }
 
-// Only tags that calendars write, so that "<sam@example.com>" and "a < b" stay as typed.
-const HTML_TAG =
-  /<\/?(?:a|b|i|u|p|br|em|ul|ol|li|div|span|strong|table|h\d|html|html-blob|font|img|script|style)(?:\s[^<>]*)?\/?>/i;
+// Only tags and entities that calendars write, so that "<sam@example.com>" and "a < b" stay as typed.
+const HTML =
+  /<\/?(?:a|b|i|u|p|br|em|ul|ol|li|div|span|strong|table|h\d|html|html-blob|font|img|script|style)(?:\s[^<>]*)?\/?>|&(?:nbsp|amp|quot|[lr][sd]quo|#\d+);/i;
 
 const htmlAsText = compile({
   wordwrap: false,
@@ -53,7 +55,7 @@ const htmlAsText = compile({
 
 export function tidyNotes(description: string): string | null {
   const written = shorten(description, LIMITS.notes * 8);
-  const text = HTML_TAG.test(written)
+  const text = HTML.test(written)
     ? htmlAsText(written)
         .replace(/\n{3,}/g, '\n\n')
         .trim()

@@ -4,7 +4,8 @@ import { LIMITS } from '@porchlight/domain/core/limits';
 import { unique } from '@porchlight/domain/core/lists';
 import { compareText, counted } from '@porchlight/domain/core/text';
 import { dayOfWall, isoInstant, midnightOf, momentAt, type Moment } from '@porchlight/domain/time/moments';
-import { parseRule, ruleText } from '@porchlight/domain/time/rule';
+import { untilWall } from '@porchlight/domain/time/recurrence';
+import { parseRule, ruleText, untilText, type Rule } from '@porchlight/domain/time/rule';
 import { NEVER, overlapProblem, seriesProblem, UNREADABLE_RULE } from '@porchlight/domain/time/screening';
 import { DAY, toInstant } from '@porchlight/domain/time/zones';
 import type { Component, Property } from './components';
@@ -83,6 +84,14 @@ function extraDate(
   };
 }
 
+/** An all-day series has no times. An end given as some zone's midnight means that date, wherever the household is. */
+function forDates(rule: Rule, { zone }: FileZone): Rule {
+  const dated = { ...rule, BYHOUR: undefined, BYMINUTE: undefined, BYSECOND: undefined };
+  if (!rule.UNTIL?.endsWith('000Z')) return dated;
+  const last = Math.max(untilWall({ rule, zone }), untilWall({ rule, zone: IN_UTC.zone }));
+  return { ...dated, UNTIL: untilText(dayOfWall(Math.min(last, END_OF_TIME))) };
+}
+
 /** The rules that give any dates, screened and in one spelling. */
 function rulesOf(event: Component, start: Start, length: number): string[] {
   if (event.properties.EXRULE)
@@ -92,7 +101,7 @@ function rulesOf(event: Component, start: Start, length: number): string[] {
   const rules = texts.flatMap((text) => {
     const written = parseRule(text);
     if (!written) throw new BrokenEvent(UNREADABLE_RULE);
-    const rule = start.isDate ? { ...written, BYHOUR: undefined, BYMINUTE: undefined, BYSECOND: undefined } : written;
+    const rule = start.isDate ? forDates(written, start.place) : written;
     const series = { rule, start: start.wall, zone: start.place.zone, keepsShortMonths: false };
     const problem = seriesProblem(series) ?? overlapProblem(series, length);
     if (problem !== null && problem !== NEVER) throw new BrokenEvent(problem);

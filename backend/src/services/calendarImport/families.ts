@@ -2,7 +2,7 @@ import type { CalendarEvent } from '@porchlight/domain/calendar/event';
 import { unique } from '@porchlight/domain/core/lists';
 import { compareText } from '@porchlight/domain/core/text';
 import { isDay, isoInstant, midnightOf, momentAt, type Moment } from '@porchlight/domain/time/moments';
-import type { EventDetails } from './eventDetails';
+import { NO_TITLE, type EventDetails } from './eventDetails';
 import { occurrenceAt, type EventTimes, type PlacedTime, type Start } from './eventTimes';
 
 /** One VEVENT, read. */
@@ -76,15 +76,43 @@ function repeating(
   }));
 }
 
+const FEWEST_WITH_ONE_UID = 3;
+
+/** Some feeds give all their events one UID. Two such are copies of one event, but no event is sent on three dates. */
+function areSeparateEvents(entries: readonly Entry[]): boolean {
+  return (
+    entries.length >= FEWEST_WITH_ONE_UID &&
+    entries.every(({ replaces, sequence }) => !replaces && sequence === entries[0]?.sequence) &&
+    unique(entries.map(({ times }) => times.startAt)).length >= FEWEST_WITH_ONE_UID
+  );
+}
+
+/** Outlook leaves out of a changed occurrence the title, place and notes that didn't change. */
+function withDetailsOf(series: Entry | undefined, entry: Entry): Entry {
+  if (!series || entry.details.title !== NO_TITLE) return entry;
+  const { title, location, notes } = series.details;
+  const { details } = entry;
+  return {
+    ...entry,
+    details: { ...details, title, location: details.location ?? location, notes: details.notes ?? notes },
+  };
+}
+
 /** The records for all the entries that share a UID: a series, its later parts and its changed occurrences. */
 export function assembleFamily(entries: readonly Entry[]): SourceEvent[] {
+  if (areSeparateEvents(entries)) {
+    return entries.flatMap((entry) =>
+      assembleFamily([entry]).map((event) => ({ ...event, part: `${event.startAt} ${event.title} ${event.part}` })),
+    );
+  }
   // The sort is stable, so of two copies the higher SEQUENCE comes last, and then the later one.
   const ranked = [...entries].sort((a, b) => a.sequence - b.sequence);
   const series = ranked.findLast((entry) => !entry.replaces);
   const overrides = new Map<Moment, Entry>();
   for (const entry of ranked) {
-    if (entry.replaces)
-      overrides.set(occurrenceAt(entry.replaces, series?.start ?? { ...entry.start, isDate: false }), entry);
+    if (!entry.replaces) continue;
+    const replaced = occurrenceAt(entry.replaces, series?.start ?? { ...entry.start, isDate: false });
+    overrides.set(replaced, withDetailsOf(series, entry));
   }
   const repeats = series !== undefined && series.times.rules.length + series.times.extraDates.length > 0;
   const splits = [...overrides]

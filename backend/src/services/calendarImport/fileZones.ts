@@ -14,6 +14,10 @@ export type FileZone = Pick<CalendarEvent, 'timeZone' | 'definedZone'> & { zone:
 
 const MOST_OBSERVANCES = 400;
 
+/** A file's "EST" or "GMT" often has summer time too, and Intl takes "BST" for Bangladesh and "AST" for Alaska. */
+const ABBREVIATION = /^[A-Z]{2}T$/;
+const CLEAR_ABBREVIATION = /GMT|[CEMW]ET|[CEHJMP]ST/;
+
 export const IN_UTC: FileZone = { timeZone: 'UTC', definedZone: null, zone: UTC };
 
 function named(name: string | undefined): FileZone | undefined {
@@ -66,6 +70,7 @@ export class FileZones {
     return entryOf(this.known, written, () => {
       const tzid = written.trim();
       if (tzid === '') return null;
+      if (ABBREVIATION.test(tzid)) return this.definedAs(tzid) ?? named(CLEAR_ABBREVIATION.exec(tzid)?.[0]) ?? null;
       return ianaZone(tzid) ?? this.definedAs(tzid) ?? named(findIana(tzid, '001')[0]) ?? this.statedIn(tzid) ?? null;
     });
   }
