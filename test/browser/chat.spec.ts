@@ -76,6 +76,8 @@ test('a long thread opens at the newest, follows a quote and keeps its place', a
   await button(ada, 'Ben Line 2000.').click();
   await expect(line(ada, 'Line 2001.')).toBeInViewport();
   await expect(button(ada, 'Go to the newest')).toBeVisible();
+  await expect(line(ada, 'Line 1999.')).toBeAttached();
+  await expect(line(ada, 'Line 2000.')).toBeInViewport();
   const place = await line(ada, 'Line 2001.').boundingBox();
   await say('Meanwhile');
   await expect(button(ada, '1 new message')).toBeVisible();
@@ -86,6 +88,24 @@ test('a long thread opens at the newest, follows a quote and keeps its place', a
 
   await button(ada, 'Ben Line 2000.').click();
   await expect(line(ada, 'Line 2001.')).toBeInViewport();
+  await ada.mouse.move(200, 400);
+  const lineInView = async () => {
+    const shown = await ada.waitForFunction(
+      () =>
+        [...document.querySelectorAll('article')]
+          .find((each) => Math.abs(each.getBoundingClientRect().y - 400) < 200)
+          ?.textContent?.match(/Line (\d+)/)?.[1],
+    );
+    return Number(await shown.jsonValue());
+  };
+  let reached = await lineInView();
+  while (reached > 1780) {
+    await ada.mouse.wheel(0, -1500);
+    await ada.evaluate('new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))');
+    const further = await lineInView();
+    expect(reached - further, 'older pages join on without a jump').toBeLessThan(60);
+    reached = further;
+  }
   await send(ada, 'Mine');
   await expect(said(ada, 'Mine')).toBeInViewport({ ratio: 1 });
 });
