@@ -1,5 +1,5 @@
 import { appointment, startCalendarHost, vcalendar } from '../support/calendars';
-import { button, field, heading, openTab, radio, row, sheet, toggle, words } from './controls';
+import { button, checkbox, field, heading, openTab, radio, row, sheet, toggle, words } from './controls';
 import { expect, test } from './fixtures';
 
 test('a repeating event asks which ones to change or delete, and shows in all three views', async ({
@@ -22,6 +22,17 @@ test('a repeating event asks which ones to change or delete, and shows in all th
   await button(page, 'This and following').click();
   await radio(page, 'Week').click();
   await expect(row(page, /Swim|Gala/)).toHaveText(['17:00 Swim', '17:00 Swim', '17:00 Swim', '14:00 Gala']);
+
+  await row(page, 'Swim').first().click();
+  await row(page, /^Repeat Daily.*until 7 Jan/).click();
+  await radio(page, 'Weekly').click();
+  await radio(page, 'No end').click();
+  for (const weekday of ['Saturday', 'Monday']) await checkbox(page, weekday).click();
+  await button(page, 'Done').click();
+  await expect(field(page, 'Starts')).toHaveValue('2027-01-09');
+  await button(page, 'Save').click();
+  await button(page, 'All of them').click();
+  await expect(row(page, /Swim|Gala/)).toHaveText(['14:00 Gala', '17:00 Swim']);
 });
 
 test('a birthday is on the same date next year on a device in another zone, and a personal event isn’t there at all', async ({

@@ -15,9 +15,11 @@ import type { Zone } from '@porchlight/domain/time/zones';
 import { useState, type ReactNode } from 'react';
 import { useDates } from '../state/dates';
 import type { FieldBinding } from '../state/useForm';
+import { useIsCramped } from '../theme/useIsCramped';
 import { Button } from './Button';
 import { Rows } from './Card';
 import { Chip } from './Chip';
+import { ChipPicker } from './ChipPicker';
 import { DateField } from './DateField';
 import { Facts } from './Facts';
 import { Labelled } from './Labelled';
@@ -40,6 +42,9 @@ const ENDINGS = [
   { value: 'date', label: 'On a date' },
   { value: 'count', label: 'After…' },
 ] as const;
+
+/** In characters. A longer repeat goes under the row's title. */
+const LONGEST_BESIDE = 20;
 
 interface PartProps {
   rule: Rule;
@@ -138,12 +143,16 @@ interface Props extends FieldBinding<string | null> {
 /** A row that opens the choice of a repeat, in plain words. The value is an RRULE. */
 export function RepeatPicker({ value, onChange, error, start, onStartChange }: Props): ReactNode {
   const dates = useDates();
+  const isCramped = useIsCramped();
   const [opened, setOpened] = useState<{ value: string | null }>();
   const rule = value === null ? null : parseRule(value);
   const part = rule && { rule, start, onChange: (changed: Rule) => onChange(ruleText(changed)) };
   const interval = rule?.INTERVAL ?? 1;
   const lastDay = rule && lastDayOf(rule, dates.zone);
-  const ending = rule?.COUNT ? counted(rule.COUNT, 'time') : lastDay && `Until ${dates.date(lastDay)}`;
+  const ending = rule?.COUNT ? counted(rule.COUNT, 'time') : lastDay && `until ${dates.date(lastDay)}`;
+  const summary = value === null ? 'Never' : repeatInFull(value, start);
+  const isBeside = !isCramped && !ending && summary.length <= LONGEST_BESIDE;
+  const HowOften = isCramped ? ChipPicker : Segments;
 
   function close(): void {
     const first = value === null || value === opened?.value ? start : firstDayOfRepeat(value, start);
@@ -156,13 +165,13 @@ export function RepeatPicker({ value, onChange, error, start, onStartChange }: P
       <Row
         icon="repeat"
         title="Repeat"
-        detail={<Facts facts={[error ? { text: error, tone: 'danger' } : ending]} />}
-        value={value === null ? 'Never' : repeatInFull(value, start)}
+        detail={<Facts lines={3} facts={[!isBeside && summary, ending, error && { text: error, tone: 'danger' }]} />}
+        value={isBeside ? summary : undefined}
         onPress={() => setOpened({ value })}
       />
       {opened && (
         <Sheet title="Repeat" onClose={close} footer={<Button label="Done" onPress={close} />}>
-          <Segments
+          <HowOften
             label="How often"
             options={FREQUENCIES}
             value={rule?.FREQ ?? null}

@@ -7,6 +7,7 @@ import type { Day } from '@porchlight/domain/time/moments';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
+import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
@@ -14,6 +15,7 @@ import { useDates } from '../../state/dates';
 import { requiredContext } from '../../state/requiredContext';
 import { themed, useLook } from '../../theme/look';
 import { radius, space } from '../../theme/scale';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { useIsWide } from '../../theme/useIsWide';
 import { Faces } from '../mood/Face';
 import { moodsInWords } from '../mood/moodWords';
@@ -33,7 +35,7 @@ interface Props {
 type Lanes = Map<Day, DayLanes<Occurrence | Holiday>>;
 
 // The library redraws a day only when its own props change, so the cells read from a context.
-const [GridContext, useGrid] = requiredContext<Props & { lanes: Lanes; isWide: boolean }>('month');
+const [GridContext, useGrid] = requiredContext<Props & { lanes: Lanes; isWide: boolean; isCramped: boolean }>('month');
 
 const SEE_THROUGH: CalendarProps['theme'] = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
@@ -80,14 +82,49 @@ function Weekdays(): ReactNode {
   );
 }
 
+/** An event or holiday in its lane, or the lane's empty place. */
+function Bar({ bar }: { bar: DayLanes<Occurrence | Holiday>['bars'][number] }): ReactNode {
+  const styles = useStyles();
+  const { hueOf, hues, type } = useLook();
+  const { isWide, isCramped } = useGrid();
+  const size = isWide ? 'tag' : 'micro';
+  const height = type[size].lineHeight;
+  if (!bar) return <View style={{ height: height + 2 }} />;
+  const shown = bar.occurrence;
+  const [title, { strong, tint }] =
+    'event' in shown ? [shown.event.title, hueOf(shown.event.colour)] : [shown.name, hues.quiet];
+  // Cut short, a holiday would read as something else: "New", "Boxing" or "Holi".
+  const isUnnamed = 'name' in shown && !isWide && bar.days === 1;
+  return (
+    <View style={[styles.lane, { width: `${bar.days * 100}%` }]}>
+      <View style={[styles.bar, { backgroundColor: tint }]}>
+        {isUnnamed && isCramped ? (
+          <View style={[layout.centred, { height }]}>
+            <Icon name="flag-outline" size={12} colour={strong} />
+          </View>
+        ) : (
+          // Wrapped and cut to one line, so that it ends on a whole word and spends no room on an ellipsis.
+          <Text
+            type={size}
+            colour={strong}
+            lines={isWide ? 1 : undefined}
+            allowFontScaling={false}
+            style={{ height, overflow: 'hidden' }}
+          >
+            {isUnnamed ? 'Holiday' : title}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
 function DayCell({ date }: { date?: DateData }): ReactNode {
   const styles = useStyles();
   const dates = useDates();
-  const { hueOf, hues, type } = useLook();
   const { chosen, byDay, holidays, moods, lanes, isWide, onChoose } = useGrid();
   const day = date?.dateString ?? chosen;
   const { bars = [], hidden = 0 } = lanes.get(day) ?? {};
-  const size = isWide ? 'tag' : 'micro';
   const felt = moods.get(day);
   const spoken = [
     dates.fullDate(day, 'long'),
@@ -99,32 +136,9 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
     <Tap label={spoken.join(', ')} onPress={() => onChoose(day)} style={[styles.cell, isWide && styles.roomy]}>
       {day === chosen && <View style={styles.chosen} />}
       <DayNumber day={day} isFaint={day.slice(0, 7) !== chosen.slice(0, 7)} />
-      {bars.map((bar, lane) => {
-        if (!bar) return <View key={lane} style={{ height: type[size].lineHeight + 2 }} />;
-        const shown = bar.occurrence;
-        // Cut to its first word, a holiday would read as an event: "New", or "Boxing".
-        const hasRoom = isWide || bar.days > 1;
-        const [title, { strong, tint }] =
-          'event' in shown
-            ? [shown.event.title, hueOf(shown.event.colour)]
-            : [hasRoom ? shown.name : 'Holiday', hues.quiet];
-        return (
-          <View key={lane} style={[styles.lane, { width: `${bar.days * 100}%` }]}>
-            <View style={[styles.bar, { backgroundColor: tint }]}>
-              {/* Wrapped and cut to one line, so that it ends on a whole word and spends no room on an ellipsis. */}
-              <Text
-                type={size}
-                colour={strong}
-                lines={isWide ? 1 : undefined}
-                allowFontScaling={false}
-                style={{ height: type[size].lineHeight, overflow: 'hidden' }}
-              >
-                {title}
-              </Text>
-            </View>
-          </View>
-        );
-      })}
+      {bars.map((bar, lane) => (
+        <Bar key={lane} bar={bar} />
+      ))}
       {hidden > 0 && (
         <Text type="micro" tone="soft" isCentred>
           +{hidden}
@@ -138,13 +152,14 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
 export function MonthGrid(props: Props): ReactNode {
   const { chosen, days, byDay, holidays } = props;
   const isWide = useIsWide();
+  const isCramped = useIsCramped();
   const lanes = useMemo(() => {
     const shown = new Map(days.map((day) => [day, [...(holidays.get(day) ?? []), ...(byDay.get(day) ?? [])]]));
     const weekStarts = days.filter((_, index) => index % 7 === 0);
     return new Map(weekStarts.flatMap((first) => [...laneWeek(daysFrom(first, 7), shown, isWide ? 4 : 3)]));
   }, [days, byDay, holidays, isWide]);
   return (
-    <GridContext value={{ ...props, lanes, isWide }}>
+    <GridContext value={{ ...props, lanes, isWide, isCramped }}>
       <Calendar
         key={chosen.slice(0, 7)}
         current={chosen}

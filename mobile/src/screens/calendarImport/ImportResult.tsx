@@ -46,7 +46,7 @@ export function ImportResult({ feed: { summary, skips, problem, eventCount } }: 
               <Text type="heading" isCentred>
                 {summary[outcome].toLocaleString('en-GB')}
               </Text>
-              <Text type="small" tone="soft" isCentred>
+              <Text type="fine" tone="soft" isCentred>
                 {outcome}
               </Text>
             </View>

@@ -18,7 +18,7 @@ export function ImportedCalendarsPage(): ReactNode {
     .sort(byName);
   const isLoading = useIsLoading(calendarFeeds);
   return (
-    <Page title="Google Calendar" subtitle="Refreshes by itself, about every hour" add={feeds.length > 0 && ADD}>
+    <Page title="Google Calendar" subtitle="Refreshed every hour" add={feeds.length > 0 && ADD}>
       {feeds.map((feed) => (
         <FeedCard key={feed.id} feed={feed} />
       ))}

@@ -17,6 +17,7 @@ import { useAct } from '../../state/actions';
 import { useRecords } from '../../state/records';
 import { themed, useLook } from '../../theme/look';
 import { pageWidth, radius, space } from '../../theme/scale';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { StarButton } from './ItemRow';
 
 const SNAP_POINTS = ['60%', '90%'];
@@ -44,19 +45,18 @@ function FavouriteRow({ favourite, isListed }: { favourite: ItemFavourite; isLis
   const act = useAct();
   const { hues } = useLook();
   const { name, store, category, starred } = favourite;
+  const listedMark = useIsCramped() ? (
+    <Icon name="checkmark" label="On the list" colour={hues.good.strong} size={28} />
+  ) : (
+    <Pill label="On the list" icon="checkmark" hue={hues.good} />
+  );
   return (
     <Row
       before={<StarButton name={name} isStarred={starred} />}
       title={name}
       label={`Add ${name}`}
       detail={<Facts facts={[store, category]} lines={1} />}
-      trailing={
-        isListed ? (
-          <Pill label="On the list" icon="checkmark" hue={hues.good} />
-        ) : (
-          <Icon name="add-circle" tone="accent" size={28} />
-        )
-      }
+      trailing={isListed ? listedMark : <Icon name="add-circle" tone="accent" size={28} />}
       onPress={isListed ? undefined : () => act(shoppingActions.create, { name })}
     />
   );
