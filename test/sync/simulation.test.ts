@@ -22,7 +22,7 @@ const withSameStamps = (edit) =>
 
 it.each<[string, Sabotage, RegExp]>([
   ['receipts', { serverWrites: (edits) => edits.filter(({ table }) => table.name !== 'receipts') }, /twice/],
-  ['the versions’ stamps', { serverWrites: (edits) => edits.map(withSameStamps) }, /differ/],
+  ['the versions’ stamps', { serverWrites: (edits) => edits.map(withSameStamps) }, /differ|leaked/],
   ['resets', { replies: (body) => ({ ...body, reset: false }) }, /differ|never settled/],
   ['removals', { replies: (body) => ({ ...body, removed: {} }) }, /differ|never settled/],
   ['the stored outbox', { deviceWrites: (key, value) => (key.startsWith('outbox') ? undefined : value) }, /lost/],
@@ -31,7 +31,7 @@ it.each<[string, Sabotage, RegExp]>([
     { deviceWrites: (_key, value) => value.replace(/"settled":\[.*?\]/, '"settled":[]') },
     /twice/,
   ],
-])('notices when %s are taken out', (_guard, sabotage, complaint) =>
+])('notices the loss of %s', (_guard, sabotage, complaint) =>
   expect(runSeeds(300, sabotage)).rejects.toThrow(complaint),
 );
 

@@ -15,7 +15,7 @@ interface Props extends TextProps {
 
 const useStyles = themed(({ type }) => ({
   ...type,
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
 }));

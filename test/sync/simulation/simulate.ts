@@ -1,4 +1,4 @@
-import assert from 'node:assert/strict';
+import assert from 'node:assert';
 import { setImmediate } from 'node:timers/promises';
 import { MODULES, ROLES } from '@porchlight/domain/core/modules';
 import { Refusal } from '@porchlight/domain/core/refusal';

@@ -1,8 +1,9 @@
 import { scannedCode } from '@porchlight/domain/cards/codes';
 import { CODE_FORMATS, type Barcode } from '@porchlight/domain/cards/formats';
-import { Camera, CameraView } from 'expo-camera';
+import { Camera } from 'expo-camera';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Viewfinder } from './Viewfinder';
 
 const SETTINGS = { barcodeTypes: [...CODE_FORMATS] };
 
@@ -24,7 +25,7 @@ export function CodeCamera({ onScan, onUnavailable }: Props): ReactNode {
   }, []);
   if (!isAllowed) return null;
   return (
-    <CameraView
+    <Viewfinder
       style={StyleSheet.absoluteFill}
       barcodeScannerSettings={SETTINGS}
       onMountError={onUnavailable}

@@ -1,0 +1,1 @@
+export { CameraView as Viewfinder } from 'expo-camera';
