@@ -11,6 +11,7 @@ const add = (card: object) => testHousehold().run(cardActions.create, { store: '
 it.each([
   ['ean13', ' 5 012345\u00a0678900\n', '5012345678900'],
   ['ean13', '５０１２３４５６７８９００', '5012345678900'],
+  ['ean13', '5 012345 678900 >', '5012345678900'],
   ['ean13', '036000291452', '0036000291452'],
   ['upc_a', '0-36000-29145-2', '036000291452'],
   ['itf14', '00 12 34', '001234'],
@@ -74,6 +75,10 @@ it.each([
   ['a20118004b', 'codabar'],
   ['6331 0472 9958 1164', 'code128'],
   ['https://club.example/7', 'qr'],
+  ['5-012345-678900', 'ean13'],
+  ['5 012345 678900 >', 'ean13'],
+  ['< 9638 5074 >', 'ean8'],
+  ['*FF2088*', 'code39'],
 ])('suggests that %s is a %s', (typed, format) => expect(suggestFormat(typed)).toBe(format));
 
 it.each([

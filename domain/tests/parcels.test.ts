@@ -36,6 +36,15 @@ describe('carriers', () => {
     ['986578788855', undefined],
   ])('take %s to be %s’s', (number, carrier) => expect(suggestCarrier(number)).toBe(carrier));
 
+  it.each([
+    ['Tracking no.: rb 1234 5678 5gb.', 'RB123456785GB', 'royal_mail'],
+    ['(RB123456785GB),', 'RB123456785GB', 'royal_mail'],
+    ['#1Z-999-AA1-01-2345-6784', '1Z999AA10123456784', 'ups'],
+    ['LW-55031', 'LW-55031', 'other'],
+  ])('find the number in “%s”', async (pasted, trackingNo, carrier) =>
+    expect((await homeWithParcel({ trackingNo: pasted })).parcel).toMatchObject({ trackingNo, carrier }),
+  );
+
   it('are each known by name, and have a page that carries the number as text', () => {
     expect(CARRIERS.length).toBeGreaterThanOrEqual(25);
     for (const { id, name } of CARRIERS) {

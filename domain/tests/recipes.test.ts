@@ -1,6 +1,6 @@
 import { recipeActions } from '../src/recipes/actions';
 import { asTyped, fromTyped, withLines } from '../src/recipes/editing';
-import { asGrocery } from '../src/recipes/groceries';
+import { asGrocery, groceriesFor } from '../src/recipes/groceries';
 import { typedIngredients, typedSteps } from '../src/recipes/pasting';
 import { recipes } from '../src/recipes/recipe';
 import { scaleQuantity } from '../src/recipes/scaling';
@@ -35,6 +35,11 @@ it.each([
   ['400 g tin', 2, '2 x 400 g tins'],
   ['1 cup (240 ml)', 2, '2 cups (480 ml)'],
   ['200g/7oz', 2, '400g/14oz'],
+  ['100ml/3½fl oz', 2, '200ml/7fl oz'],
+  ['4 fl. oz (120 ml)', 2, '8 fl. oz (240 ml)'],
+  ['500g/1lb 2oz', 2, '1000g/2lb 4oz'],
+  ['1.000 g', 2, '2000 g'],
+  ['1.250 kg', 2, '2.5 kg'],
   ['2 + 1 yolk', 2, '4 + 2 yolk'],
   ['about 3', 0.2, 'about 0.6'],
   ['a pinch', 4, 'a pinch'],
@@ -60,9 +65,16 @@ it.each([
   ['1 cup (240 ml) milk', '1 cup (240 ml)', 'Milk'],
   ['2 to 3 large eggs', '2 to 3', 'Large eggs'],
   ['Pinch of salt', 'Pinch', 'Salt'],
+  ['Juice of half a lemon', '½', 'Lemon (juice)'],
+  ['zest and juice of 2 limes', '2', 'Limes (zest and juice)'],
+  ['Juice of the tinned pears', null, 'Juice of the tinned pears'],
+  ['Two cloves of garlic', '2 cloves', 'Garlic'],
+  ['Five spice powder', null, 'Five spice powder'],
+  ['One and a half cups of rice', null, 'One and a half cups of rice'],
+  ['approx. 200 g rice', 'about 200 g', 'Rice'],
   ['Salt and pepper', null, 'Salt and pepper'],
 ])('reads the pasted line “%s”', (line, qty, name) =>
-  expect(typedIngredients(`Ingredients:\r\n\r\n${line}\n`)).toEqual([{ name, qty }]),
+  expect(typedIngredients(`Ingredients:\r\nServes 4\r\n\r\n${line}\n`)).toEqual([{ name, qty }]),
 );
 
 it('reads pasted steps without their numbering, and keeps a number that is part of one', () => {
@@ -88,10 +100,32 @@ it('saves text that was never entered, drops blank lines, and names the line at 
 it.each([
   ['onions, finely chopped', 'Onions'],
   ['Butter (softened)', 'Butter'],
+  ['Lemon (juice)', 'Lemon'],
+  ['Orange juice', 'Orange juice'],
   ['Salt to taste', 'Salt'],
   ['Chopped tomatoes', 'Chopped tomatoes'],
   ['Boneless, skinless thighs', 'Boneless, skinless thighs'],
 ])('shops for “%s” as “%s”', (name, bought) => expect(asGrocery({ name, qty: null }).name).toBe(bought));
+
+it('doesn’t shop for the lines that name the parts of a list', () => {
+  const pasted = 'For the pastry\n200 g flour\nFilling:\nFor the top: sugar\nTo serve\nCream, to serve';
+  expect(groceriesFor(typedIngredients(pasted)).map(({ name }) => name)).toEqual([
+    'Flour',
+    'For the top: sugar',
+    'Cream',
+  ]);
+});
+
+it('takes an amount that is sent as a number, or not at all', async () => {
+  const cake = await home.run(recipeActions.create, {
+    title: 'Cake',
+    ingredients: [{ name: 'Eggs', qty: 2 }, { name: 'Salt' }],
+  });
+  expect(cake.ingredients).toEqual([
+    { name: 'Eggs', qty: '2' },
+    { name: 'Salt', qty: null },
+  ]);
+});
 
 it('merges ingredients with open shopping items, and keeps unlike units side by side', async () => {
   for (const each of typedIngredients('500 g flour\n1 l milk\n500 g flour, sifted\n2 cups milk'))

@@ -11,6 +11,7 @@ const LONGEST_SUGGESTED_BARS = 30;
 
 const RETAIL_LENGTHS: Partial<Record<CodeFormat, number>> = { ean13: 13, ean8: 8, upc_a: 12, upc_e: 8 };
 
+const BETWEEN_STARS = /^\*.+\*$/;
 const NOT_ASCII = /[^\0-\x7f]/u;
 /** Code 39 and Code 93 hold these only in their extended forms. */
 export const NEEDS_EXTENDED_FORM = /[^A-Z\d .$/+%-]/u;
@@ -24,13 +25,19 @@ function completed({ format, code }: Barcode): string {
   return code;
 }
 
+/** Without the dashes between its groups, or the arrows that mark the margins of an EAN. */
+function bareNumber(typed: string): string {
+  return withoutSpaces(typed).replace(/[-\u2010-\u2014]|^<|>$/g, '');
+}
+
 /** What the barcode holds, given what a person typed from under it. */
 export function typedCode({ format, code: typed }: Barcode): string {
   const squeezed = withoutSpaces(typed);
   const isNumber = format in RETAIL_LENGTHS || format === 'itf14';
-  if (isNumber) return completed({ format, code: squeezed.replace(/[-–]/g, '') });
+  if (isNumber) return completed({ format, code: bareNumber(typed) });
   if (format === 'codabar') return completed({ format, code: squeezed.toUpperCase() });
-  if (format === 'code39' && /^\*.+\*$/.test(squeezed)) return typedCode({ format, code: typed.trim().slice(1, -1) });
+  if (format === 'code39' && BETWEEN_STARS.test(squeezed))
+    return typedCode({ format, code: typed.trim().slice(1, -1) });
   if (/^\d+$/.test(squeezed)) return squeezed;
   return format === 'code39' || format === 'code93' ? typed.trim().toUpperCase() : typed.trim();
 }
@@ -77,11 +84,12 @@ export function problemWithCode({ format, code }: Barcode, isExact = false): str
 /** A number of a retail length gets that format even if it doesn't add up, so that a slip is caught and not drawn. */
 export function suggestFormat(typed: string): CodeFormat {
   const fits = (format: CodeFormat): boolean => !problemWithCode({ format, code: typedCode({ format, code: typed }) });
-  const squeezed = withoutSpaces(typed);
-  if (/^\d{13}$/.test(squeezed)) return 'ean13';
-  if (/^\d{12}$/.test(squeezed)) return 'upc_a';
-  if (/^\d{8}$/.test(squeezed)) return fits('upc_e') && !fits('ean8') ? 'upc_e' : 'ean8';
+  const [squeezed, number] = [withoutSpaces(typed), bareNumber(typed)];
+  if (/^\d{13}$/.test(number)) return 'ean13';
+  if (/^\d{12}$/.test(number)) return 'upc_a';
+  if (/^\d{8}$/.test(number)) return fits('upc_e') && !fits('ean8') ? 'upc_e' : 'ean8';
   if (/^[A-D]\d{4,}[A-D]$/i.test(squeezed)) return 'codabar';
+  if (BETWEEN_STARS.test(squeezed)) return 'code39';
   const isText = typed.includes('://') || NOT_ASCII.test(squeezed) || squeezed.length > LONGEST_SUGGESTED_BARS;
   return isText ? 'qr' : 'code128';
 }

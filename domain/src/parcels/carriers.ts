@@ -26,9 +26,22 @@ export function searchCarriers(query: string): Carrier[] {
   ).sort(byName);
 }
 
+function issuerOf(number: string): Carrier | undefined {
+  return CARRIERS.find(({ numbers }) => numbers?.some((pattern) => pattern.test(number)));
+}
+
+/** A label such as "Tracking no:", and the punctuation of the sentence that a number was copied from. */
+const SURROUNDINGS = /^(?:[A-Z.]*[:#](?!\/))?[#(["'“‘]*|[)\]"'”’.,;!]{1,3}$/g;
+
+/** The number as its carrier writes it. Dashes go only where the format is known, since some carriers have them. */
+export function plainTrackingNo(pasted: string): string {
+  const number = withoutSpaces(pasted).toUpperCase().replace(SURROUNDINGS, '');
+  const undashed = number.replaceAll('-', '');
+  return issuerOf(undashed) ? undashed : number;
+}
+
 export function suggestCarrier(trackingNo: string): string | undefined {
-  const number = withoutSpaces(trackingNo).toUpperCase();
-  return CARRIERS.find(({ numbers }) => numbers?.some((pattern) => pattern.test(number)))?.id;
+  return issuerOf(plainTrackingNo(trackingNo))?.id;
 }
 
 export function trackingPage({ carrier, trackingNo }: { carrier: string; trackingNo: string }): string | undefined {

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { inHousehold, type Collection } from '../core/collection';
 import * as field from '../core/fields';
-import { withoutSpaces } from '../core/spacing';
-import { carrierIdFor } from './carriers';
+import { carrierIdFor, plainTrackingNo } from './carriers';
 import { PARCEL_STATUSES, STAGES } from './stages';
 
 export const PARCEL_LIMITS = { trackingNo: 50, events: 200, eventText: 300 } as const;
@@ -12,10 +11,9 @@ const NO_NUMBER = 'Enter the tracking number.';
 export const parcelFields = z.object({
   trackingNo: z
     .string(NO_NUMBER)
-    .overwrite(withoutSpaces)
-    .toUpperCase()
+    .overwrite(plainTrackingNo)
     .min(1, NO_NUMBER)
-    .regex(/^[\w./-]*$/, 'Enter just the number: its letters and digits, and not a link.')
+    .regex(/^(?:[\w./-]*\w)?$/, 'Enter just the number: its letters and digits, and not a link.')
     .max(PARCEL_LIMITS.trackingNo, `A tracking number has up to ${PARCEL_LIMITS.trackingNo} characters.`),
   carrier: field.name('Choose a carrier.').overwrite(carrierIdFor),
   label: field.name('Say what is in the parcel.'),

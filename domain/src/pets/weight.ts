@@ -33,9 +33,9 @@ export function lastWeighedFirst(a: WeightEntry, b: WeightEntry): number {
 
 /** Kilograms, from `4,5`, `4.5 kg` or `1,200 g`. */
 export function typedWeight(typed: string): number {
-  const inGrams = /^(.*[^k])(?:g|grams?)$/i.exec(typed.trim())?.[1]?.replace(/,(?=\d{3}\b)/, '');
-  if (inGrams !== undefined) return Number((typedNumber(inGrams) / 1000).toPrecision(12));
-  return typedNumber(typed.trim().replace(/(?:kg|kilo)s?$/i, ''));
+  const [, amount = '', grams] = /^(.*?)(?:(?:kg|kilo(?:gram)?|(g|gram))s?\.?)?$/i.exec(typed.trim()) ?? [];
+  if (grams === undefined) return typedNumber(amount);
+  return Number((typedNumber(amount.replace(/,(?=\d{3}\b)/, '')) / 1000).toPrecision(12));
 }
 
 /** To a tenth of a gram, without the tails that sums of decimals leave. */

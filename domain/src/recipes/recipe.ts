@@ -8,8 +8,14 @@ export const USUAL_SERVINGS = 4;
 
 const SERVINGS_RANGE = `Enter a whole number from 1 to ${RECIPE_LIMITS.servings}.`;
 
+/** A program may well send two eggs as the number 2. */
+const qty = z.preprocess(
+  (given: string | number | null) => (typeof given === 'number' ? String(given) : given),
+  field.orNull(field.line()),
+);
+
 export const ingredientSchema = z.object(
-  { name: field.name('Say what the ingredient is.'), qty: field.orNull(field.line()).default(null) },
+  { name: field.name('Say what the ingredient is.'), qty: qty.default(null) },
   'An ingredient has a name and a qty.',
 );
 export type Ingredient = z.output<typeof ingredientSchema>;

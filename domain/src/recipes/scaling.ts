@@ -3,8 +3,9 @@ import { MEASURE, METRIC, PACKAGE, unitFor } from '../shopping/units';
 import type { Ingredient, Recipe } from './recipe';
 
 /** An amount or a range, and the word after it. */
-const PART = new RegExp(`(${AMOUNT})(?:( ?[-–—] ?| to | or )(${AMOUNT}))?( ?)([a-z]*)`, 'gi');
-const SPACED_THOUSANDS = new RegExp(`^(\\d{1,2}) (?=\\d{3} ?${METRIC}$)`, 'i');
+const PART = new RegExp(`(${AMOUNT})(?:( ?[-–—] ?| to | or )(${AMOUNT}))?( ?)((?:fl\\.? ?)?[a-z]*)`, 'gi');
+/** "1 500 g" and "1.500 g". No kitchen weighs to a thousandth of a gram. */
+const THOUSANDS = /^([1-9]\d?)[ .](?=\d{3} ?(?:g|grams|ml)$)/i;
 /** "400 g tin" is one tin, and not an amount that can grow. */
 const ONE_SIZED_PACKAGE = new RegExp(`^(?=${AMOUNT} ?${MEASURE}\\b.* ${PACKAGE}$)`, 'i');
 const COUNT_OF_PACKAGES = new RegExp(`^(${AMOUNT})( ?[x×(].* | small | large )(${PACKAGE})$`, 'i');
@@ -29,7 +30,7 @@ export function scaleQuantity(qty: string, factor: number): string {
   if (factor === 1) return qty;
   const terms = plainFractions(qty)
     .replace(/\s+/g, ' ')
-    .replace(SPACED_THOUSANDS, '$1')
+    .replace(THOUSANDS, '$1')
     .replace(ONE_SIZED_PACKAGE, '1 x ')
     .split(/(\+| plus )/);
   return terms
