@@ -71,7 +71,8 @@ test('a child records a booster and a weight, and takes one back', async ({ devi
   const { id: petId } = await family.admin.post('pets', { name: 'Tom', species: 'Cat' });
   await family.admin.post('vaccines', { petId, name: 'Flu', givenOn: '2026-01-04', nextDue: '2027-01-04' });
   const page = await device(family.child);
-  await page.goto(`/pets/${petId}`);
+  // The editor's address gives a child the profile.
+  await page.goto(`/pets/${petId}/edit`);
   await expect(words(page, 'Flu 3 days overdue')).toBeVisible();
   await button(page, 'Record booster for Flu').click();
   await field(page, 'Date given').fill('2027-01-06');
@@ -120,7 +121,7 @@ test('a pasted recipe is found, scaled and shopped for by someone else, until it
   await button(other, 'More servings').click();
   await expect(other.getByRole('main')).toContainText('Flour500 gYeast3 tspSalta pinch');
   await button(other, 'Add ingredients to shopping').click();
-  await checkbox(other, 'Salt').click();
+  await checkbox(other, /^Salt/).click();
   await button(other, 'Add 2 items').click();
   await expect
     .poll(async () => (await family.admin.list<any>('shopping-items')).map(({ name, qty }) => `${qty} ${name}`).sort())

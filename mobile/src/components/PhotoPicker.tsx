@@ -1,8 +1,9 @@
 import type { Pictured } from '@porchlight/domain/photos/photo';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { PhotoOrigin } from '../device/photos/port';
-import { usePhotoId, type PhotoChoice } from '../photos/usePhotos';
+import type { PhotoOrigin, Photos } from '../device/photos/port';
+import type { PhotoChoice } from '../photos/usePhotoEditing';
+import { usePhotoId } from '../photos/usePhotos';
 import { useDevice } from '../state/contexts';
 import type { FieldBinding } from '../state/useForm';
 import { useLook } from '../theme/look';
@@ -18,11 +19,12 @@ const CHIP_WIDTH = 150;
 interface Props extends FieldBinding<PhotoChoice> {
   /** The record being edited, if it exists yet. */
   of: Pictured | undefined;
+  onPick: Photos['pick'];
   /** A `PhotoView` of the choice. */
   children: ReactNode;
 }
 
-export function PhotoPicker({ of, value, onChange, children }: Props): ReactNode {
+export function PhotoPicker({ of, value, onChange, onPick, children }: Props): ReactNode {
   const { photos } = useDevice();
   const { colours, fontScale } = useLook();
   const [isBusy, setBusy] = useState(false);
@@ -33,7 +35,7 @@ export function PhotoPicker({ of, value, onChange, children }: Props): ReactNode
   async function pick(from: PhotoOrigin): Promise<void> {
     setProblem(undefined);
     setBusy(true);
-    const picked = await photos.pick(from).catch((error: unknown) => setProblem(wordsFor(error)));
+    const picked = await onPick(from).catch((error: unknown) => setProblem(wordsFor(error)));
     if (picked) onChange(picked);
     setBusy(false);
   }

@@ -1,7 +1,8 @@
 import type { Pictured } from '@porchlight/domain/photos/photo';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { usePhotoId, usePhotoUri, type PhotoChoice } from '../photos/usePhotos';
+import type { PhotoChoice } from '../photos/usePhotoEditing';
+import { usePhotoId, usePhotoUri } from '../photos/usePhotos';
 
 export interface PhotoViewProps {
   of: Pictured | undefined;

@@ -1,11 +1,9 @@
-import type { Collection } from '@porchlight/domain/core/collection';
 import { entryOf } from '@porchlight/domain/core/lists';
 import { idOfPhoto, type Pictured } from '@porchlight/domain/photos/photo';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Visit } from '../auth/gate';
 import { warn } from '../components/toast';
-import type { PickedPhoto } from '../device/photos/port';
 import { useDevice, useEngine, useVisit } from '../state/contexts';
 import { Album } from './album';
 import { PhotoQueue } from './photoQueue';
@@ -46,25 +44,4 @@ export function usePhotoUri(id: string | undefined): string | undefined {
     return health.subscribe(open);
   }, [album, health, id, uri]);
   return uri;
-}
-
-/** What a form holds: a new photo, null for none, or undefined to leave it as it is. */
-export type PhotoChoice = PickedPhoto | null | undefined;
-
-/** The part of an edit that takes a photo off. A new one joins its record later, once it has been uploaded. */
-export function photoEdit(choice: PhotoChoice): { photoPath?: null } {
-  return choice === null ? { photoPath: null } : {};
-}
-
-/** For after a record is saved. It never throws, so that a second try can't add the record twice. */
-export function useQueuePhoto(collection: Collection): (saved: Pictured | null, choice: PhotoChoice) => Promise<void> {
-  const { queue } = usePhotos();
-  const { newKey } = useDevice();
-  return async (saved, choice) => {
-    if (!saved || choice === undefined) return;
-    const photo = { id: newKey(), householdId: saved.householdId, collection: collection.name, recordId: saved.id };
-    await (choice ? queue.add(photo, choice.bytes) : queue.withdraw(saved.id)).catch(() =>
-      warn(`The ${collection.noun} was saved, but this device has no room for the photo.`),
-    );
-  };
 }

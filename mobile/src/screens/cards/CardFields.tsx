@@ -81,7 +81,7 @@ export function CardFields({ form, known, isOwn, scanButton }: Props): ReactNode
       <StoreField autoFocus={values.store === ''} {...form.bind('store')} />
       <Field
         label="Card number"
-        placeholder="As printed under the barcode"
+        placeholder="Under the barcode"
         autoCapitalize="none"
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"

@@ -2,26 +2,20 @@ import type { LoyaltyCard } from '@porchlight/domain/cards/card';
 import { shapeOf } from '@porchlight/domain/cards/formats';
 import { byStore, storeKey } from '@porchlight/domain/cards/stores';
 import { groupBy } from '@porchlight/domain/core/lists';
-import { use, useMemo, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Inline, layout } from '../../components/layout';
-import { ContentStyleContext } from '../../components/Page';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { TileGrid } from '../../components/TileGrid';
 import { go } from '../../navigation/go';
 import { useHousehold } from '../../state/household';
 import { cardGround, PRINT } from '../../theme/cardColours';
-import { useLook } from '../../theme/look';
 import { radius, shadow, space } from '../../theme/scale';
 import { useIsWide } from '../../theme/useIsWide';
 
-/** At the usual text size. Any narrower, and a store's name would break in the middle of a word. */
-const TWO_COLUMNS_FROM = 300;
-
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -space.md / 2 },
-  cell: { paddingHorizontal: space.md / 2 },
   tile: {
     flexGrow: 1,
     minHeight: 108,
@@ -70,12 +64,6 @@ function CardTile({ card, showsOwner }: { card: LoyaltyCard; showsOwner: boolean
   );
 }
 
-function useColumns(): number {
-  const screen = useWindowDimensions();
-  const textScale = useLook().fontScale * screen.fontScale;
-  return useIsWide() ? 3 : screen.width >= TWO_COLUMNS_FROM * textScale ? 2 : 1;
-}
-
 interface Props {
   cards: readonly LoyaltyCard[];
   header?: ReactElement;
@@ -83,29 +71,20 @@ interface Props {
 }
 
 export function CardGrid({ cards, header, empty }: Props): ReactNode {
-  const columns = useColumns();
   const tiles = useMemo(
     () =>
       [...groupBy([...cards].sort(byStore), ({ store }) => storeKey(store)).values()].flatMap((same) =>
-        same.map((card) => ({ key: card.id, card, showsOwner: same.length > 1 })),
+        same.map((card) => ({ id: card.id, card, showsOwner: same.length > 1 })),
       ),
     [cards],
   );
   return (
-    <FlatList
-      key={columns}
-      data={tiles}
-      numColumns={columns}
-      columnWrapperStyle={columns > 1 && styles.row}
-      renderItem={({ item }) => (
-        <View style={columns > 1 && [styles.cell, { width: `${100 / columns}%` }]}>
-          <CardTile card={item.card} showsOwner={item.showsOwner} />
-        </View>
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      contentContainerStyle={use(ContentStyleContext)}
-      keyboardShouldPersistTaps="handled"
+    <TileGrid
+      items={tiles}
+      renderItem={(tile) => <CardTile {...tile} />}
+      rowsInView={8}
+      header={header}
+      empty={empty}
     />
   );
 }

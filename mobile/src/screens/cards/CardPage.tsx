@@ -12,11 +12,13 @@ import { useDevice } from '../../state/contexts';
 import { useHousehold } from '../../state/household';
 import { useKeepAwake, useScreenHold } from '../../state/useKeepAwake';
 import { cardGround, PRINT } from '../../theme/cardColours';
-import { radius, shadow, space } from '../../theme/scale';
+import { radius, shadow, space, type TypeName } from '../../theme/scale';
 import { BarcodeView } from './BarcodeView';
 
-/** A longer code is a link or a token, which nobody will read out. */
-const LONGEST_IN_LARGE_TYPE = 24;
+/** The largest type that keeps a number on one line. The longest codes are links and tokens, which nobody reads out. */
+function typeFor({ length }: string): TypeName {
+  return length <= 20 ? 'heading' : length <= 28 ? 'strong' : 'small';
+}
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.xl, boxShadow: shadow.lifted, overflow: 'hidden' },
@@ -41,20 +43,13 @@ export function CardAtTheTill({ card }: { card: LoyaltyCard }): ReactNode {
           <Text role="heading" aria-level={1} type="title" colour={PRINT.paper} lines={2}>
             {store}
           </Text>
-          <Text type="small" colour={PRINT.paper}>
+          <Text type="small" colour={PRINT.paper} lines={1}>
             {shared ? `Shared by ${ownerId === me.id ? 'you' : person(ownerId)?.displayName}` : 'Only you can see this'}
           </Text>
         </View>
         <View style={styles.paper}>
           <BarcodeView use="till" format={format} code={code} />
-          <Text
-            selectable
-            isCentred
-            type={code.length > LONGEST_IN_LARGE_TYPE ? 'small' : 'heading'}
-            colour={PRINT.ink}
-            lines={4}
-            style={styles.number}
-          >
+          <Text selectable isCentred type={typeFor(code)} colour={PRINT.ink} lines={4} style={styles.number}>
             {code}
           </Text>
         </View>

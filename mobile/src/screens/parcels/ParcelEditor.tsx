@@ -1,6 +1,6 @@
 import { withoutSpaces } from '@porchlight/domain/core/spacing';
 import { parcelActions } from '@porchlight/domain/parcels/actions';
-import { suggestCarrier } from '@porchlight/domain/parcels/carriers';
+import { plainTrackingNo, suggestCarrier } from '@porchlight/domain/parcels/carriers';
 import { parcels, type Parcel } from '@porchlight/domain/parcels/parcel';
 import { useState, type ReactNode } from 'react';
 import { confirmFirst } from '../../components/ask';
@@ -28,10 +28,9 @@ function ParcelEditor({ parcel }: { parcel?: Parcel }): ReactNode {
     (values, changes) =>
       parcel ? submit(parcelActions.edit, parcel.id, changes) : submit(parcelActions.create, values),
   );
-  const { trackingNo, carrier } = form.values;
-  const twin = useRecords(parcels).find(
-    (other) => other.id !== parcel?.id && other.trackingNo === trackingNo.toUpperCase(),
-  );
+  const { carrier } = form.values;
+  const trackingNo = plainTrackingNo(form.values.trackingNo);
+  const twin = useRecords(parcels).find((other) => other.id !== parcel?.id && other.trackingNo === trackingNo);
 
   async function remove({ id, label }: Parcel): Promise<boolean> {
     const loss = `“${label}” and its timeline will go for everyone.`;

@@ -3,9 +3,12 @@ import { carrierName, trackingPage } from '@porchlight/domain/parcels/carriers';
 import { parcels, type Parcel } from '@porchlight/domain/parcels/parcel';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { Button, RoundButton } from '../../components/Button';
-import { Facts } from '../../components/Facts';
+import { IconButton, RoundButton } from '../../components/Button';
+import { Rows } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { toast, toastProblem } from '../../components/toast';
 import { WithRecord } from '../../components/WithRecord';
 import { go } from '../../navigation/go';
@@ -24,25 +27,41 @@ function ParcelDetails({ parcel }: { parcel: Parcel }): ReactNode {
     <RoundButton icon="create-outline" label="Edit parcel" onPress={() => go('EditParcel', { id })} />
   );
   return (
-    <Page title={label} subtitle={<Facts facts={[carrierName(carrier), trackingNo]} lines={3} />} actions={edit}>
+    <Page title={label} subtitle={carrierName(carrier)} actions={edit}>
       <ParcelProgress parcel={parcel}>
         <StatusButtons parcel={parcel} />
       </ParcelProgress>
-      <ParcelTimeline parcel={parcel} />
-      {link !== undefined && (
-        <Button
-          kind="quiet"
-          icon="open-outline"
-          label="Open carrier’s page"
-          onPress={() => Linking.openURL(link).catch(toastProblem)}
+      <Rows>
+        <Row
+          title={
+            <Text type="small" tone="soft">
+              Tracking number
+            </Text>
+          }
+          detail={
+            <Text selectable type="strong">
+              {trackingNo}
+            </Text>
+          }
+          after={
+            <IconButton
+              icon="copy-outline"
+              tone="accent"
+              label="Copy tracking number"
+              onPress={() => copy(trackingNo).then(() => toast('Tracking number copied'), toastProblem)}
+            />
+          }
         />
-      )}
-      <Button
-        kind="plain"
-        icon="copy-outline"
-        label="Copy tracking number"
-        onPress={() => copy(trackingNo).then(() => toast('Tracking number copied'), toastProblem)}
-      />
+        {link !== undefined && (
+          <Row
+            title="Open carrier’s page"
+            tone="accent"
+            trailing={<Icon name="open-outline" tone="accent" />}
+            onPress={() => Linking.openURL(link).catch(toastProblem)}
+          />
+        )}
+      </Rows>
+      <ParcelTimeline parcel={parcel} />
     </Page>
   );
 }

@@ -10,16 +10,19 @@ import { Field } from '../../components/Field';
 import { Stack } from '../../components/layout';
 import { OverRecordPage } from '../../components/OverRecordPage';
 import { PhotoPicker } from '../../components/PhotoPicker';
-import { photoEdit, useQueuePhoto, type PhotoChoice } from '../../photos/usePhotos';
+import { photoEdit, usePhotoEditing, type PhotoChoice } from '../../photos/usePhotoEditing';
 import { useAct, useSubmit } from '../../state/actions';
+import { useHousehold } from '../../state/household';
 import { useForm } from '../../state/useForm';
+import { PetPage } from './PetPage';
 import { PetPortrait } from './PetPortrait';
+import { PetsPage } from './PetsPage';
 
 const USUAL_SPECIES = ['Dog', 'Cat', 'Rabbit', 'Hamster', 'Guinea pig', 'Bird', 'Fish', 'Tortoise'];
 
 function PetEditor({ pet }: { pet?: Pet }): ReactNode {
   const [submit, act] = [useSubmit(), useAct()];
-  const queuePhoto = useQueuePhoto(pets);
+  const { pickPhoto, queuePhoto } = usePhotoEditing(pets);
   const form = useForm(
     {
       name: pet?.name ?? '',
@@ -46,7 +49,7 @@ function PetEditor({ pet }: { pet?: Pet }): ReactNode {
       form={form}
       exits={[pet && { label: 'Delete pet', run: () => remove(pet) }]}
     >
-      <PhotoPicker of={pet} {...form.bind('photo')}>
+      <PhotoPicker of={pet} onPick={pickPhoto} {...form.bind('photo')}>
         <PetPortrait of={pet} choice={form.values.photo} size={104} />
       </PhotoPicker>
       <Field label="Name" autoCapitalize="words" autoFocus={!pet} {...form.bind('name')} />
@@ -75,10 +78,11 @@ function PetEditor({ pet }: { pet?: Pet }): ReactNode {
 }
 
 export function NewPetPage(): ReactNode {
-  return <PetEditor />;
+  return useHousehold().me.role === 'admin' ? <PetEditor /> : <PetsPage />;
 }
 
 export function EditPetPage({ id }: { id: string }): ReactNode {
+  if (useHousehold().me.role !== 'admin') return <PetPage id={id} />;
   return (
     <OverRecordPage collection={pets} id={id} list="Pets">
       {(pet) => <PetEditor pet={pet} />}

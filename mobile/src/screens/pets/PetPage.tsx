@@ -15,6 +15,7 @@ import { WithRecord } from '../../components/WithRecord';
 import { go } from '../../navigation/go';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { DuePill } from './DuePill';
 import { BoostersDue, VaccineRow, WeightRow } from './historyRows';
 import { PetPortrait } from './PetPortrait';
@@ -45,17 +46,19 @@ const TABS = [
 function Introduction({ pet }: { pet: Pet }): ReactNode {
   const { today } = useDates();
   const [soonest] = useVaccinesOf(pet.id).due;
+  const isCramped = useIsCramped();
+  const Arrangement = isCramped ? Stack : Inline;
   return (
-    <Inline gap="lg">
+    <Arrangement gap={isCramped ? 'sm' : 'lg'}>
       <PetPortrait of={pet} label={`Photo of ${pet.name}`} size={96} />
-      <Stack gap="xs" style={layout.fill}>
+      <Stack gap="xs" style={!isCramped && layout.fill}>
         <Text role="heading" aria-level={1} type="title" lines={3}>
           {pet.name}
         </Text>
         <Facts facts={[pet.species, pet.birthDate && ageInWords(pet.birthDate, today)]} />
         {soonest && <DuePill vaccine={soonest} isNamed />}
       </Stack>
-    </Inline>
+    </Arrangement>
   );
 }
 

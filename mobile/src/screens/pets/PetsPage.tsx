@@ -12,6 +12,7 @@ import { go } from '../../navigation/go';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
 import { useIsLoading, useRecords } from '../../state/records';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { DuePill } from './DuePill';
 import { PetPortrait } from './PetPortrait';
 import { useVaccinesOf } from './usePetHistory';
@@ -22,10 +23,12 @@ const ADD = { label: 'Add pet', onPress: () => go('NewPet') };
 function PetRow({ pet }: { pet: Pet }): ReactNode {
   const { today } = useDates();
   const [soonest] = useVaccinesOf(pet.id).due;
+  const isCramped = useIsCramped();
   const age = pet.birthDate && ageInWords(pet.birthDate, today);
   return (
     <Row
-      leading={<PetPortrait of={pet} size={80} />}
+      leading={<PetPortrait of={pet} size={isCramped ? 48 : 80} />}
+      trailing={isCramped ? null : undefined}
       title={
         <Text type="subheading" lines={2}>
           {pet.name}

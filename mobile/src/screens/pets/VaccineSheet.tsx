@@ -17,6 +17,18 @@ import { PastDateField } from './PastDateField';
 
 const USUAL_MONTHS = [1, 6, 12, 36];
 
+function ReminderNote({ nextDue }: { nextDue: Day | null }): ReactNode {
+  const dates = useDates();
+  if (nextDue !== null && nextDue >= dates.today) {
+    const text = `The adults are reminded at ${dates.clock(VACCINE_REMINDER_TIME)}, a week before and on the day.`;
+    return <Callout kind="quiet" icon="notifications-outline" text={text} />;
+  }
+  const text = nextDue
+    ? 'That day has passed, so there will be no reminder.'
+    : 'Say when it’s next due, and the adults will be reminded.';
+  return <Callout kind="quiet" icon="notifications-off-outline" text={text} />;
+}
+
 interface Props {
   petId: string;
   entry?: Vaccine;
@@ -76,15 +88,7 @@ export function VaccineSheet({ petId, entry, boosts, onClose }: Props): ReactNod
           />
         ))}
       </ChipStrip>
-      <Callout
-        kind="quiet"
-        icon={nextDue ? 'notifications-outline' : 'notifications-off-outline'}
-        text={
-          nextDue
-            ? `The adults are reminded at ${dates.clock(VACCINE_REMINDER_TIME)}, a week before and on the day.`
-            : 'Say when it’s next due, and the adults will be reminded.'
-        }
-      />
+      <ReminderNote nextDue={nextDue} />
     </FormSheet>
   );
 }

@@ -27,7 +27,9 @@ export function BoostersDue({ due, onRecord }: { due: DueVaccine[]; onRecord(vac
             title={
               <Inline wraps style={layout.spread}>
                 <Stack gap="xs" style={styles.words}>
-                  <Text type="strong">{vaccine.name}</Text>
+                  <Text type="strong" lines={3}>
+                    {vaccine.name}
+                  </Text>
                   <DuePill vaccine={vaccine} />
                 </Stack>
                 <Chip

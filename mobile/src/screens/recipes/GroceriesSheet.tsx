@@ -1,21 +1,24 @@
 import { counted, foldedName } from '@porchlight/domain/core/text';
-import { asGrocery, comesFromTheTap } from '@porchlight/domain/recipes/groceries';
+import { comesFromTheTap, groceriesFor } from '@porchlight/domain/recipes/groceries';
 import type { Ingredient } from '@porchlight/domain/recipes/recipe';
 import { shoppingActions } from '@porchlight/domain/shopping/actions';
 import { shoppingItems } from '@porchlight/domain/shopping/item';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button, LinkButton } from '../../components/Button';
 import { Rows } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Inline, layout } from '../../components/layout';
-import { Row } from '../../components/Row';
+import { ChoiceRow } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { Tick } from '../../components/Tick';
 import { toast } from '../../components/toast';
 import { go } from '../../navigation/go';
 import { useAct } from '../../state/actions';
 import { useRecords } from '../../state/records';
 import { IngredientWords } from './IngredientWords';
+
+const TICKED = { name: 'checkmark-circle', tone: 'accent' } as const;
+const UNTICKED = { name: 'ellipse-outline', tone: 'faint' } as const;
 
 interface Props {
   ingredients: readonly Ingredient[];
@@ -27,7 +30,7 @@ export function GroceriesSheet({ ingredients, servings, onClose }: Props): React
   const act = useAct();
   const items = useRecords(shoppingItems);
   const onTheList = useMemo(() => new Set(items.filter(({ bought }) => !bought).map(foldedName)), [items]);
-  const [groceries] = useState(() => ingredients.map(asGrocery));
+  const [groceries] = useState(() => groceriesFor(ingredients));
   const [wanted, setWanted] = useState(() => groceries.filter((grocery) => !comesFromTheTap(grocery)));
 
   async function add(): Promise<void> {
@@ -54,22 +57,23 @@ export function GroceriesSheet({ ingredients, servings, onClose }: Props): React
         />
       </Inline>
       <Rows>
-        {groceries.map((grocery, index) => (
-          <Row
-            key={index}
-            before={
-              <Tick
-                label={grocery.name}
-                value={wanted.includes(grocery)}
-                onChange={(isOn) =>
-                  setWanted(groceries.filter((each) => (each === grocery ? isOn : wanted.includes(each))))
-                }
-              />
-            }
-            title={<IngredientWords {...grocery} />}
-            detail={onTheList.has(foldedName(grocery)) && 'Already on the list'}
-          />
-        ))}
+        {groceries.map((grocery, index) => {
+          const isWanted = wanted.includes(grocery);
+          return (
+            <ChoiceRow
+              key={index}
+              role="checkbox"
+              isChosen={isWanted}
+              leading={<Icon {...(isWanted ? TICKED : UNTICKED)} size={30} />}
+              title={<IngredientWords {...grocery} />}
+              detail={onTheList.has(foldedName(grocery)) && 'Already on the list'}
+              trailing={null}
+              onPress={() =>
+                setWanted(groceries.filter((each) => (each === grocery ? !isWanted : wanted.includes(each))))
+              }
+            />
+          );
+        })}
       </Rows>
     </Sheet>
   );

@@ -13,7 +13,7 @@ import { OverRecordPage } from '../../components/OverRecordPage';
 import { PhotoPicker } from '../../components/PhotoPicker';
 import { warn } from '../../components/toast';
 import { VisibilityPicker } from '../../components/VisibilityPicker';
-import { photoEdit, useQueuePhoto, type PhotoChoice } from '../../photos/usePhotos';
+import { photoEdit, usePhotoEditing, type PhotoChoice } from '../../photos/usePhotoEditing';
 import { useAct, useSubmit } from '../../state/actions';
 import { useHousehold } from '../../state/household';
 import { useForm } from '../../state/useForm';
@@ -26,7 +26,7 @@ const THUMBNAIL = { width: 128, height: 96, borderRadius: radius.lg };
 function RecipeEditor({ recipe }: { recipe?: Recipe }): ReactNode {
   const [submit, act] = [useSubmit(), useAct()];
   const { me } = useHousehold();
-  const queuePhoto = useQueuePhoto(recipes);
+  const { pickPhoto, queuePhoto } = usePhotoEditing(recipes);
   const form = useForm(
     () => ({ ...asTyped(recipe), photo: undefined as PhotoChoice }),
     async ({ photo, ...values }, _changes, initial) => {
@@ -56,7 +56,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }): ReactNode {
       form={form}
       exits={[recipe && { label: 'Delete recipe', run: () => remove(recipe) }]}
     >
-      <PhotoPicker of={recipe} {...form.bind('photo')}>
+      <PhotoPicker of={recipe} onPick={pickPhoto} {...form.bind('photo')}>
         <DishPicture of={recipe} choice={form.values.photo} plateSize={64} style={THUMBNAIL} />
       </PhotoPicker>
       <Field label="Title" placeholder="What’s cooking?" autoFocus={!recipe} {...form.bind('title')} />

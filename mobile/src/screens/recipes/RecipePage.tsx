@@ -1,5 +1,6 @@
 import { mayChange } from '@porchlight/domain/core/action';
 import { mayOpen } from '@porchlight/domain/core/modules';
+import { isSubheading } from '@porchlight/domain/recipes/groceries';
 import { RECIPE_LIMITS, recipes, type Recipe } from '@porchlight/domain/recipes/recipe';
 import { ingredientsFor } from '@porchlight/domain/recipes/scaling';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { Columns, Stack } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
 import { WithRecord } from '../../components/WithRecord';
 import { go } from '../../navigation/go';
 import { usePhotoId } from '../../photos/usePhotos';
@@ -27,6 +29,7 @@ import { Method } from './Method';
 const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 16 / 9, maxHeight: 300, borderRadius: radius.lg },
   ingredient: { paddingVertical: space.sm + 2, paddingHorizontal: space.lg - 2 },
+  subheading: { paddingTop: space.lg, paddingBottom: space.sm, paddingHorizontal: space.lg - 2 },
   cloth: { height: 120, borderRadius: radius.lg },
 });
 
@@ -55,11 +58,17 @@ function ScaledIngredients({ recipe }: { recipe: Recipe }): ReactNode {
             />
           }
         />
-        {scaled.map((ingredient, index) => (
-          <View key={index} accessible style={styles.ingredient}>
-            <IngredientWords {...ingredient} isScaled={ingredient.qty !== recipe.ingredients[index]?.qty} />
-          </View>
-        ))}
+        {scaled.map((ingredient, index) =>
+          isSubheading(ingredient) ? (
+            <Text key={index} role="heading" aria-level={3} type="label" tone="soft" style={styles.subheading}>
+              {ingredient.name.replace(/:$/, '')}
+            </Text>
+          ) : (
+            <View key={index} accessible style={styles.ingredient}>
+              <IngredientWords {...ingredient} isScaled={ingredient.qty !== recipe.ingredients[index]?.qty} />
+            </View>
+          ),
+        )}
       </Rows>
       {mayOpen(me, 'shopping') && (
         <Button icon="cart-outline" label="Add ingredients to shopping" onPress={() => setShopping(true)} />

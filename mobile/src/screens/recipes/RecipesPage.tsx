@@ -1,29 +1,28 @@
 import { listed } from '@porchlight/domain/core/text';
 import { recipes, type Recipe } from '@porchlight/domain/recipes/recipe';
 import { findRecipes, foundBy } from '@porchlight/domain/recipes/searching';
-import { use, useMemo, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyView, NoMatches, Skeleton } from '../../components/EmptyView';
 import { Facts } from '../../components/Facts';
 import { SearchField } from '../../components/Field';
-import { ContentStyleContext, Page } from '../../components/Page';
+import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
+import { TileGrid, useTileColumns } from '../../components/TileGrid';
 import { go } from '../../navigation/go';
 import { useIsLoading, useRecords } from '../../state/records';
 import { useQuery } from '../../state/useQuery';
 import { space } from '../../theme/scale';
-import { useIsWide } from '../../theme/useIsWide';
 import { DishPicture } from './DishPicture';
 import { useRecipeSummary } from './useRecipeSummary';
 
 const ADD = { label: 'Add recipe', onPress: () => go('NewRecipe') };
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -space.md / 2 },
-  cell: { paddingHorizontal: space.md / 2 },
   card: { flexGrow: 1, padding: 0, gap: 0 },
   picture: { width: '100%', aspectRatio: 4 / 3 },
+  banner: { aspectRatio: 5 / 2 },
   words: { padding: space.md, paddingTop: space.sm + 2, gap: 2 },
 });
 
@@ -31,7 +30,7 @@ function RecipeCard({ recipe, query }: { recipe: Recipe; query: string }): React
   const matched = query === '' ? [] : foundBy(recipe, query);
   return (
     <Card style={styles.card} onPress={() => go('Recipe', { id: recipe.id })}>
-      <DishPicture of={recipe} plateSize={80} style={styles.picture} />
+      <DishPicture of={recipe} plateSize={80} style={[styles.picture, useTileColumns() === 1 && styles.banner]} />
       <View style={styles.words}>
         <Text type="strong" lines={3}>
           {recipe.title}
@@ -50,25 +49,13 @@ function RecipeCard({ recipe, query }: { recipe: Recipe; query: string }): React
 function RecipeGrid({ all }: { all: readonly Recipe[] }): ReactNode {
   const [query, search] = useQuery();
   const found = useMemo(() => findRecipes(all, query), [all, query]);
-  const columns = useIsWide() ? 3 : 2;
   return (
-    <FlatList
-      key={columns}
-      data={found}
-      numColumns={columns}
-      renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-          <RecipeCard recipe={item} query={query} />
-        </View>
-      )}
-      ListHeaderComponent={<SearchField label="Search recipes" placeholder="Title or ingredient" {...search} />}
-      ListEmptyComponent={<NoMatches />}
-      columnWrapperStyle={styles.row}
-      contentContainerStyle={use(ContentStyleContext)}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={4}
-      maxToRenderPerBatch={3}
-      windowSize={5}
+    <TileGrid
+      items={found}
+      renderItem={(recipe) => <RecipeCard recipe={recipe} query={query} />}
+      rowsInView={4}
+      header={<SearchField label="Search recipes" placeholder="Title or ingredient" {...search} />}
+      empty={<NoMatches />}
     />
   );
 }

@@ -18,12 +18,14 @@ import { Text } from '../../components/Text';
 import type { FieldBinding } from '../../state/useForm';
 import { themed } from '../../theme/look';
 import { space } from '../../theme/scale';
+import { useIsCramped } from '../../theme/useIsCramped';
 
 type ListBinding<Item> = FieldBinding<ListInHand<Item>>;
 
 const useStyles = themed(({ fontScale }) => ({
   line: { alignItems: 'flex-start' },
-  amount: { width: 104 * fontScale, maxWidth: '40%' },
+  amount: { width: 120 * fontScale, maxWidth: '42%' },
+  nameBelow: { width: '100%', marginTop: space.xs, marginBottom: space.sm },
   growing: { minHeight: 0 },
   remove: { marginHorizontal: -space.sm },
   stepHead: { marginRight: -space.sm, marginTop: -space.xs },
@@ -65,45 +67,61 @@ function LineAdder<Item>({ kind, value, onChange, error, ...field }: AdderProps<
   );
 }
 
-export function IngredientFields(binding: ListBinding<Ingredient>): ReactNode {
+function IngredientLine({
+  value,
+  onChange,
+  error,
+  item,
+  index,
+}: ListBinding<Ingredient> & { item: Ingredient; index: number }): ReactNode {
   const styles = useStyles();
-  const { value, onChange, error } = binding;
+  const isCramped = useIsCramped();
+  const rename = (name: string): void =>
+    onChange(
+      isPastedList(name, item.name)
+        ? withLines(value, INGREDIENT_LIST.read(`${item.qty ?? ''} ${name}`), index)
+        : edited(value, index, { ...item, name }),
+    );
+  const remove = (
+    <IconButton
+      icon="close"
+      label={`Remove ingredient ${index + 1}`}
+      onPress={() => onChange(withLines(value, [], index))}
+      style={styles.remove}
+    />
+  );
+  return (
+    <Inline wraps={isCramped} style={styles.line}>
+      <View style={isCramped ? layout.fill : styles.amount}>
+        <QuickField
+          label={`Amount of ingredient ${index + 1}`}
+          placeholder="Amount"
+          autoCapitalize="none"
+          value={item.qty ?? ''}
+          onEnter={Keyboard.dismiss}
+          onChange={(qty) => onChange(edited(value, index, { ...item, qty }))}
+        />
+      </View>
+      {isCramped && remove}
+      <View style={isCramped ? styles.nameBelow : layout.fill}>
+        <QuickField
+          label={`Ingredient ${index + 1}`}
+          value={item.name}
+          error={error && faultIn(INGREDIENT_LIST, item)}
+          onEnter={Keyboard.dismiss}
+          onChange={rename}
+        />
+      </View>
+      {!isCramped && remove}
+    </Inline>
+  );
+}
+
+export function IngredientFields(binding: ListBinding<Ingredient>): ReactNode {
   return (
     <Stack gap="sm">
-      {value.lines.map(({ key, item }, index) => (
-        <Inline key={key} style={styles.line}>
-          <View style={styles.amount}>
-            <Field
-              hidesLabel
-              label={`Amount of ingredient ${index + 1}`}
-              placeholder="Amount"
-              autoCapitalize="none"
-              value={item.qty ?? ''}
-              onChange={(qty) => onChange(edited(value, index, { ...item, qty }))}
-            />
-          </View>
-          <View style={layout.fill}>
-            <QuickField
-              label={`Ingredient ${index + 1}`}
-              value={item.name}
-              error={error && faultIn(INGREDIENT_LIST, item)}
-              onEnter={Keyboard.dismiss}
-              onChange={(name) =>
-                onChange(
-                  isPastedList(name, item.name)
-                    ? withLines(value, INGREDIENT_LIST.read(`${item.qty ?? ''} ${name}`), index)
-                    : edited(value, index, { ...item, name }),
-                )
-              }
-            />
-          </View>
-          <IconButton
-            icon="close"
-            label={`Remove ingredient ${index + 1}`}
-            onPress={() => onChange(withLines(value, [], index))}
-            style={styles.remove}
-          />
-        </Inline>
+      {binding.value.lines.map(({ key, item }, index) => (
+        <IngredientLine key={key} item={item} index={index} {...binding} />
       ))}
       <LineAdder
         kind={INGREDIENT_LIST}
