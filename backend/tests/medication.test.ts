@@ -148,6 +148,14 @@ describe('a missed dose', () => {
     expect(await history()).toEqual(['07T20:00 missed', '11T20:00 missed']);
   });
 
+  it('is taken back for a time that was moved offline, and logged for the new one', async () => {
+    const { user, path, log, history } = await patient();
+    await checkAt(jan(9, '12:00'));
+    await user.patch(path, { times: ['09:00', '20:00'], at: jan(7, '23:00') });
+    await log(jan(8, '09:00'));
+    expect(await history()).toEqual(['07T20:00 missed', '08T09:00 taken', '08T20:00 missed', '09T09:00 missed']);
+  });
+
   it('is logged after all when its answer is cleared', async () => {
     const { user, log, history } = await patient();
     await log(jan(7, '20:00'));

@@ -43,7 +43,9 @@ export async function addMedication({ priya, nell, on }: SampleFamily): Promise<
   });
   const finished = await addCourse(priya, { name: 'Cetirizine', dose: '10 mg', times: ['21:00'], days: [5, 4] });
   await priya.post(`/me/medications/${finished}/stop`);
-  await priya.post('/me/medications', { name: 'Paracetamol', dose: '2 tablets' });
+  const { id } = await priya.post('/me/medications', { name: 'Paracetamol', dose: '2 tablets' });
+  const at = on(-1, '15:40');
+  await priya.post(`/me/medications/${id}/log`, { scheduledAt: at, at, action: 'taken', asNeeded: true });
   await addCourse(nell, {
     name: 'Brown inhaler',
     dose: '2 puffs',

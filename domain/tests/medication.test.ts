@@ -2,7 +2,7 @@ import { actorInOwnSpace } from '../src/core/modules';
 import { doseLogActions, medicationActions as actions } from '../src/medication/actions';
 import { doseHistory, dosesByDay, dosesWithin, tallyDoses } from '../src/medication/history';
 import { takenAtTime } from '../src/medication/logging';
-import { doseLogs, medications } from '../src/medication/medication';
+import { doseLogs, medications, typedCount } from '../src/medication/medication';
 import { doseReminders } from '../src/medication/reminders';
 import { expectedDoses } from '../src/medication/schedule';
 import { needsRefill, stockLasts } from '../src/medication/stock';
@@ -93,6 +93,18 @@ describe('the stock', () => {
     expect(medication().stock).toBe(10);
   });
 
+  it('is typed with or without a mark for thousands', () => {
+    expect(['1,000', '1.000', ' 1 000 ', '28', '1,5', '0.500', ' '].map(typedCount)).toEqual([
+      1000,
+      1000,
+      1000,
+      28,
+      1.5,
+      0.5,
+      null,
+    ]);
+  });
+
   it('grows by a refill, within its limit', async () => {
     const { home, id } = await patient();
     expect(await home.run(actions.refill, id, { amount: 28 })).toMatchObject({ stock: 38, fullStock: 38 });
@@ -150,6 +162,25 @@ describe('reminders', () => {
     expect(timesOf(reminders(2))).toEqual([jan(7, '21:00'), jan(8, '11:30'), jan(8, '21:00')]);
   });
 
+  it.each([
+    [['09:00'], ['06:00', '10:30'], '09:00', []],
+    [['08:00', '14:00', '20:00'], ['14:00', '21:00'], '08:00', ['14:00', '21:00']],
+  ])('follow the nearest dose when %j becomes %j after the %s was taken', async (before, after, taken, left) => {
+    const { home, id, log, reminders } = await patient({ times: before });
+    await log(jan(7, taken), 'taken');
+    await home.run(actions.edit, id, { times: after });
+    expect(timesOf(reminders(0.5))).toEqual(left.map((time) => jan(7, time)));
+  });
+
+  it('don’t prompt again for a moved dose when a stop is undone', async () => {
+    const { home, id, log, reminders } = await patient({ times: ['08:00'] });
+    await log(jan(7, '08:00'), 'taken');
+    await home.run(actions.edit, id, { times: ['11:00'] });
+    await home.run(actions.stop, id);
+    await home.run(actions.resume, id);
+    expect(timesOf(reminders(2))).toEqual([jan(8, '11:00')]);
+  });
+
   it('don’t prompt again for the morning’s dose after a flight west', async () => {
     const { home, id, log, reminders } = await patient();
     await log(jan(7, '08:00'), 'taken');
@@ -184,6 +215,14 @@ describe('today’s doses', () => {
     expect(today()).toEqual(['23:30 due', '23:30 later']);
   });
 
+  it('ask about last night’s dose in the small hours, and never tonight’s', async () => {
+    const { home, log, asked } = await patient({ times: ['21:00'] });
+    home.now = jan(8, '01:30');
+    expect(asked()).toEqual(['21:00 missed']);
+    await log(jan(7, '21:00'), 'taken');
+    expect(asked()).toEqual([]);
+  });
+
   it('don’t offer the evening’s dose in place of the one just answered', async () => {
     const { home, log, asked } = await patient({}, jan(7, '08:00'));
     expect(asked()).toEqual(['08:00 due']);
@@ -207,7 +246,25 @@ describe('the history', () => {
       ['2027-07-02', ['20 mg', '20 mg']],
     ]);
     const second = dosesWithin(history, { from: '2027-07-02', to: '2027-07-02' }, zone);
-    expect(tallyDoses(second)).toEqual({ taken: 1, skipped: 0, missed: 1, total: 2, percentTaken: 50 });
+    expect(tallyDoses(second)).toEqual({ taken: 1, skipped: 0, missed: 1, asNeeded: 0, total: 2, percentTaken: 50 });
+  });
+
+  it('leaves doses taken as needed out of the share', async () => {
+    const { home, log } = await patient();
+    await log(jan(6, '08:00'), 'taken');
+    await log(jan(6, '20:00'), 'missed');
+    for (const time of ['09:10', '13:10', '17:10']) await log(jan(6, time), 'taken', { asNeeded: true });
+    const tally = tallyDoses(doseHistory(home.all(medications), home.all(doseLogs)));
+    expect(tally).toMatchObject({ taken: 1, asNeeded: 3, total: 2, percentTaken: 50 });
+  });
+
+  it('keeps the dose that was prescribed then when a cleared log is put back', async () => {
+    const { home, id, log } = await patient({ dose: '10 mg' });
+    await log(jan(6, '09:10'), 'taken', { asNeeded: true });
+    const [before] = home.all(doseLogs);
+    await home.run(actions.edit, id, { dose: '20 mg' });
+    await home.run(doseLogActions.delete, before.id);
+    expect(await home.run(doseLogActions.create, before)).toEqual({ ...before, dose: '10 mg' });
   });
 
   it.each([
@@ -228,6 +285,9 @@ describe('the history', () => {
     ['21:00', jan(5, '08:00'), jan(5, '21:00')],
     ['07:15', jan(5, '08:00'), jan(5, '07:15')],
     ['23:50', jan(7, '00:30'), jan(6, '23:50')],
+    ['09:00', jan(7, '20:00'), jan(7, '09:00')],
+    ['10:05', jan(7, '08:00'), null],
+    ['20:00', jan(7, '20:00'), null],
   ])('reads “taken at %s” for the dose of %s as %s', (time, scheduledAt, instant) => {
     expect(takenAtTime(time, scheduledAt, { now: Date.parse(jan(7, '10:00')), zone })).toBe(instant);
   });

@@ -55,7 +55,7 @@ test('Taken leaves 2 of 3 in stock, says Refill and adds to the history, offline
   await expect(row(page, '30 left · about 4 weeks')).toBeVisible();
 
   await member.post('/me/medications', { name: 'Aspirin', stock: 12 });
-  await button(page, 'Log a dose of Aspirin').click();
+  await button(page, 'Log a dose of Aspirin').dblclick({ delay: 20 });
   await expect(row(page, 'Aspirin 11 left')).toBeVisible();
   await row(page, /Aspirin.*taken/).click();
   await button(page, 'Clear this answer').click();

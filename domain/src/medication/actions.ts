@@ -6,14 +6,28 @@ import { invalid, limitReached } from '../core/refusal';
 import { counted } from '../core/text';
 import { mustHaveMedicationOpen } from './access';
 import { doseEntry, logDose, noLaterThan, withStockBack } from './logging';
-import { doseCount, doseLogFields, doseLogs, MEDICATION_LIMITS, medicationFields, medications } from './medication';
-import { logMisses, reopenDose, withdrawMisses } from './missed';
-import { rescheduled, startingNow } from './rescheduling';
+import {
+  doseCount,
+  doseLogFields,
+  doseLogs,
+  MEDICATION_LIMITS,
+  medicationFields,
+  medications,
+  type Medication,
+} from './medication';
+import { reopenDose } from './missed';
+import { endSchedule, rescheduled, startingNow } from './rescheduling';
 import { recounted } from './stock';
 
 const newMedication = medicationFields.partial().extend({ id: field.id.optional(), name: medicationFields.shape.name });
 const topUp = z.object({ amount: doseCount.refine((amount) => amount !== 0, 'Enter how many doses to add.') });
+/** `at` is when the person made the change, which offline may be days before the server hears of it. */
+const timed = z.object({ at: field.instant.optional() });
 const on = new ActionsOn(medications);
+
+function withinLifeOf({ createdAt }: Medication, now: string, at = now): string {
+  return at < createdAt ? createdAt : noLaterThan(now, at);
+}
 
 export const medicationActions = {
   create: on.create(newMedication, async (input, { draft, now, spaceId }) => {
@@ -22,13 +36,17 @@ export const medicationActions = {
       throw limitReached(`You can keep up to ${MEDICATION_LIMITS.medications} medications. Delete one first.`);
     const typed = { dose: null, times: [], timeZone: 'UTC', stock: null, lowStock: 0, ...input };
     const kept = { userId: spaceId, createdAt: now, stoppedAt: null, fullStock: 0, refillNoticeSent: false };
-    return recounted(draft, startingNow({ ...typed, ...kept }, now), null);
+    return recounted(draft, startingNow({ ...typed, ...kept, timesSince: {} }, now), null);
   }),
 
-  edit: on.edit(medicationFields.partial(), async (edited, before, context) => {
+  edit: on.record('edit', medicationFields.partial().extend(timed.shape), async (before, { at, ...sent }, context) => {
     await mustHaveMedicationOpen(context.draft);
+    const edited = { ...before, ...sent };
     const keepsTimes = edited.timeZone === before.timeZone && sameValue(edited.times, before.times);
-    return recounted(context.draft, keepsTimes ? edited : await rescheduled(edited, before, context), before.stock);
+    const after = keepsTimes
+      ? edited
+      : await rescheduled(edited, before, withinLifeOf(before, context.now, at), context);
+    return recounted(context.draft, after, before.stock);
   }),
 
   delete: on.delete((_medication, { draft }) => mustHaveMedicationOpen(draft)),
@@ -46,12 +64,11 @@ export const medicationActions = {
     return recounted(draft, { ...medication, stock }, medication.stock);
   }),
 
-  stop: on.record('stop', z.object({ at: field.instant.optional() }), async (medication, { at }, { draft, now }) => {
-    await mustHaveMedicationOpen(draft);
+  stop: on.record('stop', timed, async (medication, { at }, context) => {
+    await mustHaveMedicationOpen(context.draft);
     if (medication.stoppedAt !== null) return medication;
-    const stoppedAt = at !== undefined && at < medication.createdAt ? medication.createdAt : noLaterThan(now, at);
-    await logMisses(draft, medication, stoppedAt);
-    await withdrawMisses(draft, medication, stoppedAt, now);
+    const stoppedAt = withinLifeOf(medication, context.now, at);
+    await endSchedule(medication, stoppedAt, context);
     return { ...medication, stoppedAt, uncheckedFrom: null };
   }),
 

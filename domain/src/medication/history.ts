@@ -12,8 +12,11 @@ export interface DaySpan {
 }
 
 export interface DoseTally extends Record<DoseAction, number> {
+  /** The scheduled doses, which are all that the three actions and the share count. */
   total: number;
-  /** Null with no doses. It is 100 only if every one was taken, and 0 only if none was. */
+  /** Taken outside the schedule. Counting these would make a week of painkillers hide a week of misses. */
+  asNeeded: number;
+  /** Null with no scheduled doses. It is 100 only if every one was taken, and 0 only if none was. */
   percentTaken: number | null;
 }
 
@@ -62,9 +65,9 @@ export function dosesByDay(history: readonly LoggedDose[], zone: Zone): Map<Day,
 }
 
 export function tallyDoses(doses: readonly LoggedDose[]): DoseTally {
-  const counts = { taken: 0, skipped: 0, missed: 0 };
-  for (const { log } of doses) counts[log.action] += 1;
-  const total = doses.length;
+  const counts = { taken: 0, skipped: 0, missed: 0, asNeeded: 0 };
+  for (const { log } of doses) counts[log.asNeeded && log.action === 'taken' ? 'asNeeded' : log.action] += 1;
+  const total = doses.length - counts.asNeeded;
   const exact = (counts.taken / total) * 100;
   const rounded = exact < 1 ? Math.ceil(exact) : exact > 99 ? Math.floor(exact) : Math.round(exact);
   return { ...counts, total, percentTaken: total === 0 ? null : rounded };

@@ -8,6 +8,7 @@ import {
   doseLogs,
   isAnswered,
   MEDICATION_LIMITS,
+  medicationFields,
   medications,
   type DoseLog,
   type Medication,
@@ -17,6 +18,9 @@ import { noticeIfLow } from './stock';
 export const doseEntry = doseLogFields.partial({ at: true }).extend({
   /** For a notification's buttons, which may be pressed on a device that hasn't heard of an earlier answer. */
   unlessAnswered: z.boolean().optional(),
+  asNeeded: z.boolean().optional(),
+  /** For a new log, where it isn't the medication's present dose. */
+  dose: medicationFields.shape.dose.optional(),
 });
 
 /** The time of a tap, from a device whose clock may run ahead. */
@@ -24,14 +28,20 @@ export function noLaterThan(now: string, at = now): string {
   return at < now ? at : now;
 }
 
-const LATEST_LIKELY = 18 * HOUR;
+const [EARLIEST_LIKELY, LATEST_LIKELY] = [6 * HOUR, 18 * HOUR];
 
-/** When a dose was taken, from only a time of day: 00:30 for a 23:00 dose is the next day's. It is never still to come. */
-export function takenAtTime(time: string, scheduledAt: string, { now, zone }: { now: number; zone: Zone }): string {
+/** When a dose was taken, from only a time of day: 00:30 for a 23:00 dose is the next day's. Null if it is still to come. */
+export function takenAtTime(
+  time: string,
+  scheduledAt: string,
+  { now, zone }: { now: number; zone: Zone },
+): string | null {
   const latest = isoInstant(Math.min(now, Date.parse(scheduledAt) + LATEST_LIKELY));
   const day = dayOf(latest, zone);
   const thatDay = momentOn(day, time, zone);
-  return thatDay <= latest ? thatDay : momentOn(addDays(day, -1), time, zone);
+  const at = thatDay <= latest ? thatDay : momentOn(addDays(day, -1), time, zone);
+  const isFarTooEarly = Date.parse(scheduledAt) - Date.parse(at) > EARLIEST_LIKELY;
+  return isFarTooEarly && dayOf(at, zone) < dayOf(scheduledAt, zone) ? null : at;
 }
 
 export function withStockBack(medication: Medication, log: DoseLog | undefined): Medication {
@@ -45,7 +55,7 @@ export function withStockBack(medication: Medication, log: DoseLog | undefined):
 export async function logDose(
   { draft, now }: RuleContext,
   before: Medication,
-  { scheduledAt, action, at, unlessAnswered }: z.output<typeof doseEntry>,
+  { scheduledAt, action, at, unlessAnswered, asNeeded = false, dose = before.dose }: z.output<typeof doseEntry>,
 ): Promise<{ medication: Medication; log: DoseLog }> {
   const id = doseLogId(before, scheduledAt);
   const earlier = await draft.get(doseLogs, id);
@@ -64,8 +74,9 @@ export async function logDose(
       scheduledAt,
       action,
       at: noLaterThan(now, at),
-      dose: (earlier ?? before).dose,
+      dose: earlier ? earlier.dose : dose,
       tookStock,
+      asNeeded: earlier?.asNeeded ?? asNeeded,
     }),
   };
 }

@@ -3,6 +3,7 @@ import { inOwnSpace, type Collection } from '../core/collection';
 import * as field from '../core/fields';
 import { derivedId } from '../core/ids';
 import { unique } from '../core/lists';
+import { typedNumber } from '../core/numbers';
 import { timeOfDay } from '../time/timeOfDay';
 
 export const MEDICATION_LIMITS = { medications: 200, timesADay: 24, stock: 100_000 } as const;
@@ -11,6 +12,11 @@ export const doseCount = z
   .int('Enter a whole number of doses.')
   .min(0, 'Enter 0 or more.')
   .max(MEDICATION_LIMITS.stock, `Enter ${MEDICATION_LIMITS.stock.toLocaleString('en-GB')} or fewer.`);
+
+/** A count as people type it. Doses are whole, so `1,000` and `1.000` are a thousand. Null if it is left empty. */
+export function typedCount(typed: string): number | null {
+  return typed.trim() === '' ? null : typedNumber(typed.trim().replace(/^([1-9]\d{0,2})[.,](\d{3})$/, '$1$2'));
+}
 
 export const medicationFields = z.object({
   name: field.name('Give the medication a name.'),
@@ -68,6 +74,8 @@ const doseLogSchema = doseLogFields.extend({
   dose: medicationFields.shape.dose,
   /** Whether it took one from the stock, which is all that a correction may give back. */
   tookStock: z.boolean(),
+  /** It was outside the schedule, so it has no part in the share of doses taken. */
+  asNeeded: z.boolean(),
 });
 export type DoseLog = z.output<typeof doseLogSchema>;
 

@@ -12,12 +12,22 @@ export async function logMisses(draft: Draft, medication: Medication, now: strin
     const id = doseLogId(medication, scheduledAt);
     if (await draft.get(doseLogs, id)) continue;
     const at = isoInstant(Date.parse(scheduledAt) + MISSED_AFTER);
-    draft.put(doseLogs, { id, userId, medicationId, scheduledAt, action: 'missed', at, dose, tookStock: false });
+    draft.put(doseLogs, {
+      id,
+      userId,
+      medicationId,
+      scheduledAt,
+      action: 'missed',
+      at,
+      dose,
+      tookStock: false,
+      asNeeded: false,
+    });
   }
   return { ...medication, uncheckedFrom: firstDoseFrom(medication, cutoff + 1) };
 }
 
-/** For a medication stopped offline: takes back what the server logged as missed before it heard. */
+/** For a medication stopped or rescheduled offline: takes back what the server logged as missed before it heard. */
 export async function withdrawMisses(draft: Draft, medication: Medication, since: string, now: string): Promise<void> {
   const [from, to] = [Date.parse(since) - MISSED_AFTER + 1, Date.parse(now) - MISSED_AFTER];
   for (const scheduledAt of expectedDoses(medication, from, to)) {

@@ -1,7 +1,7 @@
 import { groupBy, unique } from '../core/lists';
 import { byName, compareText } from '../core/text';
 import { addDays, dayOf, instantOf, isoInstant } from '../time/moments';
-import type { Zone } from '../time/zones';
+import { HOUR, type Zone } from '../time/zones';
 import { isAnswered, type DoseAction, type DoseLog, type Medication } from './medication';
 import { doseTimesBetween, MISSED_AFTER, type DoseTime } from './schedule';
 
@@ -48,14 +48,17 @@ export function doseAt(
   return log ? loggedDose(medication, log) : time && doseWithoutLog(medication, time, now);
 }
 
-/** The day's doses by the device's clock, in order. Just after midnight, last night's stay for their two hours. */
+/** Without last night's dose in view, someone who is up late would answer tonight's in its place. */
+const STAYS_PAST_MIDNIGHT = 8 * HOUR;
+
+/** The day's doses by the device's clock, in order. In the small hours, last night's are among them. */
 export function dosesToday(
   all: readonly Medication[],
   logs: readonly DoseLog[],
   { now, zone }: { now: number; zone: Zone },
 ): Dose[] {
   const today = dayOf(now, zone);
-  const from = Math.min(instantOf(today, zone), now - MISSED_AFTER + 1);
+  const from = Math.min(instantOf(today, zone), now - STAYS_PAST_MIDNIGHT);
   const to = instantOf(addDays(today, 1), zone) - 1;
   const doses = new Map<string, Dose>();
   for (const medication of all) {

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import type { Printable } from './port';
+import type { PreviewProps } from './port';
 
 // The app fills the window and scrolls inside itself, which on paper would be one clipped page.
 const PAPER_ONLY = `<style>
@@ -13,15 +13,15 @@ const PAPER_ONLY = `<style>
 </style>`;
 
 /** Shows a document. For as long as it does, printing the page, by our button or the browser's, prints that alone. */
-export function PrintPreview({ html }: Printable): ReactNode {
+export function PrintPreview({ shown, whole }: PreviewProps): ReactNode {
   useEffect(() => {
     const copy = document.body.appendChild(Object.assign(document.createElement('div'), { id: 'on-paper' }));
-    const fill = (): void => void (copy.innerHTML = PAPER_ONLY + html);
+    const fill = (): void => void (copy.innerHTML = PAPER_ONLY + whole());
     addEventListener('beforeprint', fill, { once: true });
     return () => {
       removeEventListener('beforeprint', fill);
       copy.remove();
     };
-  }, [html]);
-  return <div dangerouslySetInnerHTML={{ __html: html }} />;
+  }, [whole]);
+  return <div dangerouslySetInnerHTML={{ __html: shown }} />;
 }

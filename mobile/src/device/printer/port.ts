@@ -7,9 +7,16 @@ export interface Printable {
   html: string;
 }
 
+export interface PreviewProps {
+  /** The HTML for the screen, which may be only the start of a long document. */
+  shown: string;
+  /** The HTML for paper. */
+  whole(): string;
+}
+
 export interface Printer {
   /** Makes a PDF: for the share sheet on a phone, and through the print dialog in a browser. */
   exportPdf(printable: Printable): Promise<void>;
-  /** Only a browser has this. It prints what is on show, so this must be rendered when `exportPdf` is called. */
-  Preview?: ComponentType<Printable>;
+  /** Only a browser has this. It prints the document that is on show, so this must be rendered when `exportPdf` is called. */
+  Preview?: ComponentType<PreviewProps>;
 }

@@ -10,8 +10,8 @@ import { Columns, Inline, layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useDates } from '../../state/dates';
 import { useLook } from '../../theme/look';
-import { outcomeOf } from './doseWords';
-import { useLogDose } from './useLogDose';
+import { dayUnlessToday, outcomeOf } from './doseWords';
+import { useTapToLog } from './useLogDose';
 
 export function AnswerButtons({ onAnswer }: { onAnswer(answer: DoseAnswer): unknown }): ReactNode {
   return (
@@ -26,9 +26,10 @@ export function AnswerButtons({ onAnswer }: { onAnswer(answer: DoseAnswer): unkn
 export function DoseCard({ dose, children }: { dose: Dose; children?: ReactNode }): ReactNode {
   const dates = useDates();
   const { hues } = useLook();
-  const logDose = useLogDose();
+  const logDose = useTapToLog();
   const { medication, state } = dose;
   const time = dates.time(dose.scheduledAt);
+  const when = [dayUnlessToday(dose, dates), state === 'later' ? `due ${time}` : time];
   return (
     <View role="group" aria-label={`${medication.name} at ${time}`}>
       <Card>
@@ -38,10 +39,7 @@ export function DoseCard({ dose, children }: { dose: Dose; children?: ReactNode 
             <Text type="strong" lines={3}>
               {medication.name}
             </Text>
-            <Facts
-              lines={5}
-              facts={[medication.dose, state === 'later' ? `due ${time}` : time, outcomeOf(dose, dates)]}
-            />
+            <Facts lines={5} facts={[medication.dose, ...when, outcomeOf(dose, dates)]} />
           </View>
           {children}
         </Inline>

@@ -17,9 +17,11 @@ function DoseDayHeading({ day, doses }: { day: Day; doses: readonly LoggedDose[]
   const { taken, total } = tallyDoses(doses);
   return (
     <Heading title={useDates().day(day)}>
-      <Text type="small" tone="soft">
-        {taken} of {total} taken
-      </Text>
+      {total > 0 && (
+        <Text type="small" tone="soft">
+          {taken} of {total} taken
+        </Text>
+      )}
     </Heading>
   );
 }
@@ -51,7 +53,7 @@ export function DoseHistoryList({ of, children }: { of: readonly Medication[]; c
           </>
         }
         groups={groups}
-        renderItem={(dose) => <DoseRow dose={dose} onOpen={setOpened} />}
+        renderItem={(dose) => <DoseRow dose={dose} isUnderDay onOpen={setOpened} />}
         empty={isLoading ? <Skeleton /> : none}
       />
       {opened && <DoseSheet dose={opened} onClose={() => setOpened(undefined)} />}

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { useDates } from '../../state/dates';
 import type { Tone } from '../../theme/look';
-import { outcomeOf } from './doseWords';
+import { dayUnlessToday, outcomeOf } from './doseWords';
 
 const MARKS: Record<DoseState, { name: IconName; tone: Tone }> = {
   taken: { name: 'checkmark-circle', tone: 'good' },
@@ -16,13 +16,22 @@ const MARKS: Record<DoseState, { name: IconName; tone: Tone }> = {
   unlogged: { name: 'ellipse-outline', tone: 'soft' },
 };
 
-export const DoseRow = memo(function DoseRow({ dose, onOpen }: { dose: Dose; onOpen(dose: Dose): void }): ReactNode {
+interface Props {
+  dose: Dose;
+  /** Its day is in a heading above it. */
+  isUnderDay?: boolean;
+  onOpen(dose: Dose): void;
+}
+
+export const DoseRow = memo(function DoseRow({ dose, isUnderDay, onOpen }: Props): ReactNode {
   const dates = useDates();
+  const day = !isUnderDay && dayUnlessToday(dose, dates);
+  const time = dose.log?.asNeeded ? 'As needed' : dates.time(dose.scheduledAt);
   return (
     <Row
       leading={<Icon size={26} {...MARKS[dose.state]} />}
       title={dose.medication.name}
-      detail={<Facts facts={[dates.time(dose.scheduledAt), outcomeOf(dose, dates)]} />}
+      detail={<Facts facts={[day, time, outcomeOf(dose, dates)]} />}
       onPress={() => onOpen(dose)}
     />
   );

@@ -2,7 +2,7 @@ import { doseLogActions } from '@porchlight/domain/medication/actions';
 import { takenAtTime } from '@porchlight/domain/medication/logging';
 import { isAnswered, type DoseAnswer } from '@porchlight/domain/medication/medication';
 import { MISSED_AFTER } from '@porchlight/domain/medication/schedule';
-import type { Dose } from '@porchlight/domain/medication/today';
+import { doseAt, type Dose } from '@porchlight/domain/medication/today';
 import { isoInstant, timeOf } from '@porchlight/domain/time/moments';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -28,23 +28,33 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
   const act = useAct();
   const logDose = useLogDose();
   const { medication, scheduledAt, log } = dose;
-  const [takenAt, setTakenAt] = useState(likelyTakenAt(dose, dates.now));
+  const [time, setTime] = useState<string>();
+  const likely = likelyTakenAt(dose, dates.now);
+  const takenAt = time === undefined ? likely : takenAtTime(time, scheduledAt, dates);
 
   function answer(action: DoseAnswer): unknown {
+    const at = action === 'taken' ? takenAt : undefined;
+    if (at === null) return;
     onClose();
-    if (log?.action !== action) return logDose(dose, action, action === 'taken' ? takenAt : undefined);
-    return action === 'taken' && act(doseLogActions.edit, log.id, { at: takenAt });
+    if (log?.action !== action) return logDose(dose, action, at);
+    return at !== undefined && act(doseLogActions.edit, log.id, { at });
   }
 
   async function clear(): Promise<void> {
     onClose();
-    if (log && (await act(doseLogActions.delete, log.id)) === null)
+    if (!log) return;
+    // One that is past its two hours goes straight back to missed, and so keeps the dose that was prescribed then.
+    const isOverdue = doseAt(medication, scheduledAt, [], dates.now)?.state === 'missed';
+    const cleared = isOverdue
+      ? act(doseLogActions.edit, log.id, { action: 'missed' })
+      : act(doseLogActions.delete, log.id);
+    if ((await cleared) !== undefined)
       toast('Answer cleared', { label: 'Undo', onPress: () => act(doseLogActions.create, log) });
   }
 
   const buttons = (
     <>
-      <AnswerButtons onAnswer={answer} />
+      {log?.asNeeded ? <Button label="Save" onPress={() => answer('taken')} /> : <AnswerButtons onAnswer={answer} />}
       {isAnswered(log) && <Button kind="danger" label="Clear this answer" onPress={clear} />}
     </>
   );
@@ -52,9 +62,10 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
     <Sheet title={medication.name} onClose={onClose} footer={buttons}>
       <Facts lines={5} facts={[(log ?? medication).dose, dates.dayAndTime(scheduledAt), outcomeOf(dose, dates)]} />
       <TimeField
-        label="If you took it, when?"
-        value={timeOf(takenAt, dates.zone)}
-        onChange={(time) => setTakenAt(takenAtTime(time, scheduledAt, dates))}
+        label={log?.asNeeded ? 'When did you take it?' : 'If you took it, when?'}
+        value={time ?? timeOf(likely, dates.zone)}
+        error={takenAt === null ? 'That time is still to come.' : undefined}
+        onChange={setTime}
       />
     </Sheet>
   );

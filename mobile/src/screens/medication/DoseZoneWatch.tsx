@@ -3,7 +3,7 @@ import { mayOpenMedication } from '@porchlight/domain/medication/access';
 import { medicationActions } from '@porchlight/domain/medication/actions';
 import { medications } from '@porchlight/domain/medication/medication';
 import { isOnOtherClock } from '@porchlight/domain/medication/schedule';
-import { momentOn } from '@porchlight/domain/time/moments';
+import { isoInstant, momentOn } from '@porchlight/domain/time/moments';
 import { zoneNamed } from '@porchlight/domain/time/zones';
 import { useEffect, type ReactNode } from 'react';
 import { QuestionSheet } from '../../components/ask';
@@ -38,8 +38,9 @@ export function DoseZoneWatch(): ReactNode {
   function settle(follows: boolean | undefined): void {
     setSettledIn(here);
     if (!follows) return;
+    const change = { timeZone: here, at: isoInstant(dates.now) };
     for (const { id } of elsewhere)
-      engine.submit(engine.userId, medicationActions.edit, id, { timeZone: here }).catch(toastProblem);
+      engine.submit(engine.userId, medicationActions.edit, id, change).catch(toastProblem);
   }
 
   const [from, to] = [placeOf(example.timeZone), placeOf(here)];

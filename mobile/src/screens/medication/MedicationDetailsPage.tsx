@@ -24,13 +24,13 @@ import { DoseHistoryList } from './DoseHistoryList';
 import { placeOf, timesInWords } from './doseWords';
 import { RefillSheet } from './RefillSheet';
 import { StockLevel } from './StockRow';
-import { useLogDose } from './useLogDose';
+import { useTapToLog } from './useLogDose';
 
 const BUTTON_WIDTH = 150;
 
 function WhileTaking({ medication }: { medication: Medication }): ReactNode {
   const act = useAct();
-  const logDose = useLogDose();
+  const logDose = useTapToLog();
   const dates = useDates();
   const { clock } = useDevice();
   const [isRefilling, setRefilling] = useState(false);

@@ -1,8 +1,8 @@
 import { changedFields } from '@porchlight/domain/core/lists';
-import { typedNumber } from '@porchlight/domain/core/numbers';
 import { medicationActions } from '@porchlight/domain/medication/actions';
-import { medications, type Medication } from '@porchlight/domain/medication/medication';
+import { medications, typedCount, type Medication } from '@porchlight/domain/medication/medication';
 import { isOnOtherClock } from '@porchlight/domain/medication/schedule';
+import { isoInstant } from '@porchlight/domain/time/moments';
 import type { ReactNode } from 'react';
 import { confirmFirst } from '../../components/ask';
 import { LinkButton } from '../../components/Button';
@@ -13,6 +13,7 @@ import { Labelled } from '../../components/Labelled';
 import { Columns } from '../../components/layout';
 import { WithRecord } from '../../components/WithRecord';
 import { useAct, useSubmit } from '../../state/actions';
+import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
 import { useForm } from '../../state/useForm';
 import { DoseTimesField, FIRST_TIME } from './DoseTimesField';
@@ -21,11 +22,7 @@ import { placeOf } from './doseWords';
 type Typed = Record<'name' | 'dose' | 'timeZone' | 'stock' | 'lowStock', string> & { times: string[] };
 
 function withNumbers({ stock, lowStock, ...rest }: Typed): Pick<Medication, keyof Typed> {
-  return {
-    ...rest,
-    stock: stock.trim() === '' ? null : typedNumber(stock),
-    lowStock: lowStock.trim() === '' ? 0 : typedNumber(lowStock),
-  };
+  return { ...rest, stock: typedCount(stock), lowStock: typedCount(lowStock) ?? 0 };
 }
 
 function confirmDeletion({ name, stoppedAt }: Medication): Promise<boolean> {
@@ -36,6 +33,7 @@ function confirmDeletion({ name, stoppedAt }: Medication): Promise<boolean> {
 function MedicationEditor({ medication }: { medication?: Medication }): ReactNode {
   const [submit, act] = [useSubmit(), useAct()];
   const dates = useDates();
+  const { clock } = useDevice();
   const here = dates.region.timeZone;
   const form = useForm<Typed>(
     {
@@ -46,10 +44,11 @@ function MedicationEditor({ medication }: { medication?: Medication }): ReactNod
       stock: String(medication?.stock ?? ''),
       lowStock: String(medication?.lowStock ?? 7),
     },
-    (values, _changes, initial) =>
-      medication
-        ? submit(medicationActions.edit, medication.id, changedFields(withNumbers(initial), withNumbers(values)))
-        : submit(medicationActions.create, withNumbers(values)),
+    (values, _changes, initial) => {
+      if (!medication) return submit(medicationActions.create, withNumbers(values));
+      const changes = changedFields(withNumbers(initial), withNumbers(values));
+      return submit(medicationActions.edit, medication.id, { ...changes, at: isoInstant(clock.now()) });
+    },
   );
   const removal = medication && {
     label: 'Delete medication',

@@ -1,7 +1,6 @@
-import { typedNumber } from '@porchlight/domain/core/numbers';
 import { counted } from '@porchlight/domain/core/text';
 import { medicationActions } from '@porchlight/domain/medication/actions';
-import { doseCount, type Medication } from '@porchlight/domain/medication/medication';
+import { doseCount, typedCount, type Medication } from '@porchlight/domain/medication/medication';
 import { stockLasts } from '@porchlight/domain/medication/stock';
 import type { ReactNode } from 'react';
 import { Field } from '../../components/Field';
@@ -12,9 +11,9 @@ import { useForm } from '../../state/useForm';
 export function RefillSheet({ medication, onClose }: { medication: Medication; onClose(): void }): ReactNode {
   const submit = useSubmit();
   const form = useForm({ amount: '' }, ({ amount }) =>
-    submit(medicationActions.refill, medication.id, { amount: typedNumber(amount) }),
+    submit(medicationActions.refill, medication.id, { amount: typedCount(amount) ?? 0 }),
   );
-  const added = doseCount.safeParse(typedNumber(form.values.amount)).data ?? 0;
+  const added = doseCount.safeParse(typedCount(form.values.amount)).data ?? 0;
   const stock = (medication.stock ?? 0) + added;
   const lasts = stockLasts({ ...medication, stock });
   return (

@@ -27,6 +27,7 @@ const PERIODS: Option<Period>[] = [
   { value: 'all', label: 'All' },
   ...[7, 30, 90].map((days) => ({ value: days, label: `${days} days` })),
 ];
+const PREVIEWED_DOSES = 100;
 const DATE_WIDTH = 150;
 const styles = StyleSheet.create({ preview: { padding: 0 } });
 
@@ -47,9 +48,11 @@ export function ReportPage(): ReactNode {
     const span = chosen === 'all' ? wholeSpan(history, today, zone) : chosen;
     return { personName, span, all, doses: dosesWithin(history, span, zone) };
   }, [period, history, all, personName, dates]);
-  const preview = useMemo(() => Preview && <Preview {...doctorsReport(contents, dates)} />, [Preview, contents, dates]);
+  const preview = useMemo(() => {
+    const report = (mostListed?: number): string => doctorsReport(contents, dates, mostListed).html;
+    return Preview && <Preview shown={report(PREVIEWED_DOSES)} whole={report} />;
+  }, [Preview, contents, dates]);
   const { span, doses } = contents;
-  const tally = tallyDoses(doses);
   const isBackwards = span.to < span.from;
 
   async function makePdf(): Promise<void> {
@@ -59,7 +62,7 @@ export function ReportPage(): ReactNode {
   }
 
   return (
-    <Page title="Export for a doctor" subtitle={`${counted(tally.total, 'dose')} on these dates`}>
+    <Page title="Export for a doctor" subtitle={`${counted(doses.length, 'dose')} on these dates`}>
       <Segments label="Period" options={PERIODS} value={period} onChange={setPeriod} />
       <Columns least={DATE_WIDTH}>
         <DateField label="From" value={span.from} onChange={(from) => setPeriod({ ...span, from })} />
@@ -87,7 +90,7 @@ export function ReportPage(): ReactNode {
             detail={personName}
           />
           <Row title="Your medications" detail="Each with its dose, its times and the share taken" />
-          <Row title="Every dose, with its date and time" detail={tallyInWords(tally)} />
+          <Row title="Every dose, with its date and time" detail={tallyInWords(tallyDoses(doses))} />
         </Rows>
       )}
     </Page>

@@ -11,7 +11,7 @@ import { DoseCard } from './DoseCard';
 import { DoseRow } from './DoseRow';
 import { DoseSheet } from './DoseSheet';
 import { StockRow } from './StockRow';
-import { useLogDose } from './useLogDose';
+import { useTapToLog } from './useLogDose';
 
 function RowsIfAny({ title, children }: { title?: string; children: ReactNode[] }): ReactNode {
   if (!children.some(Boolean)) return null;
@@ -25,7 +25,7 @@ function RowsIfAny({ title, children }: { title?: string; children: ReactNode[] 
 
 export function TodayView({ all, doses }: { all: readonly Medication[]; doses: readonly Dose[] }): ReactNode {
   const dates = useDates();
-  const logDose = useLogDose();
+  const logDose = useTapToLog();
   const [opened, setOpened] = useState<Dose>();
   const asked = dosesToAsk(doses, dates.now);
   const current = all.filter(({ stoppedAt }) => stoppedAt === null);

@@ -1,5 +1,5 @@
-import { groupBy } from '@porchlight/domain/core/lists';
-import { byName, capitalised, counted } from '@porchlight/domain/core/text';
+import { groupBy, unique } from '@porchlight/domain/core/lists';
+import { byName, capitalised, counted, listed } from '@porchlight/domain/core/text';
 import { dosesByDay, tallyDoses, type DaySpan, type LoggedDose } from '@porchlight/domain/medication/history';
 import type { Medication } from '@porchlight/domain/medication/medication';
 import { isOnOtherClock } from '@porchlight/domain/medication/schedule';
@@ -21,7 +21,7 @@ export interface ReportContents {
 export const REPORT_NAME = 'Medication report';
 /** Each column's heading and its share of the width. */
 const MEDICATION_COLUMNS = { Medication: 37, Taken: 14, Skipped: 18, Missed: 16, 'Share taken': 15 };
-const LOG_COLUMNS = { Date: 27, Time: 15, Medication: 35, Action: 23 };
+const LOG_COLUMNS = { Date: 27, Due: 15, Medication: 35, Action: 23 };
 
 function tabulated(columns: Record<string, number>, rows: readonly Content[][]): Markup {
   const headings = Object.entries(columns).map(([name, width]) => markup`<th style="width:${width}%">${name}</th>`);
@@ -45,40 +45,53 @@ function medicationRows({ all, doses, span }: ReportContents, dates: Dates): Con
     .sort(byName)
     .map((medication) => {
       const { id, name, dose, stoppedAt, timeZone } = medication;
-      const { taken, skipped, missed, percentTaken } = tallyDoses(byMedication.get(id) ?? []);
+      const own = byMedication.get(id) ?? [];
+      const { taken, skipped, missed, asNeeded, percentTaken } = tallyDoses(own);
+      const earlier = unique(own.flatMap(({ log }) => (log.dose === dose ? [] : (log.dose ?? []))));
+      const isScheduled = percentTaken !== null;
       const facts = [
         dose,
         timesInWords(medication, dates),
         isOnOtherClock(medication, dates) && `${placeOf(timeZone)} time`,
+        earlier.length > 0 && `earlier ${listed(earlier)}`,
         stoppedAt && `stopped ${datedInFull(stoppedAt, dates)}`,
       ];
       const about = markup`<strong>${name}</strong><br><span class="aside">${facts.filter(Boolean).join(' · ')}</span>`;
-      return [about, taken, skipped, missed, percentTaken === null ? '–' : `${percentTaken}%`];
+      const extra = asNeeded > 0 && markup`<br><span class="aside">+${asNeeded} extra</span>`;
+      return isScheduled
+        ? [about, [taken, extra], skipped, missed, `${percentTaken}%`]
+        : [about, asNeeded, '–', '–', '–'];
     });
 }
 
 function logRows([day, doses]: [Day, LoggedDose[]], dates: Dates): Content[][] {
   const date = datedInFull(day, dates);
-  return doses.map(({ medication, scheduledAt, log: { action, at, dose } }) => {
+  return doses.map(({ medication, scheduledAt, log: { action, at, dose, asNeeded } }) => {
     const otherDay = dayOf(at, dates.zone) !== day && `, ${datedInFull(at, dates)}`;
     const when = action === 'taken' && markup` <span class="aside">${dates.time(at)}${otherDay}</span>`;
     return [
       date,
-      dates.time(scheduledAt),
+      asNeeded ? 'As needed' : dates.time(scheduledAt),
       markup`<bdi>${medication.name}</bdi> <span class="aside">${dose}</span>`,
       markup`<span class="${action === 'missed' && 'notable'}">${capitalised(action)}</span>${when}`,
     ];
   });
 }
 
-export function doctorsReport(contents: ReportContents, dates: Dates): Printable {
-  const { personName, span, doses } = contents;
+function summaryOf(doses: readonly LoggedDose[]): Content {
   const tally = tallyDoses(doses);
-  const summary =
-    tally.total === 0
-      ? 'No doses were logged on these dates.'
-      : markup`<strong>${tally.percentTaken}% of ${counted(tally.total, 'dose')} taken.</strong><br>${tallyInWords(tally)}`;
-  const months = groupBy(dosesByDay(doses, dates.zone), ([day]) => `${dates.monthName(day)} ${day.slice(0, 4)}`);
+  if (doses.length === 0) return 'No doses were logged on these dates.';
+  if (tally.total === 0) return markup`<strong>${counted(tally.asNeeded, 'dose')} taken as needed.</strong>`;
+  const whole = counted(tally.total, tally.asNeeded > 0 ? 'scheduled dose' : 'dose');
+  return markup`<strong>${tally.percentTaken}% of ${whole} taken.</strong><br>${tallyInWords(tally)}`;
+}
+
+/** The summary always covers every dose. A preview lists only the first `mostListed`. */
+export function doctorsReport(contents: ReportContents, dates: Dates, mostListed = Infinity): Printable {
+  const { personName, span, doses } = contents;
+  const shown = doses.slice(0, mostListed);
+  const leftOut = doses.length - shown.length;
+  const months = groupBy(dosesByDay(shown, dates.zone), ([day]) => `${dates.monthName(day)} ${day.slice(0, 4)}`);
   const logs = [...months].map(([month, days]) => {
     const rows = days.flatMap((day) => logRows(day, dates));
     return markup`<section><h3>Doses in ${month}</h3>${tabulated(LOG_COLUMNS, rows)}</section>`;
@@ -93,9 +106,10 @@ export function doctorsReport(contents: ReportContents, dates: Dates): Printable
         ${placeOf(dates.region.timeZone)} time. Missed means that nothing was logged within two hours.
       </p>
       <h3>Summary</h3>
-      <p>${summary}</p>
+      <p>${summaryOf(doses)}</p>
       ${tabulated(MEDICATION_COLUMNS, medicationRows(contents, dates))}
       ${logs}
+      ${leftOut > 0 && markup`<h3>The PDF lists ${counted(leftOut, 'more dose')}</h3>`}
     </article>`;
   return { name: REPORT_NAME, html: source };
 }

@@ -16,6 +16,11 @@ export function placeOf(timeZone: string): string {
   return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 
+/** "Yesterday", for one of last night's among today's doses. */
+export function dayUnlessToday({ scheduledAt }: Dose, dates: Dates): Fact {
+  return dayOf(scheduledAt, dates.zone) !== dates.today && dates.day(scheduledAt);
+}
+
 /** What became of a dose. Nothing, for one that is still to come. */
 export function outcomeOf({ state, scheduledAt, log }: Dose, dates: Dates): Fact {
   if (state === 'missed') return { text: 'missed', tone: 'danger' };
@@ -26,7 +31,10 @@ export function outcomeOf({ state, scheduledAt, log }: Dose, dates: Dates): Fact
   return `taken ${day === dayOf(scheduledAt, dates.zone) ? '' : `${dates.date(day)} `}at ${dates.time(log.at)}`;
 }
 
-/** "26 taken · 1 skipped · 2 missed" */
+/** "26 taken · 1 skipped · 2 missed · 3 as needed" */
 export function tallyInWords(tally: DoseTally): string {
-  return DOSE_ACTIONS.map((action) => `${tally[action].toLocaleString('en-GB')}\u00a0${action}`).join(' · ');
+  const part = (count: number, words: string): string => `${count.toLocaleString('en-GB')}\u00a0${words}`;
+  const scheduled = DOSE_ACTIONS.map((action) => part(tally[action], action));
+  if (tally.asNeeded === 0) return scheduled.join(' · ');
+  return [...(tally.total > 0 ? scheduled : []), part(tally.asNeeded, 'as\u00a0needed')].join(' · ');
 }

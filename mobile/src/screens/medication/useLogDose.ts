@@ -17,7 +17,8 @@ export function useLogDose(): (dose: Answerable, action: DoseAnswer, at?: string
   const { clock } = useDevice();
   return async (dose, action, at = isoInstant(clock.now())) => {
     const { medication, scheduledAt = at, log } = dose;
-    const after = await act(medicationActions.log, medication.id, { scheduledAt, action, at });
+    const asNeeded = dose.scheduledAt === undefined;
+    const after = await act(medicationActions.log, medication.id, { scheduledAt, action, at, asNeeded });
     if (!after) return;
     const undo = (): unknown =>
       log
@@ -26,4 +27,20 @@ export function useLogDose(): (dose: Answerable, action: DoseAnswer, at?: string
     const warning = action === 'taken' && needsRefill(after) ? `. Time to refill.` : '';
     toast(`${capitalised(action)}: ${shorten(medication.name, 40)}${warning}`, { label: 'Undo', onPress: undo });
   };
+}
+
+const DOUBLE_TAP_MS = 350;
+let lastTapAt = -Infinity;
+
+function isSecondTap(now: number): boolean {
+  if (Math.abs(now - lastTapAt) < DOUBLE_TAP_MS) return true;
+  lastTapAt = now;
+  return false;
+}
+
+/** For buttons that log at a touch. An answered card makes way for the next, which a double tap would answer too. */
+export function useTapToLog(): (dose: Answerable, action: DoseAnswer) => unknown {
+  const logDose = useLogDose();
+  const { clock } = useDevice();
+  return (dose, action) => isSecondTap(clock.now()) || logDose(dose, action);
 }

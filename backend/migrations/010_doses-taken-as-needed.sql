@@ -1,0 +1,1 @@
+ALTER TABLE dose_logs ADD COLUMN as_needed boolean NOT NULL DEFAULT false;
