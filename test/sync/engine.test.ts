@@ -224,6 +224,12 @@ describe('the socket', () => {
     expect([phone.engine.health.getState().isSocketDown, await titles()]).toEqual([false, ['Missed']]);
   });
 
+  it('asks again to join a household that refused it while the person was briefly out of it', async () => {
+    phone.socket.emit({ type: 'error', householdId: admin.householdId });
+    await phone.engine.idle();
+    expect(phone.socket.sent).toEqual(Array(2).fill({ type: 'join', householdId: admin.householdId }));
+  });
+
   it('is given up when a ping gets no answer', async () => {
     const stalled = phone.socket;
     await wait(15_000);

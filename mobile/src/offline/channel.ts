@@ -71,6 +71,7 @@ export class Channel {
         this.failures = 0;
         this.schedule(QUIET_MS, () => this.ping());
         const message = readJson(socketMessage, text);
+        if (message?.type === 'error') this.rooms?.delete(message.householdId ?? '');
         if (message && message.type !== 'pong') this.events.onMessage(message);
       },
       onClose: () => {

@@ -88,7 +88,8 @@ export class SyncEngine {
         this.health.setState({ isSocketDown: true });
         for (const { space } of this.spaces.all()) this.markStale(space.id);
       },
-      onMessage: ({ householdId }) => this.markStale(householdId ?? userId),
+      // After a refused join, the person's own space says whether to ask again.
+      onMessage: ({ type, householdId }) => this.markStale(type === 'error' ? userId : (householdId ?? userId)),
     });
   }
 

@@ -12,6 +12,9 @@ import type { World } from './world';
 export class UnluckyDevice {
   engine!: SyncEngine;
   readonly clock = new TestClock();
+  /** How far out its time of day is. Its timers aren't affected. */
+  clockError = 0;
+  readonly now = () => this.clock.now() + this.clockError;
   private readonly disk = new Map<string, string>();
   private life = { writesLeft: Infinity };
 
@@ -37,7 +40,7 @@ export class UnluckyDevice {
     const { deviceWrites = (_key, value) => value } = this.world.stage.sabotage;
     this.engine = new SyncEngine({
       userId: this.user.id,
-      clock: this.clock,
+      clock: { now: this.now, after: this.clock.after },
       claim: SOLE_CLAIM,
       store: {
         ...store,

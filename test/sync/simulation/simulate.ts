@@ -61,7 +61,7 @@ class Story {
     if (roll < 0.72)
       return void ((await this.submit(device, shoppingActions.create, null, COUNTER)) && (this.counted += 1));
     if (roll < 0.82) return device.dieAfter(pick([-1, 0, 1, 2, 3, 4, 5, 6]));
-    if (roll < 0.85) return device.clock.advance(pick([-DAY, -MINUTE, MINUTE]));
+    if (roll < 0.85) return void (device.clockError = pick([-DAY, -MINUTE, MINUTE, DAY]));
     if (roll < 0.87) return stage.server.clock.advance(pick([6, 70]) * MINUTE);
     if (roll < 0.94) return this.changeSomeonesPlace();
     if (this.restore) return this.restore();
@@ -95,7 +95,7 @@ class Story {
     const parentId = collection.parent && (await anyOf(collection.parent.collection))?.id;
     const input = exampleInput(action, {
       word: `Step ${step}`,
-      now: device.clock.now(),
+      now: device.now(),
       people: [pick(Object.values(stage.family)).id],
       record,
       parentId,
