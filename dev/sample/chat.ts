@@ -1,5 +1,10 @@
-import type { Message } from '@porchlight/domain/chat/message';
+import { messages, type Message } from '@porchlight/domain/chat/message';
 import type { Poll } from '@porchlight/domain/chat/poll';
+import { inThreadOrder } from '@porchlight/domain/chat/thread';
+import { isoInstant } from '@porchlight/domain/time/moments';
+import { MINUTE } from '@porchlight/domain/time/zones';
+import { put, type Storage } from '../../backend/src/models/storage';
+import { tableOf } from '../../backend/src/models/tables';
 import type { ApiUser } from '../apiUser';
 import type { SampleFamily } from './family';
 
@@ -27,4 +32,16 @@ export async function addChat({ priya, dan, nell, arlo, on }: SampleFamily): Pro
 
   const last = await say(nell, 'Anywhere with hot chocolate');
   await priya.post('chat-bookmarks/move', { seq: last.seq - 1 });
+}
+
+/** For each message above, in order. */
+const MINUTES_AGO = [1452, 1451, 1419, 1018, 134, 128, 47, 0];
+
+/** Spreads the conversation over two days, before any device has it. The API gives a message no time but the present. */
+export async function backdateChat(storage: Storage, { priya }: SampleFamily): Promise<void> {
+  const thread = inThreadOrder(await priya.list<Message>('messages')).map((message, index) => ({
+    ...message,
+    createdAt: isoInstant(Date.parse(message.createdAt) - (MINUTES_AGO[index] ?? 0) * MINUTE),
+  }));
+  await storage.apply([put(tableOf(messages), thread)]);
 }

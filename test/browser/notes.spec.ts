@@ -62,6 +62,7 @@ test('a checklist is typed, reordered, moved, found and deleted with its group',
   await ada.goto('/notes');
   await button(ada, 'Add group').click();
   await ada.keyboard.type('Trips\n');
+  await heading(ada, 'Trips').waitFor();
   await button(ada, 'Add note').click();
   await field(ada, 'Title').fill('Kit');
   await radio(ada, 'Checklist').click();
@@ -104,4 +105,9 @@ test('a checklist is typed, reordered, moved, found and deleted with its group',
   await button(ada, 'Delete').click();
   await expect(row(ada, 'Holidays')).toBeVisible();
   await expect.poll(() => family.member.list('notes')).toEqual([]);
+
+  await button(ada, 'Add note').click();
+  await ada.keyboard.type('Ferry times\n');
+  await button(ada, 'Done').click();
+  await expect(row(ada, /^Holidays.*Ferry times/)).toBeVisible();
 });

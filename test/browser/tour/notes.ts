@@ -10,7 +10,7 @@ export const NOTES_STOPS: Stop[] = [
   ['notes-reorder', '/notes', 'Trips', /^Camping kit/, 'Reorder'],
   ['notes-options', '/notes', 'Trips', /^Camping kit/, 'Note options'],
   ['notes-search', '/notes', (page) => field(page, 'Search all notes').fill('pepper')],
-  ['notes-new', '/notes', 'School', 'Add note'],
+  ['notes-new', '/notes', 'Add note'],
   ['notes-new-group', '/notes', 'Add group'],
   ['notes-edit-group', '/notes', 'School', 'Edit group'],
 ];

@@ -3,6 +3,7 @@ import { byName } from '@porchlight/domain/core/text';
 import { notesMatching } from '@porchlight/domain/notes/listing';
 import { noteGroups, notes, type Note, type NoteGroup } from '@porchlight/domain/notes/note';
 import { useMemo, useState, type ReactNode } from 'react';
+import { LinkButton } from '../../components/Button';
 import { EmptyView, Skeleton } from '../../components/EmptyView';
 import { Facts } from '../../components/Facts';
 import { GroupedList } from '../../components/GroupedList';
@@ -14,6 +15,7 @@ import { useIsLoading, useRecords } from '../../state/records';
 import { useLook } from '../../theme/look';
 import { GroupSheet } from './GroupSheet';
 import { KeptTextOffers } from './KeptTextOffers';
+import { NewNoteSheet } from './NewNoteSheet';
 import { noteCount } from './noteCount';
 import { SearchableNotes } from './SearchableNotes';
 
@@ -32,21 +34,30 @@ function GroupRow({ group, itsNotes = [] }: { group: NoteGroup; itsNotes: Note[]
 export function GroupsPage(): ReactNode {
   const [groups, all] = [useRecords(noteGroups), useRecords(notes)];
   const isLoading = useIsLoading(noteGroups);
-  const [isAdding, setAdding] = useState(false);
+  const [sheet, setSheet] = useState<'group' | 'note' | null>(null);
+  const close = (): void => setSheet(null);
   const listing = useMemo(() => [{ key: 'groups', items: [...groups].sort(byName) }], [groups]);
   const notesByGroup = useMemo(() => groupBy(notesMatching(all, ''), ({ groupId }) => groupId), [all]);
-  const add = { label: 'Add group', onPress: () => setAdding(true) };
+  const [lastUsedId = groups[0]?.id] = notesByGroup.keys();
+  const add = { label: 'Add note', onPress: () => setSheet('note') };
+  const addGroup = <LinkButton label="Add group" onPress={() => setSheet('group')} />;
   const empty = (
     <EmptyView
       icon="document-text"
       hue="notes"
       title="No notes yet"
-      hint="Start with a group to keep them in."
+      hint="Jot something down, or start a checklist."
       action={add}
     />
   );
   return (
-    <Page title="Notes" subtitle={all.length > 0 && noteCount(all)} add={groups.length > 0 && add} isFixed>
+    <Page
+      title="Notes"
+      subtitle={all.length > 0 && noteCount(all)}
+      actions={addGroup}
+      add={groups.length > 0 && add}
+      isFixed
+    >
       <SearchableNotes label="Search all notes" notes={all}>
         <GroupedList
           header={<KeptTextOffers />}
@@ -55,7 +66,8 @@ export function GroupsPage(): ReactNode {
           empty={isLoading ? <Skeleton /> : empty}
         />
       </SearchableNotes>
-      {isAdding && <GroupSheet onClose={() => setAdding(false)} />}
+      {sheet === 'note' && <NewNoteSheet groupId={lastUsedId} onClose={close} />}
+      {sheet === 'group' && <GroupSheet onClose={close} />}
     </Page>
   );
 }

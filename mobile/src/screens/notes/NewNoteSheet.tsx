@@ -9,14 +9,17 @@ import { useSubmit } from '../../state/actions';
 import { useRecords } from '../../state/records';
 import { useForm } from '../../state/useForm';
 import { PAPERS } from '../../theme/papers';
+import { GroupPicker } from './GroupPicker';
 import { NOTE_TYPES } from './noteTypes';
 import { PaperPicker } from './PaperPicker';
 
-export function NewNoteSheet({ groupId, onClose }: { groupId: string; onClose(): void }): ReactNode {
+/** `groupId` is the group to offer first. A household's first note has none, and is given one. */
+export function NewNoteSheet({ groupId, onClose }: { groupId: string | undefined; onClose(): void }): ReactNode {
   const submit = useSubmit();
   const nextPaper = PAPERS[useRecords(notes).length % PAPERS.length];
-  const form = useForm({ title: '', type: 'text' as Note['type'], colour: nextPaper?.value ?? '' }, async (values) => {
-    const note = await submit(noteActions.create, { ...values, groupId });
+  const blank = { title: '', type: 'text' as Note['type'], colour: nextPaper?.value ?? '', groupId };
+  const form = useForm(blank, async (values) => {
+    const note = await submit(noteActions.create, values);
     // The sheet goes first, or it would take the cursor back from the note.
     onClose();
     if (note) go('Note', { id: note.id });
@@ -26,6 +29,7 @@ export function NewNoteSheet({ groupId, onClose }: { groupId: string; onClose():
       <Field label="Title" autoFocus {...form.bind('title')} />
       <Segments label="Type" options={NOTE_TYPES} {...form.bind('type')} />
       <PaperPicker {...form.bind('colour')} />
+      <GroupPicker {...form.bind('groupId')} />
     </FormSheet>
   );
 }

@@ -1,17 +1,15 @@
-import { byName } from '@porchlight/domain/core/text';
 import { noteActions } from '@porchlight/domain/notes/actions';
-import { noteGroups, type Note } from '@porchlight/domain/notes/note';
+import type { Note } from '@porchlight/domain/notes/note';
 import { use, useState, type ReactNode } from 'react';
 import { confirmFirst } from '../../components/ask';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { ChipPicker } from '../../components/ChipPicker';
 import { BackContext } from '../../components/Page';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { wordsFor } from '../../components/toast';
 import { useAct, useSubmit } from '../../state/actions';
-import { useRecords } from '../../state/records';
+import { GroupPicker } from './GroupPicker';
 import { NOTE_TYPES } from './noteTypes';
 import { PaperPicker } from './PaperPicker';
 import type { NoteTyping } from './typing';
@@ -28,7 +26,6 @@ export function NoteOptionsSheet({
 }): ReactNode {
   const [act, submit] = [useAct(), useSubmit()];
   const onBack = use(BackContext);
-  const groups = [...useRecords(noteGroups)].sort(byName).map(({ id, name }) => ({ value: id, label: name }));
   const [problem, setProblem] = useState<string>();
 
   async function change(changes: Partial<Pick<Note, 'type' | 'colour' | 'groupId'>>): Promise<void> {
@@ -53,12 +50,7 @@ export function NoteOptionsSheet({
       <Segments label="Type" options={NOTE_TYPES} value={note.type} onChange={(type) => change({ type })} />
       <Callout kind="danger" text={problem} />
       <PaperPicker value={note.colour ?? ''} onChange={(colour) => void change({ colour })} />
-      <ChipPicker
-        label="Group"
-        options={groups}
-        value={note.groupId}
-        onChange={(groupId) => void change({ groupId })}
-      />
+      <GroupPicker value={note.groupId} onChange={(groupId) => void change({ groupId })} />
     </Sheet>
   );
 }
