@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typedCode } from '../account/codes';
+import { spacedCode, typedCode } from '../account/codes';
 import { WEEK } from '../time/zones';
 
 export const INVITE_LENGTH = 8;
@@ -13,4 +13,12 @@ export const inviteRequest = z.object({ role: invitedRole.default('member') });
 export const inviteSchema = z.object({ code: z.string(), role: invitedRole, expiresAt: z.string() });
 export type Invite = z.output<typeof inviteSchema>;
 
-export const joinRequest = z.object({ code: typedCode('invite code', INVITE_LENGTH) });
+export function invitationTo(householdName: string, code: string): string {
+  return `Join ${householdName} on Porchlight with the code ${spacedCode(code)}`;
+}
+
+/** A phone copies a message whole, so that is what gets pasted. */
+const withoutInvitation = (typed: unknown): unknown =>
+  typeof typed === 'string' ? typed.split('with the code').at(-1) : typed;
+
+export const joinRequest = z.object({ code: z.preprocess(withoutInvitation, typedCode('invite code', INVITE_LENGTH)) });

@@ -1,5 +1,5 @@
 import { spacedCode } from '@porchlight/domain/account/codes';
-import type { Invite } from '@porchlight/domain/households/invites';
+import { invitationTo, type Invite } from '@porchlight/domain/households/invites';
 import { dayOf } from '@porchlight/domain/time/moments';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -45,12 +45,7 @@ function InviteCode({ invite }: { invite: Invite }): ReactNode {
           label="Copy"
           onPress={() => copy(code).then(() => toast('Code copied'))}
         />
-        {shareText && (
-          <Button
-            label="Share"
-            onPress={() => shareText(`Join ${household.name} on Porchlight with the code ${code}`)}
-          />
-        )}
+        {shareText && <Button label="Share" onPress={() => shareText(invitationTo(household.name, invite.code))} />}
       </Columns>
     </>
   );
