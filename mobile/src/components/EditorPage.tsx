@@ -8,6 +8,7 @@ import { Callout } from './Callout';
 import { EnterContext } from './Field';
 import type { IconName } from './Icon';
 import { BackContext, Page } from './Page';
+import { Revealed } from './Scroller';
 
 /** A button under the form that ends the editing, such as Delete. */
 export interface Exit {
@@ -54,7 +55,11 @@ export function EditorPage({ title, form, saveLabel = 'Save', exits = [], childr
       width="form"
       actions={<Button kind="pill" label={saveLabel} isBusy={form.isSaving} onPress={save} />}
     >
-      <Callout kind="danger" text={form.problem} />
+      {form.problem !== undefined && (
+        <Revealed>
+          <Callout kind="danger" text={form.problem} />
+        </Revealed>
+      )}
       <EnterContext value={save}>{children}</EnterContext>
       {exits.map(
         (exit) =>

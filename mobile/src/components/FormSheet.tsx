@@ -4,6 +4,7 @@ import { DISCARD_QUESTION, QuestionSheet } from './ask';
 import { Button } from './Button';
 import { Callout } from './Callout';
 import { EnterContext } from './Field';
+import { Revealed } from './Scroller';
 import { Sheet, type SheetProps } from './Sheet';
 
 /** A short form in a sheet. It closes once saved, and asks before losing what was typed. */
@@ -29,7 +30,11 @@ export function FormSheet({
       }
     >
       <EnterContext value={save}>{children}</EnterContext>
-      <Callout kind="danger" text={form.problem} />
+      {form.problem !== undefined && (
+        <Revealed>
+          <Callout kind="danger" text={form.problem} />
+        </Revealed>
+      )}
       {/* iOS shows a second sheet only from inside the first. */}
       {isAsking && (
         <QuestionSheet question={DISCARD_QUESTION} onAnswer={(discards) => (discards ? onClose() : setAsking(false))} />

@@ -1,8 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { pageWidth, reach, space } from '../theme/scale';
 import { Button, RoundButton, type ButtonAction } from './Button';
 import { Inline, layout } from './layout';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 /** How to leave the page. It is absent for the pages that the tabs lead to. */
@@ -72,9 +73,7 @@ export function Page({
       {isFixed ? (
         <ContentStyleContext value={content}>{children}</ContentStyleContext>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
-          {children}
-        </ScrollView>
+        <Scroller style={content}>{children}</Scroller>
       )}
       {add && (
         <View style={styles.addLayer}>

@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme/look';
 import { pageWidth, radius, shadow, space } from '../theme/scale';
@@ -7,6 +8,7 @@ import { useIsWide } from '../theme/useIsWide';
 import { RoundButton } from './Button';
 import { EnterContext } from './Field';
 import { Inline, layout } from './layout';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 const useStyles = themed(({ colours }) => ({
@@ -67,6 +69,9 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
     rise.start();
     return () => rise.stop();
   }, [drop]);
+  // The browser's Back, or a notification, can take the page from under it.
+  const page = use(NavigationContext);
+  useEffect(() => page?.addListener('blur', () => onClose()), [page, onClose]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && layout.centred]}>
@@ -80,9 +85,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
         >
           <SheetHead title={title} onClose={onClose} />
           <EnterContext value={undefined}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
+            <Scroller style={styles.body}>{children}</Scroller>
           </EnterContext>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
