@@ -4,6 +4,7 @@ import type { Collection } from '../core/collection';
 import * as field from '../core/fields';
 import { unique } from '../core/lists';
 import { MODULES } from '../core/modules';
+import { shorten } from '../core/text';
 import { ALERT_KINDS } from '../alerts/alert';
 
 const someModules = z.array(z.enum(MODULES)).max(100).overwrite(unique);
@@ -50,6 +51,11 @@ export const profiles: Collection<Profile> = {
   firstSync: 'first',
   isRoot: true,
 };
+
+/** Short enough to leave room for the rest of a heading. */
+export function firstNameOf(displayName: string): string {
+  return shorten(displayName.replace(/\s.*/, ''), 16);
+}
 
 const profileEdit = z.object({ displayName: profileSchema.shape.displayName, prefs: prefsSchema.partial() }).partial();
 

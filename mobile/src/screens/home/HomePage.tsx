@@ -1,4 +1,4 @@
-import { shorten } from '@porchlight/domain/core/text';
+import { firstNameOf } from '@porchlight/domain/account/profile';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -37,7 +37,6 @@ export function HomePage(): ReactNode {
   const { tileOrder, hiddenTiles } = useProfile().prefs;
   const allowed = arrangeTiles(tileOrder, me);
   const shown = allowed.filter(({ module }) => !hiddenTiles.includes(module));
-  const [firstName = ''] = me.displayName.split(' ');
   const switcher = (
     <Tap label={`${household.name}: switch household`} onPress={() => go('Households')} style={styles.switcher}>
       <Text type="label" tone="accent" lines={1}>
@@ -53,7 +52,7 @@ export function HomePage(): ReactNode {
     </>
   );
   return (
-    <Page title={`Hello, ${shorten(firstName, 16)}`} overline={switcher} actions={actions} width="broad">
+    <Page title={`Hello, ${firstNameOf(me.displayName)}`} overline={switcher} actions={actions} width="broad">
       <DeviceWarning />
       <FirstSteps place="above" />
       {shown.length > 0 ? (

@@ -63,13 +63,13 @@ export function HouseholdSettingsPage(): ReactNode {
           <Row
             icon="home-outline"
             title="Name"
-            value={household.name}
+            detail={household.name}
             onPress={isAdmin ? () => setSheet('name') : undefined}
           />
           <Row
             icon="globe-outline"
             title="Time zone"
-            value={cityOf(household.timeZone)}
+            detail={cityOf(household.timeZone)}
             onPress={isAdmin ? () => go('TimeZone') : undefined}
           />
         </Rows>

@@ -1,4 +1,5 @@
 import { MODULES, type ModuleName } from '@porchlight/domain/core/modules';
+import { shorten } from '@porchlight/domain/core/text';
 import type { Member } from '@porchlight/domain/households/household';
 import type { ReactNode } from 'react';
 import { Rows } from '../../components/Card';
@@ -23,7 +24,7 @@ export function ModuleSwitches({ child: { displayName, allowedModules }, onChang
   const { tabs, underMore } = useMenu();
   return (
     <>
-      <Heading title={`What ${displayName} can open`}>
+      <Heading title={`What ${shorten(displayName, 14)} can open`}>
         <Text type="label" tone="soft">
           {allowedModules.length} of {MODULES.length}
         </Text>

@@ -17,6 +17,7 @@ import { useEngine } from '../../state/contexts';
 import { useHousehold } from '../../state/household';
 import { useLook } from '../../theme/look';
 import { space } from '../../theme/scale';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { useIsWide } from '../../theme/useIsWide';
 
 const styles = StyleSheet.create({
@@ -42,10 +43,40 @@ function SectionCard({ section }: { section: Section }): ReactNode {
   );
 }
 
+function SectionRow({ section }: { section: Section }): ReactNode {
+  const { hues } = useLook();
+  return (
+    <Row
+      leading={<IconTile name={section.icon} hue={hues[section.module ?? 'accent']} />}
+      title={section.title}
+      detail={section.useSummary?.()}
+      trailing={<Badge count={section.useBadge?.() ?? 0} />}
+      onPress={() => go(section.pages[0].name)}
+    />
+  );
+}
+
+/** A grid or, where its cards would cut their words short, a list. */
+function Sections({ sections }: { sections: Section[] }): ReactNode {
+  const isWide = useIsWide();
+  return useIsCramped() ? (
+    <Rows>
+      {sections.map((section) => (
+        <SectionRow key={section.title} section={section} />
+      ))}
+    </Rows>
+  ) : (
+    <Grid columns={isWide ? 3 : 2}>
+      {sections.map((section) => (
+        <SectionCard key={section.title} section={section} />
+      ))}
+    </Grid>
+  );
+}
+
 export function MorePage(): ReactNode {
   const { household, members } = useHousehold();
   const { underMore } = useMenu();
-  const isWide = useIsWide();
   const unsent = useStore(
     useEngine().outbox.entries,
     (entries) => entries.filter(({ state }) => state !== 'answered').length,
@@ -56,13 +87,7 @@ export function MorePage(): ReactNode {
       subtitle={household.name}
       actions={<RoundButton icon="settings-outline" label="Settings" onPress={() => go('Settings')} />}
     >
-      {underMore.length > 0 && (
-        <Grid columns={isWide ? 3 : 2}>
-          {underMore.map((section) => (
-            <SectionCard key={section.title} section={section} />
-          ))}
-        </Grid>
-      )}
+      {underMore.length > 0 && <Sections sections={underMore} />}
       <Rows>
         <Row
           leading={<Avatars people={members} most={4} />}

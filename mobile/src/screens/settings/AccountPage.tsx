@@ -99,7 +99,7 @@ export function AccountPage(): ReactNode {
   return (
     <Page title="Account" subtitle={email}>
       <Rows>
-        <Row icon="person-outline" title="Name" value={displayName} onPress={() => setSheet('name')} />
+        <Row icon="person-outline" title="Name" detail={displayName} onPress={() => setSheet('name')} />
         <Row icon="lock-closed-outline" title="Password" onPress={() => setSheet('password')} />
         <Row
           icon="key-outline"
