@@ -85,11 +85,18 @@ test('an administrator revokes an invite, removes one person, hands over to anot
   await button(admin, 'Revoke invite').click();
   await expect(button(admin, 'Revoke')).toHaveCount(2);
 
+  await openMembers(child);
+  await button(child, 'Leave household').click();
   await row(admin, /^Cleo/).click();
   await button(admin, 'Remove from household').click();
   await button(admin, 'Remove').click();
   await expect(words(child, 'no longer in the household')).toBeVisible();
   await expect.poll(() => storedOn(child)).not.toContain(family.admin.id);
+  await expect(sheet(child)).toBeHidden();
+  await row(child, 'Create a household').click();
+  await field(child, 'Household name').fill('Den');
+  await button(child, 'Create').click();
+  await expect(heading(child, 'Hello, Cleo')).toBeVisible();
   await expect(button(admin, 'Make an invite code')).toBeVisible();
 
   await button(admin, 'Leave household').click();

@@ -46,9 +46,14 @@ export function QuestionSheet<Answer>({ question, onAnswer }: Asking<Answer>): R
 
 const useAsking = create<{ asking: Asking<unknown> | null }>(() => ({ asking: null }));
 
+/** Closes any open question, as if the person had backed out. */
+export function withdrawQuestion(): void {
+  useAsking.getState().asking?.onAnswer(undefined);
+}
+
 /** Resolves to the answer, or to undefined if the person backs out. Close any open sheet first. */
 export function ask<Answer>(question: Question<Answer>): Promise<Answer | undefined> {
-  useAsking.getState().asking?.onAnswer(undefined);
+  withdrawQuestion();
   return new Promise((resolve) => {
     const onAnswer = (answer: Answer | undefined): void => {
       useAsking.setState({ asking: null });

@@ -4,12 +4,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { withdrawQuestion } from '../components/ask';
 import { useDevice } from '../state/contexts';
 import { useHousehold } from '../state/household';
 import { useProfile } from '../state/spaceRecords';
 import { useLook } from '../theme/look';
 import { useIsWide } from '../theme/useIsWide';
-import { appNavigation, goToHeldLink, learnPages, TABS, tabOf } from './go';
+import { appNavigation, learnPages, makeHeldMoves, TABS, tabOf } from './go';
 import { linkingFor } from './linking';
 import { arrangeMenu, MenuContext } from './menu';
 import { PageHost } from './PageHost';
@@ -34,7 +35,7 @@ function screensOf(section: Section, coversTabs: boolean): ReactNode {
   return section.pages
     .filter((entry) => Boolean(entry.coversTabs) === coversTabs)
     .map((entry) => (
-      <Pages.Screen key={entry.name} name={entry.name} options={{ title: section.title }}>
+      <Pages.Screen key={entry.name} name={entry.name} options={{ title: entry.title ?? section.title }}>
         {({ route }) => <PageHost section={section} entry={entry} params={route.params} />}
       </Pages.Screen>
     ));
@@ -57,6 +58,12 @@ function SectionTabs(): ReactNode {
   );
 }
 
+/** For when the household goes, or the person does. */
+function clearAway(): void {
+  withdrawQuestion();
+  if (Platform.OS === 'web') document.title = DOCUMENT_TITLE.formatter();
+}
+
 /** Every page of the open household: a tab with a stack for each section, and the editors above them all. */
 export function HouseholdApp(): ReactNode {
   const { scheme, colours } = useLook();
@@ -77,6 +84,7 @@ export function HouseholdApp(): ReactNode {
       Promise.allSettled(SECTIONS.flatMap((section) => section.preloads?.() ?? []).map((part) => part.preload()));
     return clock.after(PRELOAD_AFTER_MS, preloadAll);
   }, [clock]);
+  useEffect(() => clearAway, []);
 
   return (
     <MenuContext value={menu}>
@@ -85,7 +93,8 @@ export function HouseholdApp(): ReactNode {
         linking={LINKING}
         theme={theme}
         documentTitle={DOCUMENT_TITLE}
-        onReady={goToHeldLink}
+        onReady={makeHeldMoves}
+        onStateChange={withdrawQuestion}
       >
         <Pages.Navigator screenOptions={NO_HEADER}>
           <Pages.Screen name={TABS} component={SectionTabs} />

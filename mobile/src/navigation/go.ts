@@ -44,22 +44,38 @@ export function go<Name extends PageName>(name: Name, ...[params]: ParamsArgumen
   else appNavigation.navigate(name as string, params);
 }
 
-/** Home, with nothing behind it: for when another household is opened. */
-export function startAfresh(): void {
-  if (appNavigation.isReady()) appNavigation.resetRoot({ routes: [{ name: TABS }] });
+const heldMoves: (() => void)[] = [];
+
+/** Makes the moves that were asked for while there was no navigator: at a cold start, or at the picker. */
+export function makeHeldMoves(): void {
+  for (const move of heldMoves.splice(0)) move();
 }
 
-/** Still so after `startAfresh` when an editor has stayed open, to ask about its unsaved changes. */
-export function areTabsCovered(): boolean {
-  return appNavigation.isReady() && appNavigation.getRootState()?.routes.at(-1)?.name !== TABS;
+let freshStarts = 0;
+
+/**
+ * Home, with nothing behind it: for when another household is opened. An editor may first ask about its unsaved
+ * changes, so `onArrival` can come later, or never.
+ */
+export function startAfresh(onArrival?: () => void): void {
+  if (!appNavigation.isReady()) {
+    heldMoves.push(startAfresh);
+    return onArrival?.();
+  }
+  const key = `fresh-${(freshStarts += 1)}`;
+  const stopWaiting = appNavigation.addListener('state', noteArrival);
+  function noteArrival(): void {
+    if (appNavigation.getRootState()?.routes[0]?.key !== key) return;
+    stopWaiting();
+    onArrival?.();
+  }
+  appNavigation.resetRoot({ routes: [{ name: TABS, key }] });
+  noteArrival();
 }
 
-let heldLink: Link | undefined;
-
-/** Opens the page that a notification names, in the open household. At a cold start it waits for the navigator. */
+/** Opens the page that a notification names, in the open household. */
 export function goToLink(link: Link): void {
-  heldLink = appNavigation.isReady() ? undefined : link;
-  if (heldLink) return;
+  if (!appNavigation.isReady()) return void heldMoves.push(() => goToLink(link));
   const { page, params } = link;
   const tab = tabsByPage.get(page);
   // A newer server may name a page that this app doesn't have.
@@ -68,8 +84,4 @@ export function goToLink(link: Link): void {
   // On top, since going to an editor that is already open would replace what is being typed there.
   if (current?.name !== page || !sameValue(current.params, params))
     appNavigation.dispatch(StackActions.push(page, params));
-}
-
-export function goToHeldLink(): void {
-  if (heldLink) goToLink(heldLink);
 }

@@ -14,6 +14,8 @@ export type PageEntry = {
     name: Name;
     /** Its address in the browser. Parameters that it doesn't name go in the query. */
     path: string;
+    /** For the browser's tab and history, where its section's title would mislead. */
+    title?: string;
     /** A function, so that the page's code isn't run until it is opened. */
     page(): ComponentType<RouteParams[Name] extends undefined ? object : NonNullable<RouteParams[Name]>>;
     /** Editors do. */

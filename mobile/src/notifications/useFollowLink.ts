@@ -1,6 +1,6 @@
 import type { Link } from '@porchlight/domain/alerts/alert';
 import { warn } from '../components/toast';
-import { areTabsCovered, goToLink, startAfresh } from '../navigation/go';
+import { goToLink, startAfresh } from '../navigation/go';
 import { useEngine } from '../state/contexts';
 import { useChosenHouseholdId } from '../state/household';
 
@@ -13,11 +13,10 @@ export function useFollowLink(): (link: Link) => void {
       link.householdId === null ? (spaces.get(chosenId) ?? spaces.households()[0]) : spaces.get(link.householdId);
     if (!home)
       return warn(link.householdId ? 'You’re no longer in that household.' : 'Join or create a household first.');
-    if (home.space.id !== chosenId) {
-      startAfresh();
-      if (areTabsCovered()) return;
+    if (home.space.id === chosenId) return goToLink(link);
+    startAfresh(() => {
       choose(home.space.id);
-    }
-    goToLink(link);
+      goToLink(link);
+    });
   };
 }

@@ -11,6 +11,7 @@ import { layout, Stack } from '../../components/layout';
 import { Segments, type Option } from '../../components/Segments';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { AndroidBack } from '../../navigation/AndroidBack';
 import { useDevice, useGate } from '../../state/contexts';
 import { useForm } from '../../state/useForm';
 import { reach, space } from '../../theme/scale';
@@ -133,6 +134,7 @@ export function SignInPage({ lapsed }: { lapsed?: Account }): ReactNode {
           </Tap>
         )}
       </Stack>
+      {isRecovering && <AndroidBack onBack={() => changeWay('login')} />}
       {isChoosingServer && <ServerSheet onClose={() => setChoosingServer(false)} />}
     </ScrollView>
   );

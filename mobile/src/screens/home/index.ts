@@ -18,9 +18,15 @@ export const homeSection: Section = {
   icon: 'home',
   pages: [
     { name: 'Home', path: '', page: () => HomePage },
-    { name: 'Notices', path: 'notices', page: () => NoticesPage },
+    { name: 'Notices', path: 'notices', title: 'Notices', page: () => NoticesPage },
     // Above the tabs, so that Back returns to Settings or to Home, whichever led here.
-    { name: 'HomeTiles', path: 'home-tiles', page: () => HomeTilesPage, coversTabs: true },
-    { name: 'AlertSettings', path: 'notifications', page: () => AlertSettingsPage, coversTabs: true },
+    { name: 'HomeTiles', path: 'home-tiles', title: 'Home tiles', page: () => HomeTilesPage, coversTabs: true },
+    {
+      name: 'AlertSettings',
+      path: 'notifications',
+      title: 'Notifications',
+      page: () => AlertSettingsPage,
+      coversTabs: true,
+    },
   ],
 };

@@ -1,3 +1,4 @@
+import { firstNameOf } from '@porchlight/domain/account/profile';
 import { compareText, counted } from '@porchlight/domain/core/text';
 import { memberships } from '@porchlight/domain/households/household';
 import { use, useState, type ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { Icon, IconTile } from '../../components/Icon';
 import { BackContext, Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { AndroidBack } from '../../navigation/AndroidBack';
 import { startAfresh } from '../../navigation/go';
 import { useEngine } from '../../state/contexts';
 import { useDates } from '../../state/dates';
@@ -89,19 +91,22 @@ export function HouseholdsPage(): ReactNode {
 
   function open(id: string): void {
     choose(id);
-    startAfresh();
+    // Someone who has only just signed in goes on to the address that they came for.
+    if (chosenId !== '') startAfresh();
   }
 
   if (showsAccount) {
+    const onBack = (): void => setShowsAccount(false);
     return (
-      <BackContext value={() => setShowsAccount(false)}>
+      <BackContext value={onBack}>
+        <AndroidBack onBack={onBack} />
         <AccountPage />
       </BackContext>
     );
   }
   return (
     <Page
-      title={isNewcomer ? `Welcome, ${displayName}` : 'Your households'}
+      title={isNewcomer ? `Welcome, ${firstNameOf(displayName)}` : 'Your households'}
       subtitle={email}
       width="form"
       actions={
