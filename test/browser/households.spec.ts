@@ -41,6 +41,8 @@ test('a second person joins a new household with its invite code', async ({ devi
   await button(second, 'Home: switch household').click();
   await expect(row(second, 'Home Member · 2 people')).toBeVisible();
   await expect(words(first, /^Bo$/)).toBeVisible();
+  await button(second, 'Back').click();
+  await expect(heading(second, 'Hello, Bo')).toBeVisible();
 });
 
 test('a wrong password shows an error', async ({ device, family }) => {
@@ -76,6 +78,23 @@ test('signing out warns of unsent changes, and clears the device', async ({ devi
   await button(page, 'Sign out anyway').click();
   await expect(field(page, 'Email')).toBeVisible();
   expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain(family.admin.id);
+});
+
+test('signing out in one tab leaves nothing of the person in another', async ({
+  device,
+  family: { admin },
+  server,
+}) => {
+  const page = await device(admin);
+  const tab = await page.context().newPage();
+  await tab.goto('/settings');
+  await expect(tab).toHaveTitle('Settings · Porchlight');
+  await button(tab, 'Sign out').click();
+  await button(sheet(tab), 'Sign out').click();
+  await expect.poll(() => server.backend.storage.find(sessions, { userId: admin.id })).toHaveLength(1);
+  await expect(field(page, 'Email')).toHaveValue('');
+  await expect(page).toHaveTitle('Porchlight');
+  expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain(admin.id);
 });
 
 test('a change made after the session ended is sent once the person signs in again', async ({

@@ -70,12 +70,13 @@ export class Gate {
   /** Clears the device, whether or not the server can be told. */
   async signOut({ account, engine }: Visit): Promise<void> {
     this.endVisit?.();
-    engine.call({ method: 'post', path: '/auth/logout' }).catch(() => undefined);
-    await this.inTurn(async () => {
+    const cleared = this.inTurn(async () => {
       await erase(this.device.store, `${PEOPLE_KEYS}${account.user.id}/`);
       await this.device.secret.write(null);
       this.leave();
     });
+    // Last, or another tab would hear it from the server first, and keep the account as one that had lapsed.
+    await cleared.finally(() => void engine.call({ method: 'post', path: '/auth/logout' }).catch(() => undefined));
   }
 
   close(): void {
