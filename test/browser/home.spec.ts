@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@porchlight/domain/time/zones';
+import { addSampleHousehold } from '../../dev/sample';
 import { button, checkbox, field, goOffline, goOnline, heading, openTab, radio, row, toggle, words } from './controls';
 import { expect, test } from './fixtures';
 
@@ -32,6 +33,27 @@ test('Home starts with first steps, keeps its tiles in the person’s order, and
   await expect.poll(() => sam.list('tasks')).toMatchObject([{ status: 'done' }]);
 });
 
+test('a full Home has all five tiles on the first screen, and a dose can be skipped there', async ({
+  server,
+  device,
+}) => {
+  const { priya } = await addSampleHousehold(server.origin, server.clock.now(), 'Europe/London');
+  const page = await device(priya);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  const dose = page.getByRole('group', { name: 'Folic acid at 12:30' });
+  await expect(dose).toBeInViewport({ ratio: 1 });
+
+  await openTab(page, 'Tasks');
+  await openTab(page, 'Home');
+  await row(dose, 'Folic acid').click();
+  await page.goBack();
+  await expect(button(page, 'Skipped')).toBeHidden();
+  await openTab(page, 'Home');
+  await row(dose, 'Folic acid').click();
+  await button(page, 'Skipped').click();
+  await expect(words(page, 'Skipped: Folic acid')).toBeVisible();
+});
+
 test('a reminder appears at its time, offline and with no Notification API, and opens its record in its household', async ({
   family: { admin },
   device,
@@ -39,7 +61,7 @@ test('a reminder appears at its time, offline and with no Notification API, and 
 }) => {
   const page = await device(admin);
   await page.addInitScript(() => Reflect.deleteProperty(window, 'Notification'));
-  await admin.post('events', { title: 'Dentist', startAt: '2027-01-07T12:00:00Z', reminders: [60] });
+  await admin.post('events', { title: 'Dentist', startAt: '2027-01-07T12:00:00Z', reminders: [60, 30] });
   await admin.found('Cabin', 'Europe/London');
   await admin.post('tasks', { title: 'Order logs', dueAt: '2027-01-07T11:00:00Z', reminderMinutes: 30 });
   await page.goto('/switch');
@@ -58,6 +80,13 @@ test('a reminder appears at its time, offline and with no Notification API, and 
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Title')).toHaveValue('Order logs');
   await expect(field(page, 'Notes')).toHaveValue('Kiln dried');
+
+  await passTime(30 * MINUTE);
+  await row(banners, 'Dentist').click();
+  await button(page, 'Discard').click();
+  await expect(field(page, 'Title')).toHaveValue('Dentist');
+  await button(page, 'Back').click();
+  await expect(button(page, 'Home: switch household')).toBeVisible();
 });
 
 test('an event set to “Just me” reminds nobody else, and a refused permission is explained on Home', async ({

@@ -25,6 +25,7 @@ export const HOME_STOPS: Stop[] = [
   ['home-refused', '/', refuseNotifications],
   ['home-refused-help', '/', refuseNotifications, 'Turn on'],
   ['home-reminders', '/', ringReminders],
+  ['home-dose', '/', /^Folic acid/],
   ['home-notices', '/', /^Notices/],
   ['home-notices-clear', '/notices', 'Clear all'],
   ['home-tiles', '/', 'Arrange tiles'],

@@ -22,6 +22,8 @@ export function HomeTilesPage(): ReactNode {
   const [{ tileOrder, hiddenTiles }, change] = usePrefs();
   const tiles = arrangeTiles(tileOrder, useHousehold().me);
   const modules = tiles.map((tile) => tile.module);
+  // Tiles that are closed to them here keep their order, for their other households.
+  const reorder = (moved: typeof modules): unknown => change({ tileOrder: [...moved, ...tileOrder] });
   return (
     <Page title="Home tiles" subtitle="Show, hide and reorder">
       {tiles.length === 0 ? (
@@ -29,14 +31,7 @@ export function HomeTilesPage(): ReactNode {
       ) : (
         <Rows>
           {tiles.map(({ module, title, icon }, index) => {
-            const arrows = (
-              <MoveButtons
-                name={title}
-                items={modules}
-                index={index}
-                onChange={(moved) => change({ tileOrder: moved })}
-              />
-            );
+            const arrows = <MoveButtons name={title} items={modules} index={index} onChange={reorder} />;
             return (
               <View key={module}>
                 <SwitchRow

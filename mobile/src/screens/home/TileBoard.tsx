@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Columns, Stack } from '../../components/layout';
+import { SharesRowContext } from '../../components/SmallTile';
 import { useLook } from '../../theme/look';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { useIsWide } from '../../theme/useIsWide';
 import type { HomeTile } from './tiles';
 
@@ -19,7 +21,7 @@ function inRows(tiles: readonly HomeTile[]): HomeTile[][] {
 /** One column of tiles or, on a wide screen, two that are dealt to in turn. */
 export function TileBoard({ tiles }: { tiles: readonly HomeTile[] }): ReactNode {
   const { fontScale } = useLook();
-  const rows = inRows(tiles);
+  const rows = useIsCramped() ? tiles.map((tile) => [tile]) : inRows(tiles);
   const columns = useIsWide() && rows.length > 1 ? [0, 1] : [0];
   return (
     <Columns gap="xl">
@@ -28,11 +30,13 @@ export function TileBoard({ tiles }: { tiles: readonly HomeTile[] }): ReactNode 
           {rows
             .filter((_row, index) => index % columns.length === column)
             .map((row) => (
-              <Columns key={row[0]?.module} least={NARROWEST_TILE * fontScale}>
-                {row.map(({ module, Tile }) => (
-                  <Tile key={module} />
-                ))}
-              </Columns>
+              <SharesRowContext key={row[0]?.module} value={row.length > 1}>
+                <Columns least={NARROWEST_TILE * fontScale}>
+                  {row.map(({ module, Tile }) => (
+                    <Tile key={module} />
+                  ))}
+                </Columns>
+              </SharesRowContext>
             ))}
         </Stack>
       ))}
