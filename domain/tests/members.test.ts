@@ -33,6 +33,7 @@ describe('a server’s address', () => {
     [' Home.Example.com/ ', 'https://home.example.com'],
     ['home.example.com:8443', 'https://home.example.com:8443'],
     ['HTTPS://home.example.com/tasks?show=pending', 'https://home.example.com'],
+    ['https://me:secret@home.example.com:443?a=b', 'https://home.example.com'],
     ['http://192.168.1.20:4000', 'http://192.168.1.20:4000'],
   ])('reads %j as %s', (address, origin) => expect(serverChoice.parse({ address }).address).toBe(origin));
 

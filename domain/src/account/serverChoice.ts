@@ -6,6 +6,11 @@ export const serverChoice = z.object({
   address: field
     .line(300)
     .overwrite((typed) => (typed.includes('://') ? typed : `https://${typed}`))
-    .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address like porchlight.example.com.' }))
-    .transform((address) => new URL(address).origin),
+    .pipe(z.url({ protocol: /^https?$/, normalize: true, error: 'Enter an address like porchlight.example.com.' }))
+    .transform((address) =>
+      address
+        .split('/', 3)
+        .join('/')
+        .replace(/\/\/.*@/, '//'),
+    ),
 });
