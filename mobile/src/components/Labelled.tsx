@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { themed } from '../theme/look';
 import { radius, reach, space } from '../theme/scale';
 import { Inline, layout } from './layout';
+import { Revealed } from './Scroller';
 import { Text } from './Text';
 
 /** The box that every kind of field is drawn in. */
@@ -45,9 +46,11 @@ export function Labelled({ label, hint, error, aside, children }: Props): ReactN
       )}
       {children}
       {error ? (
-        <Text role="alert" type="small" tone="danger">
-          {error}
-        </Text>
+        <Revealed>
+          <Text role="alert" type="small" tone="danger">
+            {error}
+          </Text>
+        </Revealed>
       ) : (
         Boolean(hint) && (
           <Text type="small" tone="faint">

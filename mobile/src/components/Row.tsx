@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   hasBefore: { paddingLeft: space.xs },
   hasAfter: { paddingRight: space.xs },
   words: { flexGrow: 1, flexShrink: 1 },
-  value: { textAlign: 'right', flexShrink: 4 },
+  value: { textAlign: 'right', flexShrink: 4, maxWidth: '55%' },
 });
 
 export function Row({

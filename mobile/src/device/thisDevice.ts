@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { getRandomValues } from 'expo-crypto';
 import { Platform, Share } from 'react-native';
 import { v4 } from 'uuid';
 import { connectTo } from '../api/http';
+import { copy } from './clipboard';
 import type { Device } from './device';
 import { chooseFile, eraseSavedFiles, saveFile } from './files';
 import { watchPresence } from './presence';
@@ -34,7 +34,7 @@ export const thisDevice: Device = {
   newKey: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
   watchPresence,
   region,
-  copy: (text) => setStringAsync(text),
+  copy,
   // A browser rejects when the person closes its sheet.
   shareText: canShare ? (message) => Share.share({ message }).catch(() => undefined) : undefined,
   notifier,
