@@ -66,6 +66,29 @@ test('an EAN-13 shown to the camera is saved, and its page shows the same digits
   await expect(heading(page, 'No cards yet')).toBeVisible();
 });
 
+test('a camera that was still starting when its page was left is turned off', async ({ device, family }) => {
+  const page = await device(family.admin, { permissions: ['camera'] });
+  // The first stream only asks for permission. The second, which is the viewfinder's, is held back.
+  const camera = await page.evaluateHandle(() => {
+    const held = { tracks: [] as MediaStreamTrack[], release: () => {} };
+    const start = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wanted) => {
+      const stream = await start(wanted);
+      if (held.tracks.push(...stream.getTracks()) === 2) await new Promise<void>((go) => (held.release = go));
+      return stream;
+    };
+    return held;
+  });
+  const states = () => camera.evaluate(({ tracks }) => tracks.map(({ readyState }) => readyState));
+  await openCards(page);
+  await button(page, 'Add card').click();
+  await expect.poll(states).toEqual(['ended', 'live']);
+  await button(page, 'Back').click();
+  await expect(heading(page, 'No cards yet')).toBeVisible();
+  await camera.evaluate(({ release }) => release());
+  await expect.poll(states).toEqual(['ended', 'ended']);
+});
+
 test('every format, and a very long code, is read back from the dark screen offline', async ({ device, family }) => {
   const cards = [...ONE_OF_EACH_FORMAT, { format: 'code39' as const, code: '633104729958116400271845-LONG' }];
   for (const [index, card] of cards.entries())
