@@ -49,6 +49,7 @@ test('a starred item can be added from the favourites sheet', async ({ device, f
   await button(page, 'Favourites').click();
   await button(sheet(page), 'Add Tea').click();
   await expect(sheet(page)).toContainText('On the list');
+  expect((await button(page, 'Close').boundingBox())?.y).toBeGreaterThan(250);
   await button(page, 'Close').click();
   await expect(words(page, '1 to buy')).toBeVisible();
 });

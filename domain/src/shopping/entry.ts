@@ -14,10 +14,13 @@ const CONVERTED = `(?: ?/ ?${AMOUNT} ?${MEASURE}| \\(${AMOUNT} ?${MEASURE}\\))`;
 const MEASURED = `(?:\\d+ ?[x×] ?)?${RANGE} ?(?:heaped |level )?${MEASURE}\\.?${CONVERTED}?(?: ${PACKAGE})?`;
 /** "2 tins", "1 (400 g) tin" and "a large handful" */
 const PACKAGED = `(?:${RANGE} ?|a )(?:small |large |\\(?${AMOUNT} ?${MEASURE}\\)? )?${PACKAGE}`;
+const QUANTITY = `${MEASURED}|${PACKAGED}|${RANGE}`;
 
 // The space before the name is what keeps "7up" and "2% milk" whole.
 const LEADING = new RegExp(`^(${MEASURED}|${PACKAGED}|${PACKAGE}(?= of )|${RANGE})(?: ?[x×])? (?:of )?(.+)$`, 'i');
 const TRAILING = new RegExp(`^(.+?),? (?:[x×] ?(\\d+)|(${RANGE} ?${MEASURE}))$`, 'i');
+/** "eggs (6)" and "mince - 500 g" */
+const SET_APART = new RegExp(`^(.+?) (?:\\((${QUANTITY})\\)|[-–] (${QUANTITY}))$`, 'i');
 const NAMES_WITH_A_NUMBER = /^(?:0\d|7 up\b|5 spice\b|\d+ in \d|\d+ ?%)/i;
 /** No amount is this long, and the patterns would be slow to find that out. */
 const BARCODE = /\d{8}/;
@@ -27,7 +30,7 @@ function splitQuantity(text: string): TypedItem {
   if (BARCODE.test(text)) return { name: text, qty: null };
   const leading = NAMES_WITH_A_NUMBER.test(text) ? null : LEADING.exec(text);
   if (leading?.[1] && leading[2]) return { name: leading[2], qty: leading[1] };
-  const trailing = TRAILING.exec(text);
+  const trailing = SET_APART.exec(text) ?? TRAILING.exec(text);
   return trailing?.[1] ? { name: trailing[1], qty: trailing[2] ?? trailing[3] ?? null } : { name: text, qty: null };
 }
 

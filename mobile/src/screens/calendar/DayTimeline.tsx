@@ -2,17 +2,12 @@ import type { Occurrence } from '@porchlight/domain/calendar/occurrences';
 import { isoInstant, type Day } from '@porchlight/domain/time/moments';
 import { DAY, HOUR, MINUTE, toWall, type Zone } from '@porchlight/domain/time/zones';
 import { useMemo, type ReactNode } from 'react';
-import { Dimensions, StyleSheet } from 'react-native';
+import { Dimensions } from 'react-native';
 import { Timeline, type TimelineEventProps, type TimelinePackedEventProps } from 'react-native-calendars';
-import { Inline, layout } from '../../components/layout';
-import { Tap } from '../../components/Tap';
-import { Text } from '../../components/Text';
 import { useDates } from '../../state/dates';
 import { useLook } from '../../theme/look';
 import { radius, reach, space, TYPE_SCALE } from '../../theme/scale';
-import { EventMarks } from './EventMarks';
-import { spanInWords } from './eventWords';
-import { openOccurrence } from './useOccurrences';
+import { TimedEvent } from './TimedEvent';
 
 // The library reads the window's width once, as it loads, and gives its columns that less the left inset. So the inset
 // is what sizes them, and the theme shifts the whole back into place.
@@ -21,21 +16,14 @@ const SHORTEST_BLOCK = 27 * MINUTE;
 const MORNING = 8;
 /** The library's 100 points an hour, and then room to scroll the last hour clear of the add button. */
 const FULL_HEIGHT = 24 * 100 + reach.large + space.xl;
-/** A generous guess at a letter's width, in font sizes. */
-const LETTER_WIDTH = 0.6;
 
-type Block = TimelineEventProps & { occurrence: Occurrence };
+type Block = TimelineEventProps & { occurrence: Occurrence; isCarriedOver: boolean };
 
 interface Props {
   columns: { day: Day; timed: Occurrence[] }[];
   width: number;
   gutter: number;
 }
-
-const styles = StyleSheet.create({
-  block: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 6, paddingVertical: space.xs, borderLeftWidth: 3 },
-  narrow: { paddingLeft: 3, paddingRight: 0 },
-});
 
 /**
  * The library places a block by the hours since midnight, which is out by one on the day that the clocks change.
@@ -51,49 +39,14 @@ function blockOf(occurrence: Occurrence, day: Day, shownAs: Day, zone: Zone): Bl
   const start = Math.min(Math.max(0, sinceMidnight(occurrence.startsAt)), DAY - SHORTEST_BLOCK);
   const end = Math.min(Math.max(start + SHORTEST_BLOCK, sinceMidnight(occurrence.endsAt)), DAY - 1000);
   const written = (time: number): string => `${shownAs} ${isoInstant(time).slice(11, 19)}`;
-  return { occurrence, title: occurrence.event.title, start: written(start), end: written(end), color: 'transparent' };
-}
-
-function BlockView({ occurrence, height, width }: Block & TimelinePackedEventProps): ReactNode {
-  const { event } = occurrence;
-  const dates = useDates();
-  const { hueOf, type } = useLook();
-  const { strong, tint } = hueOf(event.colour);
-  const [, times] = spanInWords(occurrence, dates);
-  const isNarrow = width < 140;
-  const size = isNarrow ? 'tag' : 'label';
-  const lines = Math.floor((height - space.sm) / type[size].lineHeight);
-  const titleLines = Math.max(1, lines - (event.location === null ? 1 : 2));
-  const fits = (text: string): boolean => text.length * type[size].fontSize * LETTER_WIDTH <= width - space.sm;
-  // A word too long for the block would be split over two lines, so then each has a line of its own and is cut short.
-  const words = event.title.split(' ');
-  const wraps = !isNarrow || words.every(fits);
-  return (
-    <Tap
-      label={`${event.title}, ${times}`}
-      onPress={() => openOccurrence(occurrence)}
-      style={[styles.block, isNarrow && styles.narrow, { backgroundColor: tint, borderColor: strong }]}
-    >
-      {(wraps ? [event.title] : words.slice(0, titleLines)).map((part, index) => (
-        <Inline key={index} gap="xs">
-          <Text type={size} colour={strong} lines={wraps ? titleLines : 1} style={layout.fill}>
-            {part}
-          </Text>
-          {!isNarrow && <EventMarks event={event} size={15} colour={strong} />}
-        </Inline>
-      ))}
-      {lines > 1 && (
-        <Text type="fine" colour={strong} lines={1}>
-          {fits(times) ? times : dates.time(occurrence.start)}
-        </Text>
-      )}
-      {lines > 2 && event.location !== null && (
-        <Text type="fine" colour={strong} lines={1}>
-          {event.location}
-        </Text>
-      )}
-    </Tap>
-  );
+  return {
+    occurrence,
+    isCarriedOver: sinceMidnight(occurrence.startsAt) < 0,
+    title: occurrence.event.title,
+    start: written(start),
+    end: written(end),
+    color: 'transparent',
+  };
 }
 
 export function DayTimeline({ columns, width, gutter }: Props): ReactNode {
@@ -108,7 +61,7 @@ export function DayTimeline({ columns, width, gutter }: Props): ReactNode {
 
   const isToday = columns.length === 1 && columns[0]?.day === today;
   const hours = blocks
-    .filter(({ occurrence }) => !isToday || occurrence.endsAt > now)
+    .filter(({ occurrence, isCarriedOver }) => !isCarriedOver && (!isToday || occurrence.endsAt > now))
     .map(({ start }) => Number(start.slice(11, 13)));
   const usualHour = isToday ? Math.floor((toWall(now, zone) % DAY) / HOUR) : MORNING;
   const inset = WIDTH_AT_LOAD - (width - gutter);
@@ -137,7 +90,7 @@ export function DayTimeline({ columns, width, gutter }: Props): ReactNode {
       date={shownDays}
       numberOfDays={columns.length}
       events={blocks}
-      renderEvent={(block) => <BlockView {...(block as Block & TimelinePackedEventProps)} />}
+      renderEvent={(block) => <TimedEvent {...(block as Block & TimelinePackedEventProps)} />}
       format24h={region.uses24Hours}
       initialTime={{ hour: hours.length > 0 ? Math.min(...hours) : usualHour, minutes: 30 }}
       showNowIndicator

@@ -24,7 +24,7 @@ const SNAP_POINTS = ['60%', '90%'];
 
 const useStyles = themed(({ colours }) => ({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: colours.scrim },
-  column: { flex: 1, width: '100%', maxWidth: pageWidth.form, pointerEvents: 'box-none' },
+  column: { flex: 1, width: '100%', maxWidth: pageWidth.form, pointerEvents: 'box-none', outlineWidth: 0 },
   panel: { backgroundColor: colours.card, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   handle: {
     alignSelf: 'center',
@@ -78,7 +78,8 @@ export function FavouritesSheet({ onClose }: { onClose(): void }): ReactNode {
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Favourites" onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <Backdrop onClose={onClose} />
-        <View style={styles.column}>
+        {/* It takes the first focus, or a browser would scroll the page to a button that is still sliding in. */}
+        <View tabIndex={-1} style={styles.column}>
           <BottomSheet
             snapPoints={SNAP_POINTS}
             enableDynamicSizing={false}
