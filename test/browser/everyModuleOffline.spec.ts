@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MODULES, type ModuleName } from '@porchlight/domain/core/modules';
-import { addItem, button, field, goOffline, goOnline, openTab, radio, row, sheet, words } from './controls';
+import { addItem, button, field, goOffline, goOnline, heading, openTab, radio, row, sheet, words } from './controls';
 import { expect, test } from './fixtures';
 
 /** How a person works a module. Each step starts and ends on the page that `open` leads to. */
@@ -109,6 +109,7 @@ const notes: Handling = {
   async create(page, name) {
     await press(page, 'Add group');
     await field(page, 'Name').pressSequentially(`${name}\n`);
+    await heading(page, name).waitFor();
     await press(page, 'Add note');
     await save(page, { Title: 'Wi-Fi' }, 'Start writing');
     await save(page, { Note: `${name} words` }, 'Done');
