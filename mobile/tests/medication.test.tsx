@@ -40,6 +40,7 @@ it('exports every log, and says so when the PDF can’t be made', async () => {
   expect(await screen.findByText(/PDF couldn’t be made/)).toBeTruthy();
   await press('Share PDF');
   expect(standIn.exported[0]!.html.match(/>(Taken|Skipped|Missed)<\/span>/g)).toHaveLength(sample['dose-logs'].length);
+  expect(standIn.exported[0]!.html).toContain('89% of 18 scheduled doses taken.');
 });
 
 it('logs the answer on a reminder that it booked, and changes nothing for a second one', async () => {

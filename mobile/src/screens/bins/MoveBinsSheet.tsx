@@ -57,6 +57,8 @@ export function MoveBinsSheet({ binDay, onClose }: { binDay: BinDay; onClose(): 
     if (toggled.includes(true)) setTicked(toggled);
   }
 
+  const what = pickups.length > 1 ? '' : ` of ${binNames(pickups)}`;
+  const lead = isCancelled ? `This collection${what} is cancelled.` : `Change this one collection${what}.`;
   const others = (
     <>
       {(isCancelled || chosen.some(({ usualDay }) => usualDay !== day)) && (
@@ -83,7 +85,7 @@ export function MoveBinsSheet({ binDay, onClose }: { binDay: BinDay; onClose(): 
       footer={others}
       onClose={onClose}
     >
-      <Text tone="soft">Change this one collection of {binNames(chosen)}. Later dates and turns stay as they are.</Text>
+      <Text tone="soft">{lead} Later dates and turns stay as they are.</Text>
       {pickups.length > 1 && (
         <Labelled label="Which bins">
           <Inline wraps role="group" aria-label="Which bins">

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatars } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
-import { layout, Stack } from '../../components/layout';
+import { Inline, layout, Stack } from '../../components/layout';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { useAct } from '../../state/actions';
@@ -21,7 +21,17 @@ const useStyles = themed(({ colours }) => ({
   marked: { borderColor: colours.accent },
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: colours.accentTint },
   beaten: { backgroundColor: colours.inset },
-  words: { ...layout.inline, gap: 6, minHeight: reach.least, paddingHorizontal: 10, paddingVertical: space.xs },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  words: {
+    ...layout.inline,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+    minHeight: reach.least,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+  },
 }));
 
 function outcomeInWords({ leaders }: Tally): string {
@@ -63,15 +73,17 @@ function Choice({ poll, option, result: { total, leaders }, isClosed }: ChoicePr
       />
       <View style={styles.words}>
         {isMarked && <Icon name={isClosed ? 'trophy' : 'checkmark-circle'} tone="accent" size={18} />}
-        <Text type="strong" style={layout.fill}>
+        <Text type="strong" style={styles.label}>
           {label}
         </Text>
-        <Avatars people={votes.flatMap((userId) => person(userId) ?? [])} size={26} />
-        {isClosed && (
-          <Text type="label" tone="soft">
-            {votes.length}
-          </Text>
-        )}
+        <Inline gap="xs">
+          <Avatars people={votes.flatMap((userId) => person(userId) ?? [])} size={26} />
+          {isClosed && (
+            <Text type="label" tone="soft">
+              {votes.length}
+            </Text>
+          )}
+        </Inline>{' '}
       </View>
     </>
   );

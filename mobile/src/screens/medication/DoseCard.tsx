@@ -10,7 +10,7 @@ import { Columns, Inline, layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useDates } from '../../state/dates';
 import { useLook } from '../../theme/look';
-import { dayUnlessToday, outcomeOf } from './doseWords';
+import { dayUnlessToday, NEVER_CUT, outcomeOf } from './doseWords';
 import { useTapToLog } from './useLogDose';
 
 export function AnswerButtons({ onAnswer }: { onAnswer(answer: DoseAnswer): unknown }): ReactNode {
@@ -39,7 +39,7 @@ export function DoseCard({ dose, children }: { dose: Dose; children?: ReactNode 
             <Text type="strong" lines={3}>
               {medication.name}
             </Text>
-            <Facts lines={5} facts={[medication.dose, ...when, outcomeOf(dose, dates)]} />
+            <Facts lines={NEVER_CUT} facts={[medication.dose, ...when, outcomeOf(dose, dates)]} />
           </View>
           {children}
         </Inline>

@@ -13,7 +13,7 @@ import { toast } from '../../components/toast';
 import { useAct } from '../../state/actions';
 import { useDates } from '../../state/dates';
 import { AnswerButtons } from './DoseCard';
-import { outcomeOf } from './doseWords';
+import { NEVER_CUT, outcomeOf } from './doseWords';
 import { useLogDose } from './useLogDose';
 
 /** A dose that is put right long afterwards was most likely taken on time, and only not logged. */
@@ -60,7 +60,10 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
   );
   return (
     <Sheet title={medication.name} onClose={onClose} footer={buttons}>
-      <Facts lines={5} facts={[(log ?? medication).dose, dates.dayAndTime(scheduledAt), outcomeOf(dose, dates)]} />
+      <Facts
+        lines={NEVER_CUT}
+        facts={[(log ?? medication).dose, dates.dayAndTime(scheduledAt), outcomeOf(dose, dates)]}
+      />
       <TimeField
         label={log?.asNeeded ? 'When did you take it?' : 'If you took it, when?'}
         value={time ?? timeOf(likely, dates.zone)}

@@ -6,6 +6,9 @@ import { dayOf } from '@porchlight/domain/time/moments';
 import type { Fact } from '../../components/Facts';
 import type { Dates } from '../../state/dates';
 
+/** No limit on lines, for how much to take and when. */
+export const NEVER_CUT = 0;
+
 /** "08:00 and 20:00", by the medication's own clock. */
 export function timesInWords({ times }: Medication, dates: Dates): string {
   return listed(times.map((time) => dates.clock(time))) || 'As needed';
