@@ -2,8 +2,7 @@ import { changedFields } from '@porchlight/domain/core/lists';
 import { recipeActions } from '@porchlight/domain/recipes/actions';
 import { asTyped, fromTyped } from '@porchlight/domain/recipes/editing';
 import { recipes, type Recipe } from '@porchlight/domain/recipes/recipe';
-import { useEffect, type ReactNode } from 'react';
-import Toast from 'react-native-toast-message';
+import type { ReactNode } from 'react';
 import { confirmFirst } from '../../components/ask';
 import { EditorPage } from '../../components/EditorPage';
 import { Field } from '../../components/Field';
@@ -11,7 +10,6 @@ import { Heading } from '../../components/Heading';
 import { Columns } from '../../components/layout';
 import { OverRecordPage } from '../../components/OverRecordPage';
 import { PhotoPicker } from '../../components/PhotoPicker';
-import { warn } from '../../components/toast';
 import { VisibilityPicker } from '../../components/VisibilityPicker';
 import { photoEdit, usePhotoEditing, type PhotoChoice } from '../../photos/usePhotoEditing';
 import { useAct, useSubmit } from '../../state/actions';
@@ -37,13 +35,6 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }): ReactNode {
       await queuePhoto(saved, photo);
     },
   );
-  // The form is long, so the field at fault may be out of sight.
-  const complaint = Object.values(form.errors).find(Boolean);
-  useEffect(() => {
-    if (!complaint) return;
-    warn(complaint);
-    return () => Toast.hide();
-  }, [complaint]);
 
   async function remove({ id, title, visibility }: Recipe): Promise<unknown> {
     const message = `“${title}” will go${visibility === 'shared' ? ' for everyone' : ''}.`;
