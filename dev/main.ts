@@ -11,6 +11,7 @@ import { exitWithReason, serve } from '../backend/src/serve';
 import { realSurroundings } from '../backend/src/surroundings';
 import { createIfMissing, databaseNamed, MIGRATIONS } from './database';
 import { addSampleHousehold } from './sample';
+import { backdateChat } from './sample/chat';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './sample/family';
 import { SAMPLE_CALENDAR_ADDRESS } from './sampleCalendar';
 import { withStandIns } from './standIns';
@@ -53,8 +54,8 @@ async function main(): Promise<void> {
   const isNew = (await storage.find(credentials, {}, { orderBy: ['email'], limit: 1 })).length === 0;
   const { port } = await serve(withStandIns(realSurroundings({ settings, storage, clock: Date, log: openLog() })));
   const host = settings.HOST === '0.0.0.0' ? '127.0.0.1' : settings.HOST;
-  if (isNew)
-    await addSampleHousehold(`http://${host}:${port}`, Date.now(), Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  if (isNew) await backdateChat(storage, await addSampleHousehold(`http://${host}:${port}`, Date.now(), timeZone));
 
   console.log(`
 Porchlight is starting.

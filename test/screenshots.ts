@@ -5,6 +5,7 @@ import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { chromiumOptions, openFirstHousehold, PHONE_IN_LONDON, signInOn } from '../dev/chromium';
 import { addSampleHousehold } from '../dev/sample';
+import { backdateChat } from '../dev/sample/chat';
 import { TOUR } from './browser/tour';
 import { visit } from './browser/tour/stop';
 import { startServer, WEB_BUILD } from './support/server';
@@ -51,9 +52,9 @@ async function main(pattern = '') {
   const server = await startServer({ webBuild: WEB_BUILD });
   const browser = await chromium.launch(chromiumOptions());
   try {
-    const user = options.empty
-      ? await (await server.person()).found('Our house', 'Europe/London')
-      : (await addSampleHousehold(server.origin, server.clock.now(), 'Europe/London'))[options.as];
+    const family = !options.empty && (await addSampleHousehold(server.origin, server.clock.now(), 'Europe/London'));
+    if (family) await backdateChat(server.backend.storage, family);
+    const user = family ? family[options.as] : await (await server.person()).found('Our house', 'Europe/London');
     await user.ok('PATCH', '/me', { prefs: { font: options.font, fontScale: Number(options.scale) } });
     const page = await browser.newPage({
       ...PHONE_IN_LONDON,

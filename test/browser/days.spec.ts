@@ -43,12 +43,12 @@ test('a mood set offline reaches another device’s calendar in every view, can 
   await expect(button(page, 'Share your mood')).toBeHidden();
 });
 
-test('an administrator mends an unknown country, and everyone has its holidays in every view, offline too', async ({
+test('an administrator mends an unknown region, and everyone has its holidays in every view, offline too', async ({
   device,
   family,
 }) => {
   await family.admin.ok('PATCH', `/households/${family.admin.householdId}`, {
-    holidayCountry: 'ZZ',
+    holidayCountry: 'IE',
     holidayRegion: 'SCT',
   });
   const [page, other] = [await device(family.admin), await device(family.member)];

@@ -15,6 +15,7 @@ import {
   type Household,
 } from '@porchlight/domain/households/household';
 import { joinRequest } from '@porchlight/domain/households/invites';
+import { z } from 'zod';
 import type { Backend } from '../backend';
 import { OneOf, type Reader } from '../models/storage';
 import { invites, recordsOf, tableOf } from '../models/tables';
@@ -29,6 +30,8 @@ const unknownInvite = refusal(
   'unknown_invite',
   'That code isn’t right, or has expired. Check it, or ask for a new one.',
 );
+
+const someCode = z.object({ code: z.string('Enter the invite code.').min(1, 'Enter the invite code.') });
 
 type HouseholdWithRole = Household & { role: Role };
 
@@ -74,7 +77,8 @@ export function createHousehold({ ledger }: Backend, userId: string, body: unkno
 }
 
 export function joinHousehold({ ledger }: Backend, userId: string, body: unknown): Promise<HouseholdWithRole> {
-  const { code } = parseInput(joinRequest, body);
+  // Text of the wrong shape is a code that we don't know, like any other.
+  const code = joinRequest.safeParse(parseInput(someCode, body)).data?.code ?? '';
   const spacesToLock = async (reader: Reader): Promise<SpaceRef[]> => [
     ownSpace(userId),
     ...(await reader.find(invites, { code })).map((invite) => householdSpace(invite.householdId)),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { holidayCountry } from '../calendar/holidayCountry';
 import { inHousehold, inOwnSpace, type Collection } from '../core/collection';
 import * as field from '../core/fields';
 import { MODULES, ROLES, type ModuleName, type Role } from '../core/modules';
@@ -8,12 +9,7 @@ export const householdFields = z.object({
   name: field.name('Give the household a name.'),
   timeZone: field.timeZone,
   childTaskApproval: z.boolean(),
-  holidayCountry: field.orNull(
-    field
-      .line()
-      .toUpperCase()
-      .regex(/^([A-Z]{2})?$/, 'Give a country’s two-letter code.'),
-  ),
+  holidayCountry,
   holidayRegion: field.orNull(field.line(20)),
 });
 

@@ -5,7 +5,6 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { withdrawQuestion } from '../components/ask';
-import { useDevice } from '../state/contexts';
 import { useHousehold } from '../state/household';
 import { useProfile } from '../state/spaceRecords';
 import { useLook } from '../theme/look';
@@ -17,6 +16,7 @@ import { PageHost } from './PageHost';
 import type { Section } from './section';
 import { SECTIONS } from './sections';
 import { TabBar } from './TabBar';
+import { usePreloading } from './usePreloading';
 
 // In a browser this takes the tabs that aren't showing out of the keyboard's way.
 if (Platform.OS === 'web') enableScreens();
@@ -29,7 +29,6 @@ const NO_HEADER = { headerShown: false };
 const DOCUMENT_TITLE = {
   formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · Porchlight` : 'Porchlight'),
 };
-const PRELOAD_AFTER_MS = 250;
 
 function screensOf(section: Section, coversTabs: boolean): ReactNode {
   return section.pages
@@ -41,6 +40,16 @@ function screensOf(section: Section, coversTabs: boolean): ReactNode {
     ));
 }
 
+// Made once, so that moving in one section doesn't redraw the others.
+const TAB_SCREENS = SECTIONS.map((section) => {
+  const stack = <Pages.Navigator screenOptions={NO_HEADER}>{screensOf(section, false)}</Pages.Navigator>;
+  return (
+    <Tabs.Screen key={tabOf(section)} name={tabOf(section)}>
+      {() => stack}
+    </Tabs.Screen>
+  );
+});
+
 function SectionTabs(): ReactNode {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   return (
@@ -49,11 +58,7 @@ function SectionTabs(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ ...NO_HEADER, tabBarPosition }}
     >
-      {SECTIONS.map((section) => (
-        <Tabs.Screen key={tabOf(section)} name={tabOf(section)}>
-          {() => <Pages.Navigator screenOptions={NO_HEADER}>{screensOf(section, false)}</Pages.Navigator>}
-        </Tabs.Screen>
-      ))}
+      {TAB_SCREENS}
     </Tabs.Navigator>
   );
 }
@@ -67,7 +72,6 @@ function clearAway(): void {
 /** Every page of the open household: a tab with a stack for each section, and the editors above them all. */
 export function HouseholdApp(): ReactNode {
   const { scheme, colours } = useLook();
-  const { clock } = useDevice();
   const { me } = useHousehold();
   const { menuOrder } = useProfile().prefs;
   const menu = useMemo(() => arrangeMenu(SECTIONS, menuOrder, me), [menuOrder, me]);
@@ -79,11 +83,7 @@ export function HouseholdApp(): ReactNode {
     }),
     [scheme, colours],
   );
-  useEffect(() => {
-    const preloadAll = (): unknown =>
-      Promise.allSettled(SECTIONS.flatMap((section) => section.preloads?.() ?? []).map((part) => part.preload()));
-    return clock.after(PRELOAD_AFTER_MS, preloadAll);
-  }, [clock]);
+  usePreloading(SECTIONS);
   useEffect(() => clearAway, []);
 
   return (

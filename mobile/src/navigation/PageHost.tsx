@@ -1,6 +1,6 @@
 import { mayOpen } from '@porchlight/domain/core/modules';
 import { useNavigation } from '@react-navigation/native';
-import { createElement, useCallback, type ComponentType, type ReactNode } from 'react';
+import { createElement, memo, useCallback, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyView } from '../components/EmptyView';
@@ -13,7 +13,7 @@ import { useMenu } from './menu';
 import type { PageEntry, Section } from './section';
 
 /** What every page gets: a way back, the check on a child's access, and an error boundary. */
-export function PageHost({
+export const PageHost = memo(function PageHost({
   section,
   entry,
   params,
@@ -42,4 +42,4 @@ export function PageHost({
       </View>
     </BackContext>
   );
-}
+});

@@ -35,13 +35,16 @@ type ParamsArgument<Name extends PageName> = undefined extends RouteParams[Name]
 export function go<Name extends PageName>(name: Name, ...[params]: ParamsArgument<Name>): void {
   if (!appNavigation.isReady()) return;
   const tab = tabsByPage.get(name);
+  const current = appNavigation.getCurrentRoute();
   if (tab)
     appNavigation.navigate(
       TABS,
       { screen: tab, params: { screen: name, params, initial: false, pop: true } },
       { pop: true },
     );
-  else appNavigation.navigate(name as string, params);
+  // On top, since going to an editor that is already open would give another record what is being typed there.
+  else if (current?.name !== name || !sameValue(current.params ?? {}, params ?? {}))
+    appNavigation.dispatch(StackActions.push(name, params));
 }
 
 const heldMoves: (() => void)[] = [];
@@ -76,12 +79,6 @@ export function startAfresh(onArrival?: () => void): void {
 /** Opens the page that a notification names, in the open household. */
 export function goToLink(link: Link): void {
   if (!appNavigation.isReady()) return void heldMoves.push(() => goToLink(link));
-  const { page, params } = link;
-  const tab = tabsByPage.get(page);
   // A newer server may name a page that this app doesn't have.
-  if (tab !== null) return go(tab ? (page as PageName) : 'Home', params as never);
-  const current = appNavigation.getCurrentRoute();
-  // On top, since going to an editor that is already open would replace what is being typed there.
-  if (current?.name !== page || !sameValue(current.params, params))
-    appNavigation.dispatch(StackActions.push(page, params));
+  go(tabsByPage.has(link.page) ? (link.page as PageName) : 'Home', link.params as never);
 }
