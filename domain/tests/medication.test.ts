@@ -32,7 +32,7 @@ async function patient(fields = {}, addedAt?: string) {
     reminders(days = 1) {
       const from = Date.parse(home.now);
       const view = { rows: home.all, me: actorInOwnSpace(home.admin.id), household: null, members: [] };
-      return doseReminders.plan(view, { from, to: from + days * DAY, zone });
+      return doseReminders.plan(view, { from, to: from + days * DAY, zone }, (time) => time);
     },
   };
 }
@@ -140,6 +140,7 @@ describe('reminders', () => {
       {
         kind: 'dose',
         title: 'Iron',
+        body: 'Time for your 08:00 dose: 1 tablet',
         link: { page: 'Dose', params: { medicationId: id, scheduledAt: jan(8, '08:00') } },
       },
     ]);

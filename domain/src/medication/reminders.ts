@@ -1,16 +1,17 @@
 import type { Reminder, ReminderSource } from '../alerts/reminder';
-import { isoInstant } from '../time/moments';
+import { isoInstant, timeOf } from '../time/moments';
 import { doseLogs, medications, type Medication } from './medication';
 import { expectedDoses } from './schedule';
 import { doseKey } from './today';
 
-function reminderOf({ id, name, dose }: Medication, scheduledAt: string): Reminder {
+/** It names its time, since the morning's may still be showing beside the evening's. */
+function reminderOf({ id, name, dose }: Medication, scheduledAt: string, time: string): Reminder {
   return {
     kind: 'dose',
     key: `dose:${doseKey(id, scheduledAt)}`,
     at: Date.parse(scheduledAt),
     title: name,
-    body: dose === null ? 'Time for your dose.' : `Time for your dose: ${dose}`,
+    body: dose === null ? `Time for your ${time} dose.` : `Time for your ${time} dose: ${dose}`,
     link: { householdId: null, page: 'Dose', params: { medicationId: id, scheduledAt } },
   };
 }
@@ -20,14 +21,14 @@ export const doseReminders: ReminderSource = {
   space: 'user',
   module: 'medication',
   reads: [medications, doseLogs],
-  plan(view, { from, to }) {
+  plan(view, { from, to, zone }, writeTime) {
     const start = isoInstant(from);
     const ahead = view.rows(doseLogs).filter((log) => log.scheduledAt > start && log.action !== 'missed');
     const logged = new Set(ahead.map((log) => doseKey(log.medicationId, log.scheduledAt)));
     return view.rows(medications).flatMap((medication) =>
       expectedDoses(medication, from + 1, to)
         .filter((scheduledAt) => !logged.has(doseKey(medication.id, scheduledAt)))
-        .map((scheduledAt) => reminderOf(medication, scheduledAt)),
+        .map((scheduledAt) => reminderOf(medication, scheduledAt, writeTime(timeOf(scheduledAt, zone) ?? ''))),
     );
   },
 };
