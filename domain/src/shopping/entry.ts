@@ -8,17 +8,19 @@ export interface TypedItem {
 }
 
 const RANGE = `${AMOUNT}(?:(?: ?[-–] ?| to | or )${AMOUNT})?`;
+/** The end of "1 lb 2 oz". */
+const OUNCES = `(?: ${AMOUNT} ?oz)?`;
 /** The second half of "200g/7oz" and of "1 cup (240 ml)". */
-const CONVERTED = `(?: ?/ ?${AMOUNT} ?${MEASURE}| \\(${AMOUNT} ?${MEASURE}\\))`;
+const CONVERTED = `(?: ?/ ?${AMOUNT} ?${MEASURE}${OUNCES}| \\(${AMOUNT} ?${MEASURE}${OUNCES}\\))`;
 /** "500 g", "2 x 400 g tins" and "3 heaped tbsp." */
-const MEASURED = `(?:\\d+ ?[x×] ?)?${RANGE} ?(?:heaped |level )?${MEASURE}\\.?${CONVERTED}?(?: ${PACKAGE})?`;
+const MEASURED = `(?:\\d+ ?[x×] ?)?${RANGE} ?(?:heaped |level )?${MEASURE}\\.?${OUNCES}${CONVERTED}?(?: ${PACKAGE})?`;
 /** "2 tins", "1 (400 g) tin" and "a large handful" */
 const PACKAGED = `(?:${RANGE} ?|a )(?:small |large |\\(?${AMOUNT} ?${MEASURE}\\)? )?${PACKAGE}`;
 const QUANTITY = `${MEASURED}|${PACKAGED}|${RANGE}`;
 
 // The space before the name is what keeps "7up" and "2% milk" whole.
 const LEADING = new RegExp(`^(${MEASURED}|${PACKAGED}|${PACKAGE}(?= of )|${RANGE})(?: ?[x×])? (?:of )?(.+)$`, 'i');
-const TRAILING = new RegExp(`^(.+?),? (?:[x×] ?(\\d+)|(${RANGE} ?${MEASURE}))$`, 'i');
+const TRAILING = new RegExp(`^(.+?)[,:]? (?:[x×] ?(\\d+)|(${RANGE} ?${MEASURE}))$`, 'i');
 /** "eggs (6)" and "mince - 500 g" */
 const SET_APART = new RegExp(`^(.+?) (?:\\((${QUANTITY})\\)|[-–] (${QUANTITY}))$`, 'i');
 const NAMES_WITH_A_NUMBER = /^(?:0\d|7 up\b|5 spice\b|\d+ in \d|\d+ ?%)/i;
