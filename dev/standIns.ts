@@ -1,6 +1,6 @@
 import type { Surroundings } from '../backend/src/backend';
-import { withSampleCalendar } from './sampleCalendar';
 import { recordingGateway } from './recordingGateway';
+import { withSampleCalendar } from './sampleCalendar';
 import { sampleTracker } from './sampleTracker';
 
 /** The real surroundings, with development's stand-ins handed in where the real thing is out of reach. */

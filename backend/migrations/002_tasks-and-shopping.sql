@@ -32,10 +32,12 @@ CREATE TABLE shopping_items (
   bought boolean NOT NULL,
   added_by uuid NOT NULL,
   added_at timestamptz NOT NULL,
+  favourite_id uuid NOT NULL,
   aliases uuid[] NOT NULL,
   PRIMARY KEY (household_id, id),
   FOREIGN KEY (household_id, added_by) REFERENCES members
 );
+CREATE INDEX ON shopping_items (household_id, favourite_id);
 
 CREATE TABLE item_favourites (
   household_id uuid NOT NULL REFERENCES households,

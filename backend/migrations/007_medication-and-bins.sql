@@ -25,6 +25,7 @@ CREATE TABLE dose_logs (
   action text NOT NULL CHECK (action IN ('taken', 'skipped', 'missed')),
   at timestamptz NOT NULL,
   dose short_name,
+  as_needed boolean NOT NULL,
   took_stock boolean NOT NULL CHECK (NOT took_stock OR action = 'taken'),
   PRIMARY KEY (user_id, id),
   UNIQUE (user_id, medication_id, scheduled_at),

@@ -16,15 +16,15 @@ import { serveSockets } from './realtime/sockets';
 import { routeAccount } from './routes/account';
 import { routeCalendar } from './routes/calendar';
 import { entranceRouter } from './routes/entrance';
+import { routeHolidays } from './routes/holidays';
 import { routeHouseholds } from './routes/households';
+import { routeMedia } from './routes/media';
+import { routeMedication } from './routes/medication';
+import { routeNotices } from './routes/notices';
+import { routeParcels } from './routes/parcels';
 import { routeRecords } from './routes/records';
 import { webBuildRouter } from './routes/webBuild';
 import { Ledger } from './services/ledger';
-import { routeHolidays } from './routes/holidays';
-import { routeNotices } from './routes/notices';
-import { routeMedia } from './routes/media';
-import { routeMedication } from './routes/medication';
-import { routeParcels } from './routes/parcels';
 
 const PRIVATE_PATHS = ['/households', '/me', '/media'];
 const ROUTES = [

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { countriesMatching, holidaysByDay } from '@porchlight/domain/calendar/holidays';
 import { HOLIDAY_COUNTRIES } from '@porchlight/domain/calendar/holidayCountry';
+import { countriesMatching, holidaysByDay } from '@porchlight/domain/calendar/holidays';
 import type { ApiUser } from '../../dev/apiUser';
 import { serverPerFile } from '../../test/support/serverPerFile';
 

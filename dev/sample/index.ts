@@ -1,17 +1,17 @@
+import { addBins } from './bins';
+import { addCards } from './cards';
+import { addChat } from './chat';
 import { addEvents } from './events';
 import { gatherFamily, type SampleFamily } from './family';
-import { addShopping } from './shopping';
-import { addTasks } from './tasks';
-import { addMoods } from './moods';
 import { addHolidays } from './holidays';
-import { addChat } from './chat';
-import { addNotes } from './notes';
 import { addMedication } from './medication';
-import { addBins } from './bins';
+import { addMoods } from './moods';
+import { addNotes } from './notes';
+import { addParcels } from './parcels';
 import { addPets } from './pets';
 import { addRecipes } from './recipes';
-import { addCards } from './cards';
-import { addParcels } from './parcels';
+import { addShopping } from './shopping';
+import { addTasks } from './tasks';
 
 const MODULES = [
   addTasks,

@@ -1,26 +1,26 @@
 import { profileActions, profiles } from './account/profile';
+import { noticeDeclarations } from './alerts/declarations';
+import { binDeclarations } from './bins/declarations';
 import { eventActions } from './calendar/actions';
 import { events } from './calendar/event';
 import { calendarFeeds } from './calendar/feed';
 import { feedActions } from './calendar/feedActions';
+import { cardDeclarations } from './cards/declarations';
+import { chatDeclarations } from './chat/declarations';
 import type { Action } from './core/action';
 import type { Collection, SpaceKind } from './core/collection';
 import { householdActions } from './households/actions';
 import { households, members, memberships } from './households/household';
+import { medicationDeclarations } from './medication/declarations';
+import { moodDeclarations } from './mood/declarations';
+import { noteDeclarations } from './notes/declarations';
+import { parcelDeclarations } from './parcels/declarations';
+import { petDeclarations } from './pets/declarations';
+import { recipeDeclarations } from './recipes/declarations';
 import { favouriteActions, shoppingActions } from './shopping/actions';
 import { itemFavourites, shoppingItems } from './shopping/item';
 import { taskActions } from './tasks/actions';
 import { tasks } from './tasks/task';
-import { noticeDeclarations } from './alerts/declarations';
-import { moodDeclarations } from './mood/declarations';
-import { chatDeclarations } from './chat/declarations';
-import { noteDeclarations } from './notes/declarations';
-import { medicationDeclarations } from './medication/declarations';
-import { binDeclarations } from './bins/declarations';
-import { petDeclarations } from './pets/declarations';
-import { recipeDeclarations } from './recipes/declarations';
-import { cardDeclarations } from './cards/declarations';
-import { parcelDeclarations } from './parcels/declarations';
 
 /** Every collection, with the actions that a device can queue for it. */
 const REGISTRY = new Map<Collection, Record<string, Action>>([

@@ -7,8 +7,8 @@ import { AppFrame } from './components/AppFrame';
 import { EmptyView } from './components/EmptyView';
 import type { Device } from './device/device';
 import { SignedInApp } from './navigation/SignedInApp';
-import { SignInPage } from './screens/entrance/SignInPage';
 import { announceRefusal } from './screens/changes/changeWords';
+import { SignInPage } from './screens/entrance/SignInPage';
 import { DeviceContext, GateContext, VisitContext } from './state/contexts';
 import { LookProvider } from './theme/LookProvider';
 

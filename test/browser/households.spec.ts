@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { signInOn } from '../../dev/chromium';
 import { remove } from '../../backend/src/models/storage';
 import { sessions } from '../../backend/src/models/tables';
+import { signInOn } from '../../dev/chromium';
 import { addItem, button, checkbox, field, goOffline, heading, openTab, radio, row, sheet, words } from './controls';
 import { expect, test } from './fixtures';
 

@@ -1,13 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 import { HOUR, MINUTE } from '@porchlight/domain/time/zones';
 import type { Backend } from '../backend';
-import { refreshDueFeeds } from './refreshFeeds';
-import { tidyUp } from './tidyUp';
 import { closePolls } from './closePolls';
-import { sendNotices } from './sendNotices';
 import { logMissedDoses } from './logMissedDoses';
 import { pollParcels } from './pollParcels';
+import { refreshDueFeeds } from './refreshFeeds';
+import { sendNotices } from './sendNotices';
 import { sweepPhotos } from './sweepPhotos';
+import { tidyUp } from './tidyUp';
 
 /** Does whatever is due by the backend's clock. It must be safe to run on two servers at once. */
 export type Job = (backend: Backend, stopping?: AbortSignal) => Promise<void>;

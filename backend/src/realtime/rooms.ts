@@ -2,9 +2,9 @@ import * as field from '@porchlight/domain/core/fields';
 import { entryOf } from '@porchlight/domain/core/lists';
 import { Refusal } from '@porchlight/domain/core/refusal';
 import { z } from 'zod';
+import type { Storage } from '../models/storage';
 import type { Session } from '../models/tables';
 import { enterSpace } from '../services/spaces';
-import type { Storage } from '../models/storage';
 import type { Signal } from './signals';
 
 export const CLOSE_CODES = { goingAway: 1001, tooFast: 1008, tryAgain: 1013, signedOut: 4401 } as const;

@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { ALERT_KINDS } from '../alerts/alert';
 import { ActionsOn } from '../core/action';
 import type { Collection } from '../core/collection';
 import * as field from '../core/fields';
 import { unique } from '../core/lists';
 import { MODULES } from '../core/modules';
 import { shorten } from '../core/text';
-import { ALERT_KINDS } from '../alerts/alert';
 
 const someModules = z.array(z.enum(MODULES)).max(100).overwrite(unique);
 

@@ -23,11 +23,9 @@ const importSummary = z.object({
   unchanged: z.int(),
   skipped: z.int(),
 });
-export type ImportSummary = z.output<typeof importSummary>;
 
 /** `title` is null for a private event, since others may read the calendar's record. */
 const skipSchema = z.object({ title: z.string().nullable(), reason: z.string() });
-export type Skip = z.output<typeof skipSchema>;
 
 const feedSchema = feedFields.extend({
   ...inHousehold,

@@ -1,6 +1,6 @@
+import type { Alert } from '../alerts/alert';
 import type { Collection, Row } from './collection';
 import { entryOf, sameValue } from './lists';
-import type { Alert } from '../alerts/alert';
 
 /** One space's records: PostgreSQL on the server, the local copy on a device. */
 export interface RowSource {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ActionsOn, mayChange, type RuleContext } from '../core/action';
 import * as field from '../core/fields';
 import { LIMITS } from '../core/limits';
-import { changedFields, entryOf } from '../core/lists';
+import { changedFields } from '../core/lists';
 import { notAllowed } from '../core/refusal';
 import { fitsIn, fold } from '../core/text';
 import { guessCategory } from './categories';
@@ -15,7 +15,6 @@ import {
   type ItemFavourite,
   type ShoppingItem,
 } from './item';
-import { thingNamed } from './names';
 import { combineQuantities } from './quantities';
 
 const MOST_ALIASES = 200;
@@ -31,15 +30,11 @@ async function memoryOf(name: string, { draft, spaceId }: RuleContext): Promise<
   return known ?? { id, householdId: spaceId, name, ...place, useCount: 0, starred: false };
 }
 
-const lineKeys = new WeakMap<ShoppingItem, string>();
-const lineKey = (item: ShoppingItem): string =>
-  entryOf(lineKeys, item, () => `${thingNamed(item.name)}\n${fold(item.store ?? '')}`);
-
 /** The item, or the open line for the same thing and store that it has become part of, under the plural of the two names. */
 async function merged(item: ShoppingItem, { draft }: RuleContext): Promise<ShoppingItem> {
   if (item.bought) return item;
-  const open = await draft.where(shoppingItems, { bought: false });
-  const line = open.find((other) => other.id !== item.id && lineKey(other) === lineKey(item));
+  const open = await draft.where(shoppingItems, { favouriteId: item.favouriteId, bought: false });
+  const line = open.find((other) => other.id !== item.id && fold(other.store ?? '') === fold(item.store ?? ''));
   if (!line) return item;
   const qty = combineQuantities(line.qty, item.qty);
   if (qty !== null && !fitsIn(qty, LIMITS.name)) return item;
@@ -63,6 +58,7 @@ export const shoppingActions = {
       householdId: context.spaceId,
       addedBy: context.actor.userId,
       addedAt: context.now,
+      favouriteId: memory.id,
       aliases: [],
     };
     // One that arrives ticked is being put back by Undo, not bought again.
@@ -79,7 +75,7 @@ export const shoppingActions = {
         const memory = await memoryOf(item.name, context);
         context.draft.put(itemFavourites, { ...memory, ...learnt, name: item.name, useCount: memory.useCount || 1 });
       }
-      return merged(item, context);
+      return merged({ ...item, favouriteId: favouriteId(context.spaceId, item.name) }, context);
     },
     ['bought'],
   ),

@@ -15,6 +15,8 @@ const itemSchema = itemFields.extend({
   ...inHousehold,
   addedBy: field.id,
   addedAt: field.instant,
+  /** The id under which its name is remembered, which every line for the same thing shares. */
+  favouriteId: field.id,
   aliases: z.array(field.id),
 });
 export type ShoppingItem = z.output<typeof itemSchema>;

@@ -1,10 +1,10 @@
 import type { Transport } from '../api/transport';
 import type { CacheClaim, Clock, KeyValue } from '../offline/ports';
+import type { Display } from './display/port';
 import type { Notifier } from './notifier/port';
 import type { PhoneCalendar } from './phoneCalendar/port';
-import type { Printer } from './printer/port';
 import type { Photos } from './photos/port';
-import type { Display } from './display/port';
+import type { Printer } from './printer/port';
 
 /** The session, where the platform keeps it most safely. */
 export interface Secret {

@@ -4,16 +4,16 @@ import { v4 } from 'uuid';
 import { connectTo } from '../api/http';
 import { copy } from './clipboard';
 import type { Device } from './device';
+import { display } from './display';
 import { chooseFile, eraseSavedFiles, saveFile } from './files';
+import { notifier } from './notifier';
+import { phoneCalendar } from './phoneCalendar';
+import { photos } from './photos';
 import { watchPresence } from './presence';
+import { printer } from './printer';
 import { region } from './region';
 import { defaultServer } from './serverAddress';
 import { claimCache, secret, store } from './storage';
-import { notifier } from './notifier';
-import { phoneCalendar } from './phoneCalendar';
-import { printer } from './printer';
-import { photos } from './photos';
-import { display } from './display';
 
 const canShare = Platform.OS !== 'web' || 'share' in navigator;
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { AlertKeeper } from '../notifications/AlertKeeper';
-import { HolidayKeeper } from '../screens/calendar/HolidayKeeper';
-import { MessageAlerts } from '../screens/chat/MessageAlerts';
 import { PhoneCalendarKeeper } from '../phoneCalendar/PhoneCalendarKeeper';
 import { PhotoKeeper } from '../photos/PhotoKeeper';
+import { HolidayKeeper } from '../screens/calendar/HolidayKeeper';
+import { MessageAlerts } from '../screens/chat/MessageAlerts';
 import { DoseZoneWatch } from '../screens/medication/DoseZoneWatch';
 
 const KEEPERS = [AlertKeeper, MessageAlerts, PhoneCalendarKeeper, PhotoKeeper, DoseZoneWatch, HolidayKeeper];

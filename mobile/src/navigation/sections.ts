@@ -1,17 +1,17 @@
-import { calendarSection } from '../screens/calendar';
-import { homeSection } from '../screens/home';
-import { moreSection } from '../screens/more';
-import { shoppingSection } from '../screens/shopping';
-import { tasksSection } from '../screens/tasks';
-import type { Section } from './section';
-import { chatSection } from '../screens/chat';
-import { notesSection } from '../screens/notes';
-import { medicationSection } from '../screens/medication';
-import { cardsSection } from '../screens/cards';
 import { binsSection } from '../screens/bins';
+import { calendarSection } from '../screens/calendar';
+import { cardsSection } from '../screens/cards';
+import { chatSection } from '../screens/chat';
+import { homeSection } from '../screens/home';
+import { medicationSection } from '../screens/medication';
+import { moreSection } from '../screens/more';
+import { notesSection } from '../screens/notes';
 import { parcelsSection } from '../screens/parcels';
 import { petsSection } from '../screens/pets';
 import { recipesSection } from '../screens/recipes';
+import { shoppingSection } from '../screens/shopping';
+import { tasksSection } from '../screens/tasks';
+import type { Section } from './section';
 
 /** In the menu's default order. */
 export const SECTIONS: readonly Section[] = [

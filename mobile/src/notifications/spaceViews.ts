@@ -1,6 +1,6 @@
+import { profiles } from '@porchlight/domain/account/profile';
 import { sourcesIn } from '@porchlight/domain/alerts/planner';
 import type { SpaceView } from '@porchlight/domain/alerts/reminder';
-import { profiles } from '@porchlight/domain/account/profile';
 import type { Collection } from '@porchlight/domain/core/collection';
 import { actorInOwnSpace } from '@porchlight/domain/core/modules';
 import { households, members } from '@porchlight/domain/households/household';

@@ -9,11 +9,11 @@ import { Unreachable } from '../../src/api/transport';
 import type { Device } from '../../src/device/device';
 import { go } from '../../src/navigation/go';
 import { Porchlight } from '../../src/Porchlight';
+import { standInDisplay } from './standInDisplay';
 import { standInNotifier } from './standInNotifier';
 import { standInPhoneCalendar } from './standInPhoneCalendar';
-import { standInPrinter } from './standInPrinter';
 import { standInPhotos } from './standInPhotos';
-import { standInDisplay } from './standInDisplay';
+import { standInPrinter } from './standInPrinter';
 
 const script = path.join(__dirname, '../../../test/samplePulls.ts');
 const pulls = JSON.parse(

@@ -1,15 +1,15 @@
-import { CORE_STOPS } from './core';
-import { SETTINGS_STOPS } from './settings';
-import { HOME_STOPS } from './home';
-import { DAYS_STOPS } from './days';
-import { CHAT_STOPS } from './chat';
-import { NOTES_STOPS } from './notes';
-import { MEDICATION_STOPS } from './medication';
 import { BINS_STOPS } from './bins';
+import { CARDS_STOPS } from './cards';
+import { CHAT_STOPS } from './chat';
+import { CORE_STOPS } from './core';
+import { DAYS_STOPS } from './days';
+import { HOME_STOPS } from './home';
+import { MEDICATION_STOPS } from './medication';
+import { NOTES_STOPS } from './notes';
+import { PARCELS_STOPS } from './parcels';
 import { PETS_STOPS } from './pets';
 import { RECIPES_STOPS } from './recipes';
-import { CARDS_STOPS } from './cards';
-import { PARCELS_STOPS } from './parcels';
+import { SETTINGS_STOPS } from './settings';
 
 /** Every screen and sheet. The accessibility test and the screenshots both follow it. */
 export const TOUR = {

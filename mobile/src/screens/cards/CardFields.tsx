@@ -19,8 +19,8 @@ import type { FieldBinding, Form } from '../../state/useForm';
 import { CARD_PALETTE, cardGround, PRINT } from '../../theme/cardColours';
 import { useLook } from '../../theme/look';
 import { space } from '../../theme/scale';
-import { FormatPicker } from './FormatPicker';
 import { BarcodeView } from './BarcodeView';
+import { FormatPicker } from './FormatPicker';
 
 export type CardValues = z.output<typeof cardFields>;
 

@@ -2,11 +2,11 @@ import { unique } from '@porchlight/domain/core/lists';
 import { mayOpen, type Actor, type ModuleName } from '@porchlight/domain/core/modules';
 import type { ComponentType } from 'react';
 import type { IconName } from '../../components/Icon';
-import { NextEventsTile } from '../calendar/NextEventsTile';
-import { TodaysTasksTile } from '../tasks/TodaysTasksTile';
 import { BinDutyTile } from '../bins/BinDutyTile';
-import { ParcelsTile } from '../parcels/ParcelsTile';
+import { NextEventsTile } from '../calendar/NextEventsTile';
 import { DosesDueTile } from '../medication/DosesDueTile';
+import { ParcelsTile } from '../parcels/ParcelsTile';
+import { TodaysTasksTile } from '../tasks/TodaysTasksTile';
 
 export interface HomeTile {
   /** Its id too: a module has one tile at most. */

@@ -1,8 +1,8 @@
 import { spacedCode } from '@porchlight/domain/account/codes';
 import type { ReactNode } from 'react';
+import { confirmFirst } from '../../components/ask';
 import { Button } from '../../components/Button';
 import { Rows } from '../../components/Card';
-import { confirmFirst } from '../../components/ask';
 import { Heading } from '../../components/Heading';
 import { Stack } from '../../components/layout';
 import { Row } from '../../components/Row';

@@ -9,8 +9,8 @@ import { Text } from '../../components/Text';
 import { useDates } from '../../state/dates';
 import { reach, space } from '../../theme/scale';
 import { Face, Faces } from './Face';
-import { moodsInWords } from './moodWords';
 import { MoodRows } from './MoodRows';
+import { moodsInWords } from './moodWords';
 
 const styles = StyleSheet.create({
   reach: { minWidth: reach.least, minHeight: reach.least, justifyContent: 'center' },

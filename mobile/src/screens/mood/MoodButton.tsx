@@ -5,8 +5,8 @@ import { RoundButton } from '../../components/Button';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
 import { Face } from './Face';
-import { FACES } from './moodWords';
 import { MoodPicker } from './MoodPicker';
+import { FACES } from './moodWords';
 import { useMoodsByDay } from './useMoodsByDay';
 
 /** Shows the person's mood of the day, and opens the picker. */

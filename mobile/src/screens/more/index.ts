@@ -1,7 +1,7 @@
 import type { Section } from '../../navigation/section';
 import { ChangesPage } from '../changes/ChangesPage';
-import { HouseholdsPage } from '../households/HouseholdsPage';
 import { HouseholdSettingsPage } from '../households/HouseholdSettingsPage';
+import { HouseholdsPage } from '../households/HouseholdsPage';
 import { LazyZoneList } from '../households/lazyParts';
 import { TimeZonePage } from '../households/TimeZonePage';
 import { MemberPage } from '../members/MemberPage';

@@ -2,8 +2,8 @@ import type { Section } from '../../navigation/section';
 import { GroupPage } from './GroupPage';
 import { GroupsPage } from './GroupsPage';
 import { LazyNoteBoard } from './lazyParts';
-import { NotePage } from './NotePage';
 import { useNotesSummary } from './noteCount';
+import { NotePage } from './NotePage';
 
 declare module '../../navigation/section' {
   interface RouteParams {

@@ -1,5 +1,5 @@
-import { parcels } from '@porchlight/domain/parcels/parcel';
 import { byUrgency, isExpected } from '@porchlight/domain/parcels/listing';
+import { parcels } from '@porchlight/domain/parcels/parcel';
 import { STAGE_NAMES, stageOf } from '@porchlight/domain/parcels/stages';
 import { instantOf, isoInstant } from '@porchlight/domain/time/moments';
 import { useMemo, type ReactNode } from 'react';

@@ -1,1 +1,0 @@
-ALTER TABLE dose_logs ADD COLUMN as_needed boolean NOT NULL DEFAULT false;
