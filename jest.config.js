@@ -12,7 +12,7 @@ const phone = (platform) => ({
   displayName: platform,
   rootDir: '<rootDir>/mobile',
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/tests/**/*.test.tsx'],
+  testMatch: ['<rootDir>/tests/**/*.test.tsx', `<rootDir>/tests/**/*.${platform}.spec.tsx`],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts', '<rootDir>/tests/support/standInCamera.ts'],
   moduleNameMapper,
   transformIgnorePatterns: [

@@ -6,6 +6,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: 2,
+  forbidOnly: true,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

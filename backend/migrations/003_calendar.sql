@@ -46,6 +46,7 @@ CREATE TABLE events (
   rrule text,
   visibility visibility NOT NULL,
   reminders integer[] NOT NULL,
+  remind_only uuid,
   is_birthday boolean NOT NULL,
   colour hex_colour NOT NULL,
   excluded_dates text[] NOT NULL,

@@ -26,5 +26,3 @@ CREATE TABLE notices (
 );
 CREATE INDEX ON notices (about_record) WHERE about_record IS NOT NULL;
 CREATE INDEX ON notices (created_at);
-
-ALTER TABLE events ADD remind_only uuid;

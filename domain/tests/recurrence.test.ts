@@ -35,27 +35,28 @@ it('finds the same occurrences by skipping ahead as by plain expansion', () => {
   const rules = fc.tuple(
     fc.constantFrom(...SHAPES),
     fc.integer({ min: 1, max: 5 }),
-    fc.constantFrom('', ';UNTIL=20270615T120000Z'),
+    fc.constantFrom('', ';UNTIL=20270615T120000Z', ';COUNT=60'),
   );
   const check = fc.property(
     rules,
     minutesFrom(2023, 4),
     minutesFrom(2026, 2),
-    fc.nat(500),
+    fc.oneof(fc.nat(40), fc.nat(500)),
     ([shape, interval, until], start, from, days) => {
       const text = `FREQ=${shape};INTERVAL=${shape === 'HOURLY' ? interval * 7 : interval}${until}`;
       const series = { rule: parseRule(text)!, start, zone: UTC, keepsShortMonths: false };
       fc.pre(seriesProblem(series) === null);
       const to = from + days * DAY;
-      const plain = new RRule({ ...RRule.parseString(text), dtstart: new Date(start) })
-        .between(new Date(from), new Date(to), true)
-        .map(Number);
+      const options = { ...RRule.parseString(text), dtstart: new Date(start) };
+      // A start that the rule wouldn't give takes one of the turns.
+      if (options.count && Number(new RRule(options).after(options.dtstart, true)) !== start) options.count -= 1;
+      const plain = new RRule(options).between(new Date(from), new Date(to), true).map(Number);
       expect(expandSeries(series, from, to)).toEqual([
         ...new Set([...(start >= from && start <= to ? [start] : []), ...plain]),
       ]);
     },
   );
-  fc.assert(check, { seed: 7, numRuns: 400 });
+  fc.assert(check, { seed: 7, numRuns: 800 });
 });
 
 it('reads the same wall clock as luxon, and can find the instant again', () => {

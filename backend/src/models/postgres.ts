@@ -29,7 +29,7 @@ async function run<T>(on: Pool | PoolClient, write: (statement: Statement) => st
   const statement = new Statement();
   const text = write(statement);
   const name = entryOf(preparedNames, text, () => `s${preparedNames.size}`);
-  return (await on.query({ name, text, values: statement.values }).catch(rethrow)).rows as T[];
+  return (await on.query({ name, text }, statement.values).catch(rethrow)).rows as T[];
 }
 
 function readerOn(connection: Pool | PoolClient): Transaction {

@@ -11,6 +11,13 @@ const selections = new WeakMap<object, string>();
 const selection = (table: Table<object>): string =>
   entryOf(selections, table, () => table.columns.map((name) => `${column(name)} AS "${name}"`).join());
 
+const replacements = new WeakMap<object, string>();
+const orReplace = (table: Table<object>): string =>
+  entryOf(replacements, table, () => {
+    const others = table.columns.filter((name) => !table.key.includes(name)).map(column);
+    return `ON CONFLICT (${columnList(table.key)}) DO UPDATE SET ${others.map((name) => `${name} = excluded.${name}`).join()}`;
+  });
+
 /** Writes one statement. Names come from our own declarations, and every value is a parameter. */
 export class Statement {
   readonly values: unknown[] = [];
@@ -46,7 +53,7 @@ export class Statement {
   }
 
   private edit(edit: Edit): string {
-    const { name, key, columns } = edit.table;
+    const { name, columns } = edit.table;
     if (edit.kind === 'remove') return `DELETE FROM ${name} WHERE ${this.conditions(edit.where)}`;
     const rows = edit.rows.map((row) => {
       const stored: Record<string, unknown> = {};
@@ -56,10 +63,7 @@ export class Statement {
     const source = `json_populate_recordset(NULL::${name}, ${this.parameter(`[${rows.join()}]`)})`;
     const insert = `INSERT INTO ${name} SELECT * FROM ${source}`;
     if (edit.kind === 'add') return insert;
-    const assignments = columns
-      .filter((each) => !key.includes(each))
-      .map((each) => `${column(each)} = excluded.${column(each)}`);
-    return `${insert} ON CONFLICT (${columnList(key)}) DO UPDATE SET ${assignments.join()}`;
+    return `${insert} ${orReplace(edit.table)}`;
   }
 
   private conditions(where: object): string {

@@ -40,6 +40,16 @@ async function answerAgain<R extends Row>(
   return record && mayRead(actor, collection, record) ? record : null;
 }
 
+function refusalIn(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
+
+function gistOf(result: Row | Refusal | null): Pick<Receipt, 'status' | 'code' | 'recordId'> {
+  if (result instanceof Refusal) return { status: result.status, code: result.code, recordId: null };
+  return { status: 200, code: null, recordId: result?.id ?? null };
+}
+
 /** Runs a command once. Sent again under the same key, it gets the same answer, refusals included. */
 export async function runCommand<R extends Row>(
   backend: Backend,
@@ -53,26 +63,32 @@ export async function runCommand<R extends Row>(
 
   const outcome = await backend.ledger.write(reach?.spaces ?? [space], async (write) => {
     const context = write.contextFor(space, userId);
-    const [earlier] = key === undefined ? [] : await write.reader.find(receipts, { userId, key });
-    if (earlier && earlier.route !== route) throw keyReused();
-    if (earlier) return answerAgain(earlier, action.collection, context);
-
-    const keepReceipt = (answer: Pick<Receipt, 'status' | 'code' | 'recordId'>): void => {
-      if (key === undefined) return;
-      write.edits.push(put(receipts, [{ userId, key, sessionId: session.id, route, createdAt: write.now, ...answer }]));
-    };
-    try {
+    async function attempt(): Promise<R | null> {
       const record = await execute({ ...request, key: key ?? randomUUID() }, context);
       await reach?.follow(write, record);
       droppedPhotos = await settlePhotos(write, context);
-      keepReceipt({ status: 200, code: null, recordId: record?.id ?? null });
       return record;
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      write.discard();
-      keepReceipt({ status: error.status, code: error.code, recordId: null });
-      return error;
     }
+    // A receipt is rarely there, so it is looked for in the same round trip as the rule's first read.
+    const [found, tried] = await Promise.allSettled([
+      key === undefined ? [] : write.reader.find(receipts, { userId, key }),
+      attempt(),
+    ]);
+    if (found.status === 'rejected') throw found.reason;
+    const [earlier] = found.value;
+    if (earlier || tried.status === 'rejected') {
+      write.discard();
+      droppedPhotos = [];
+    }
+    if (earlier && earlier.route !== route) throw keyReused();
+    if (earlier) return answerAgain(earlier, action.collection, context);
+
+    const result = tried.status === 'fulfilled' ? tried.value : refusalIn(tried.reason);
+    if (key !== undefined)
+      write.edits.push(
+        put(receipts, [{ userId, key, sessionId: session.id, route, createdAt: write.now, ...gistOf(result) }]),
+      );
+    return result;
   });
   if (outcome instanceof Refusal) throw outcome;
   await removePhotoFiles(backend, droppedPhotos);

@@ -128,6 +128,27 @@ function sharedWalk(rule: Rule, start: Wall, last: Wall, limit: number): Wall[] 
   return days.map((day) => day + start - firstDay);
 }
 
+export function filtersDates(rule: Rule): boolean {
+  return Boolean(rule.BYMONTH ?? rule.BYWEEKNO ?? rule.BYYEARDAY ?? rule.BYMONTHDAY ?? rule.BYSETPOS);
+}
+
+/** A time by which a counted series is surely over, where each of its periods is sure to use up a turn. */
+function countedOutBy({ rule, start }: Series): Wall {
+  const mayMiss = filtersDates(rule) || repeatsWithinADay(rule) || (rule.BYDAY && rule.FREQ !== 'WEEKLY');
+  const period = (!mayMiss && PERIOD_LENGTH[rule.FREQ]) || Infinity;
+  return start + (rule.COUNT ?? Infinity) * (rule.INTERVAL ?? 1) * period;
+}
+
+/** False when no day in the span has a month and date that the rule names, which spares most birthdays a walk. */
+function namesADayIn({ BYMONTH, BYMONTHDAY }: Rule, from: Wall, to: Wall): boolean {
+  for (let day = midnightOf(from); day <= to; day += DAY) {
+    const date = new Date(day);
+    const hasDate = BYMONTHDAY?.some((named) => named < 0 || named === date.getUTCDate()) ?? true;
+    if (hasDate && (BYMONTH?.includes(date.getUTCMonth() + 1) ?? true)) return true;
+  }
+  return false;
+}
+
 /**
  * When a screened series happens from `from` to `to`, both included, in order and no more than `limit` times.
  * Its start always counts, whether or not the rule would give it.
@@ -135,17 +156,18 @@ function sharedWalk(rule: Rule, start: Wall, last: Wall, limit: number): Wall[] 
 export function expandSeries(series: Series, from: Wall, to: Wall, limit = Infinity): Wall[] {
   const { start, rule } = series;
   const first = start >= from && start <= to ? [start] : [];
-  const last = Math.min(to, untilWall(series));
+  const last = Math.min(to, untilWall(series), countedOutBy(series));
   if (last < from || last <= start) return first;
   const explicit = explicitRule(series);
   const after = Math.max(from, start + 1);
+  const isShort = last - after <= LONGEST_SHARED_WALK;
+  if (isShort && !namesADayIn(explicit, after, last)) return first;
   let later: Wall[];
   if (rule.COUNT) {
     const counted = sharedWalk(explicit, start, last, rule.COUNT).filter((wall) => wall > start);
     later = counted.slice(0, rule.COUNT - 1);
   } else {
     const nearer = skipAhead(explicit, start, after);
-    const isShort = last - after <= LONGEST_SHARED_WALK;
     later = isShort ? sharedWalk(explicit, nearer, last, Infinity) : walk(explicit, nearer, last, limit, after);
   }
   return [...first, ...later.filter((wall) => wall >= after && wall <= last)].slice(0, limit);

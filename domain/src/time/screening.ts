@@ -4,6 +4,7 @@ import { isDay, midnightOf, wallOf, type Moment } from './moments';
 import {
   expandSeries,
   explicitRule,
+  filtersDates,
   PERIOD_LENGTH,
   repeatsWithinADay,
   untilWall,
@@ -22,9 +23,6 @@ export const NEVER = 'That repeat never falls on a real date.';
 const TOO_OFTEN = 'That repeats more often than every 15 minutes.';
 const TOO_MANY = 'That repeats too many times. Give it an end date instead.';
 export const UNREADABLE_RULE = 'That repeat rule can’t be read.';
-
-const filtersDates = (rule: Rule): boolean =>
-  Boolean(rule.BYMONTH ?? rule.BYWEEKNO ?? rule.BYYEARDAY ?? rule.BYMONTHDAY ?? rule.BYSETPOS);
 
 /** For rules that step by hours or less. rrule loops for ever looking for a time of day that the steps can't reach. */
 function stepProblem(series: Series, step: number): string | null {

@@ -26,14 +26,13 @@ const OLDER_SPELLINGS = new Map([
 
 /** Asking Intl is slow, so a week with the same offset at both ends is asked about only once. */
 function remembering(zone: IANAZone): Zone {
-  const exact = (instant: number): number => Math.round(zone.offset(instant) * MINUTE);
-  const weeks = boundedMemo<number, number>(20_000);
-  const atStartOf = (week: number): number => weeks(week, () => exact(week * WEEK));
+  const known = boundedMemo<number, number>(20_000);
+  const exact = (instant: number): number => known(instant, () => Math.round(zone.offset(instant) * MINUTE));
   return {
     offsetAt(instant) {
-      const week = Math.floor(instant / WEEK);
-      const offset = atStartOf(week);
-      return offset === atStartOf(week + 1) ? offset : exact(instant);
+      const weekStart = Math.floor(instant / WEEK) * WEEK;
+      const offset = exact(weekStart);
+      return offset === exact(weekStart + WEEK) ? offset : exact(instant);
     },
   };
 }

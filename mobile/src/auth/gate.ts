@@ -1,10 +1,12 @@
 import { signedInReply } from '@porchlight/domain/account/credentials';
+import { events } from '@porchlight/domain/calendar/event';
+import { tasks } from '@porchlight/domain/tasks/task';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../device/device';
 import { CACHE_KEYS, OUTBOX_KEYS, SyncEngine, type EngineOptions } from '../offline/engine';
 import type { KeyValue } from '../offline/ports';
-import { openRemembered, type Remembered } from '../offline/remembered';
+import { LAST_HOUSEHOLD, openRemembered, type Remembered } from '../offline/remembered';
 import { erase, oneAtATime, readJson, within } from '../offline/stored';
 
 const PEOPLE_KEYS = 'people/';
@@ -128,6 +130,9 @@ export class Gate {
       onRefused,
     });
     const [remembered] = await Promise.all([openRemembered(within(store, 'remembered/')), engine.open()]);
+    // Home's long lists are read while its frame is being drawn.
+    const home = engine.spaces.get(String(remembered.getState()[LAST_HOUSEHOLD]));
+    void Promise.all([home?.read(tasks), home?.read(events)]);
 
     this.endVisit?.();
     const stops = [

@@ -2,12 +2,12 @@ import type { Action } from '@porchlight/domain/core/action';
 import type { Row } from '@porchlight/domain/core/collection';
 import { entryOf, unique } from '@porchlight/domain/core/lists';
 import { notAMember, Refusal, refusal } from '@porchlight/domain/core/refusal';
-import { changesReply, spacePath, type ChangesPage } from '@porchlight/domain/protocol';
 import { isoInstant } from '@porchlight/domain/time/moments';
 import { createStore } from 'zustand/vanilla';
 import type { Call, Transport } from '../api/transport';
 import { backoff } from './backoff';
 import { Channel } from './channel';
+import { fetchChanges } from './fetchChanges';
 import { Outbox, type OutboxEntry } from './outbox';
 import type { CacheClaim, Clock, KeyValue } from './ports';
 import type { Replica } from './replica';
@@ -275,18 +275,11 @@ export class SyncEngine {
     }
   }
 
-  /** A first sync shows each page as it comes. Any later pull is shown whole, so that nothing flickers. */
   private async pull(replica: Replica): Promise<void> {
     const { space, cache } = replica;
     const since = cache.cursor;
     const answered = this.outbox.all().filter((entry) => entry.spaceId === space.id && entry.state === 'answered');
-    const pages: ChangesPage[] = [];
-    let page: ChangesPage | undefined;
-    do {
-      const path = `${spacePath(space.kind, space.id)}/changes?since=${page?.cursor ?? since}`;
-      page = changesReply.parse(await this.call({ method: 'get', path }));
-      pages.push(page);
-    } while (page.more && cache.isWhole);
+    const { pages, last: page } = await fetchChanges(this, replica);
     if (!this.isRunning) return;
     if (page.now) this.serverIsAheadBy = Date.parse(page.now) - this.options.clock.now();
 

@@ -6,6 +6,8 @@ import { readJson } from './stored';
 /** Small choices that stay on this device, such as the last household opened. */
 export type Remembered = StoreApi<Record<string, unknown>>;
 
+export const LAST_HOUSEHOLD = 'household';
+
 export async function openRemembered(store: KeyValue): Promise<Remembered> {
   const names = await store.keys('');
   const texts = await store.getMany(names);

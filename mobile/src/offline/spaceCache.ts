@@ -8,7 +8,7 @@ import { Shelf } from './shelf';
 import { readJson } from './stored';
 
 const MANIFEST = 'manifest';
-const CHUNKS_AT_A_TIME = 8;
+const CHUNKS_AT_A_TIME = 24;
 
 const manifestSchema = z.object({
   /** The collections and fields that it was written for. A release with others fetches a fresh copy. */

@@ -10,6 +10,7 @@ import {
 } from '@porchlight/domain/households/household';
 import { mayOpenMedication } from '@porchlight/domain/medication/access';
 import { useMemo } from 'react';
+import { LAST_HOUSEHOLD } from '../offline/remembered';
 import { requiredContext } from './requiredContext';
 import { useRecordsIn } from './spaceRecords';
 import { useRemembered } from './useRemembered';
@@ -26,7 +27,7 @@ export interface OpenHousehold {
 export const [HouseholdContext, useHousehold] = requiredContext<OpenHousehold>('open household');
 
 export function useChosenHouseholdId(): [string, (id: string) => void] {
-  return useRemembered('household', '');
+  return useRemembered(LAST_HOUSEHOLD, '');
 }
 
 /** Null while the device doesn't have the household. */

@@ -1,11 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 import { Porchlight } from '../src/Porchlight';
 import { press, standInDevice } from './support/phone';
 
-const onAndroid = Platform.OS === 'android' ? it : it.skip;
-
-onAndroid('goes back from recovery and from the picker’s Account, and only then leaves the app', async () => {
+it('goes back from recovery and from the picker’s Account, and only then leaves the app', async () => {
   const listeners = new Set<any>();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
     listeners.add(listener);
