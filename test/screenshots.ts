@@ -23,6 +23,8 @@ const { values: options, positionals } = parseArgs({
     font: { type: 'string', default: 'rounded' },
     scale: { type: 'string', default: '1' },
     out: { type: 'string', default: '.data/screenshots' },
+    /** A file for the first strip. */
+    strip: { type: 'string' },
   },
 });
 const viewport = { width: Number(options.width), height: 844 };
@@ -38,7 +40,7 @@ async function writeStrips(pictures: Buffer[]) {
   const perStrip = Math.max(1, Math.floor(STRIP_WIDTH / (viewport.width + GAP)));
   for (let first = 0; first < pictures.length; first += perStrip) {
     const some = pictures.slice(first, first + perStrip);
-    const file = path.join(options.out, `strip-${first / perStrip + 1}.png`);
+    const file = (first === 0 && options.strip) || path.join(options.out, `strip-${first / perStrip + 1}.png`);
     const size = { width: some.length * (viewport.width + GAP) + GAP, height: viewport.height + 2 * GAP };
     await sharp({ create: { ...size, channels: 3, background: '#CFC8BB' } })
       .composite(some.map((input, index) => ({ input, top: GAP, left: GAP + index * (viewport.width + GAP) })))

@@ -53,7 +53,8 @@ const noSuchRoute: RequestHandler = (_request, _response, next) => next(notFound
 function buildRoutes(backend: Backend): Express {
   const app = express().set('trust proxy', backend.settings.TRUST_PROXY).set('etag', false);
   app.use(safetyHeaders(backend));
-  app.use(compression(QUICK_COMPRESSION));
+  // Only reads are ever large.
+  app.get(/^/, compression(QUICK_COMPRESSION));
   app.get('/health', neverCached, async (_request, response) => {
     await backend.storage.find(spaces, { id: EVERYONE });
     response.json({ status: 'ok' });

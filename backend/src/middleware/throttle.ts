@@ -26,6 +26,8 @@ export function throttle({ settings }: Backend, rate: Rate): RequestHandler {
     skipSuccessfulRequests: rate.failuresOnly,
     standardHeaders: 'draft-7',
     legacyHeaders: false,
+    // Its checks for a wrong set-up run on every request.
+    validate: false,
     handler: (_request, _response, next) => next(tooFast()),
   });
 }

@@ -53,7 +53,7 @@ export async function openBus(config: ClientConfig): Promise<Pick<Storage, 'publ
   }
 
   async function connect(): Promise<void> {
-    const fresh = new pg.Client(config);
+    const fresh = new pg.Client({ ...config, pipeline: true });
     fresh.on('error', () => undefined);
     fresh.on('notification', ({ payload = '' }) => {
       const [sender, ...lines] = payload.split('\n');

@@ -56,7 +56,7 @@ export async function openPostgres(databaseUrl: string): Promise<Storage> {
     const client = await pool.connect().catch(rethrow);
     let isBroken = false;
     try {
-      const [begun, worked] = [client.query(begin).catch(rethrow), work(client)];
+      const [begun, worked] = [run(client, () => begin), work(client)];
       await Promise.allSettled([begun, worked]);
       await begun;
       return await worked;

@@ -103,6 +103,10 @@ export function tableOf<R extends Row>(collection: Collection<R>): Table<R> {
   })) as Table<R>;
 }
 
+const idTables = new Map<Collection, Table<Row>>();
+const idsOf = (collection: Collection): Table<Row> =>
+  entryOf(idTables, collection, () => ({ ...tableOf(collection), columns: ['id'] }));
+
 /** Narrows a look-up to one space, which is what keeps households apart. */
 export function inSpace<R extends Row>(
   collection: Collection<R>,
@@ -113,5 +117,9 @@ export function inSpace<R extends Row>(
 }
 
 export function recordsOf(reader: Reader, spaceId: string): RowSource {
-  return { where: (collection, match) => reader.find(tableOf(collection), inSpace(collection, spaceId, match)) };
+  return {
+    where: (collection, match) => reader.find(tableOf(collection), inSpace(collection, spaceId, match)),
+    has: async (collection, id) =>
+      (await reader.find(idsOf(collection), inSpace(collection, spaceId, { id }))).length > 0,
+  };
 }

@@ -5,8 +5,10 @@ import type { ChatBookmark, Message } from './message';
 
 const LONGEST_PAUSE_IN_A_RUN = 5 * MINUTE;
 
+/** Each message's number and place are packed into one value, since a typed array sorts many times faster. */
 export function inThreadOrder(all: readonly Message[]): Message[] {
-  return [...all].sort((a, b) => a.seq - b.seq);
+  const packed = new Float64Array(all.map(({ seq }, index) => seq * all.length + index)).sort();
+  return all.map((_message, place) => all[(packed[place] ?? 0) % all.length] as Message);
 }
 
 /** What others have said since someone joined, past their bookmark, oldest first. */

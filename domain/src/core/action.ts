@@ -99,7 +99,7 @@ export class ActionsOn<R extends Row> {
   ): Action<R, Input, 'list'> {
     return this.list('create', input, async (value, context) => {
       const id = value.id ?? context.newId('record');
-      if (await context.draft.get(this.collection, id)) throw alreadyExists();
+      if (await context.draft.has(this.collection, id)) throw alreadyExists();
       return rule({ ...value, id }, context);
     });
   }

@@ -5,6 +5,8 @@ import { entryOf, sameValue } from './lists';
 /** One space's records: PostgreSQL on the server, the local copy on a device. */
 export interface RowSource {
   where<R extends Row>(collection: Collection<R>, match: Partial<R>): Promise<R[]>;
+  /** For a source that can tell more cheaply than by reading the record. */
+  has?(collection: Collection, id: string): Promise<boolean>;
 }
 
 export interface Change<R extends Row = Row> {
@@ -52,6 +54,11 @@ export class Draft implements RowSource {
 
   async get<R extends Row>(collection: Collection<R>, id: string): Promise<R | undefined> {
     return (await this.where(collection, { id } as Partial<R>))[0];
+  }
+
+  async has(collection: Collection, id: string): Promise<boolean> {
+    if (this.source.has && !this.writtenTo(collection).has(id)) return this.source.has(collection, id);
+    return (await this.get(collection, id)) !== undefined;
   }
 
   /** For records read some other way, so that a change to one knows what it replaces. */

@@ -1,4 +1,4 @@
-import { entryOf, groupBy } from '../core/lists';
+import { boundedMemo, entryOf, groupBy } from '../core/lists';
 import { compareText, fold, searchFor } from '../core/text';
 import { isDay, midnightOf, wallOf, type Day } from '../time/moments';
 import { DAY, toWall, WEEK, type Wall, type Zone } from '../time/zones';
@@ -22,10 +22,13 @@ export interface Viewpoint {
   zone: Zone;
 }
 
+const deadlines = new WeakMap<Zone, ReturnType<typeof boundedMemo<string, Wall>>>();
+
 /** On the viewer's clock. A date is due at its very end, since it is overdue only once it has passed. */
-function deadline(task: Task, zone: Zone): Wall {
-  if (task.dueAt === null) return Infinity;
-  return wallOf(task.dueAt, zone) + (isDay(task.dueAt) ? DAY - 1 : 0);
+function deadline({ dueAt }: Task, zone: Zone): Wall {
+  if (dueAt === null) return Infinity;
+  const known = entryOf(deadlines, zone, () => boundedMemo<string, Wall>(50_000));
+  return known(dueAt, () => wallOf(dueAt, zone) + (isDay(dueAt) ? DAY - 1 : 0));
 }
 
 export function isOverdue(task: Task, { now, zone }: Viewpoint): boolean {

@@ -1,3 +1,4 @@
+import { boundedMemo } from '../core/lists';
 import { DAY, toInstant, toWall, type Wall, type Zone } from './zones';
 
 /** A date, `2027-01-31`. */
@@ -13,8 +14,10 @@ export function isoInstant(instant: number): string {
   return new Date(instant).toISOString();
 }
 
+const writtenDays = boundedMemo<number, Day>(20_000);
+
 export function dayOfWall(wall: Wall): Day {
-  return isoInstant(wall).slice(0, 10);
+  return writtenDays(Math.floor(wall / DAY), () => isoInstant(wall).slice(0, 10));
 }
 
 export function midnightOf(wall: Wall): Wall {

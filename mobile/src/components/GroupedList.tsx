@@ -67,7 +67,7 @@ export function GroupedList<Item extends { id: string }>({
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
       contentContainerStyle={{ ...use(ContentStyleContext), ...styles.content }}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={12}
+      initialNumToRender={10}
       maxToRenderPerBatch={8}
       windowSize={5}
     />

@@ -31,9 +31,11 @@ export class Overlay implements RowSource {
 
   over<R extends Row>(collection: Collection<R>, shelf: Shelf): R[] {
     const written = this.written.get(collection);
-    const confirmed = [...shelf.rows.values()];
+    const confirmed = Array.from(shelf.rows.values());
     if (!written) return confirmed as R[];
-    return [...confirmed.filter((row) => !written.has(row.id)), ...matching<Row>(written.values(), {})] as R[];
+    const onlyAdds = [...written.keys()].every((id) => !shelf.rows.has(id));
+    const standing = onlyAdds ? confirmed : confirmed.filter((row) => !written.has(row.id));
+    return standing.concat(matching<Row>(written.values(), {})) as R[];
   }
 
   async where<R extends Row>(collection: Collection<R>, match: Partial<R>): Promise<R[]> {

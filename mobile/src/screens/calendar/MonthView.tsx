@@ -1,5 +1,5 @@
-import type { Day } from '@porchlight/domain/time/moments';
-import { useMemo, type ReactNode } from 'react';
+import { addDays, type Day } from '@porchlight/domain/time/moments';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Rows } from '../../components/Card';
 import { Heading } from '../../components/Heading';
@@ -17,7 +17,8 @@ import { LazyMonthGrid } from './lazyParts';
 import { useHolidaysByDay } from './useHolidays';
 import { daysFrom, keyOf, useOccurrencesByDay } from './useOccurrences';
 
-const SIX_WEEKS = 42;
+const FIVE_WEEKS = 35;
+const FIRST_ROWS = 3;
 const SIDE_BY_SIDE_FROM = 1040;
 
 const styles = StyleSheet.create({ grid: { minHeight: 360 }, aside: { width: 360 } });
@@ -27,11 +28,13 @@ export function MonthView({ day, onChoose }: { day: Day; onChoose(day: Day): voi
   const dates = useDates();
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
   const first = dates.startOfWeek(`${day.slice(0, 7)}-01`);
-  const days = useMemo(() => daysFrom(first, SIX_WEEKS), [first]);
-  const byDay = useOccurrencesByDay(first, SIX_WEEKS);
-  const holidays = useHolidaysByDay(first, SIX_WEEKS);
-  const moods = useMoodsByDay(first, SIX_WEEKS);
-  const chosen = byDay.get(day) ?? [];
+  const count = addDays(first, FIVE_WEEKS).startsWith(day.slice(0, 7)) ? FIVE_WEEKS + 7 : FIVE_WEEKS;
+  const days = useMemo(() => daysFrom(first, count), [first, count]);
+  const byDay = useOccurrencesByDay(first, count);
+  const holidays = useHolidaysByDay(first, count);
+  const moods = useMoodsByDay(first, count);
+  // The rest of a busy day is below the fold, and follows a frame later.
+  const chosen = (byDay.get(day) ?? []).slice(0, useDeferredValue(day, '') === day ? undefined : FIRST_ROWS);
   const explained = moods.get(day)?.filter(({ note }) => note !== null) ?? [];
   return (
     <Stack gap={isSideBySide ? 'xl' : 'sm'} style={isSideBySide && layout.across}>
