@@ -11,7 +11,7 @@ import {
   walk,
   type Series,
 } from './recurrence';
-import { parseRule, type Rule } from './rule';
+import { parseRule } from './rule';
 import { DAY, HOUR, MINUTE, zoneNamed, type Wall } from './zones';
 
 const MOST_IN_A_DAY = 96;
