@@ -55,6 +55,18 @@ module.exports = defineConfig(
   { files: ['backend/src/models/**'], rules: banning(TOOLING, APP) },
   { files: ['mobile/src/**', 'mobile/*.{ts,tsx}'], rules: banning(TOOLING, SERVER) },
   {
+    files: ['mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXElement[openingElement.name.name!='Text'] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])`,
+          message: 'A phone cannot draw text outside Text, though a browser can.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/src/offline/**'],
     rules: banning(TOOLING, SERVER, ['^(react|expo|@react|@expo)', 'The engine also runs in Node.']),
   },

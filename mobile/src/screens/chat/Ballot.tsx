@@ -83,7 +83,7 @@ function Choice({ poll, option, result: { total, leaders }, isClosed }: ChoicePr
               {votes.length}
             </Text>
           )}
-        </Inline>{' '}
+        </Inline>
       </View>
     </>
   );
