@@ -47,6 +47,8 @@ test('a starred item can be added from the favourites sheet', async ({ device, f
   await button(page, 'Star Tea').click();
   await checkbox(page, 'Tea').click();
   await button(page, 'Favourites').click();
+  // A click while the sheet still slides in would scroll its frame, which a finger cannot.
+  await expect(button(sheet(page), 'Add Tea')).toBeInViewport({ ratio: 1 });
   await button(sheet(page), 'Add Tea').click();
   await expect(sheet(page)).toContainText('On the list');
   expect((await button(page, 'Close').boundingBox())?.y).toBeGreaterThan(250);
