@@ -55,8 +55,14 @@ it.each([
   ['GB', 'Narnia'],
   ['IE', 'constructor'],
 ])('says plainly that it knows nothing of %s %s', async (country, region) => {
-  await live(country, region);
-  expect(await child.send('GET', 'holidays')).toMatchObject({
+  await live('DE', 'BY');
+  const place = { holidayCountry: country, holidayRegion: region };
+  expect(await admin.send('PATCH', `/households/${admin.householdId}`, place)).toMatchObject({
+    status: 400,
+    body: { error: { details: { holidayRegion: expect.stringContaining('no public holidays for that region') } } },
+  });
+  expect(await dates()).toContain('2027-01-06');
+  expect(await child.send('GET', `holidays?country=${country}&region=${region}`)).toMatchObject({
     status: 422,
     body: { error: { message: 'We have no public holidays for that country or region.' } },
   });

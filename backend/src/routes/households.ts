@@ -4,8 +4,7 @@ import type { Router } from 'express';
 import type { Backend } from '../backend';
 import { sessionOf } from '../middleware/signedIn';
 import { byAddress, byPerson, throttle } from '../middleware/throttle';
-import { runCommand } from '../services/commands';
-import { createHousehold, deleteHousehold, householdsOf, joinHousehold } from '../services/households';
+import { createHousehold, deleteHousehold, editHousehold, householdsOf, joinHousehold } from '../services/households';
 import { createInvite, listInvites, revokeInvite } from '../services/invites';
 import { changeMember } from '../services/members';
 import { readAll, visiting } from '../services/reading';
@@ -32,7 +31,7 @@ export function routeHouseholds(router: Router, backend: Backend): void {
     response.json({ household });
   });
   router.patch(HOUSEHOLD, async (request, response) => {
-    response.json({ household: await runCommand(backend, commandFrom(request, householdActions.edit)) });
+    response.json({ household: await editHousehold(backend, commandFrom(request, householdActions.edit)) });
   });
   router.delete(HOUSEHOLD, async (request, response) => {
     await deleteHousehold(backend, askerOf(request));

@@ -1,7 +1,8 @@
 import { findPlace, type Holiday, type HolidayCountry } from '@porchlight/domain/calendar/holidays';
 import { boundedMemo } from '@porchlight/domain/core/lists';
-import { refusal } from '@porchlight/domain/core/refusal';
+import { invalid, refusal } from '@porchlight/domain/core/refusal';
 import { byName } from '@porchlight/domain/core/text';
+import type { Household } from '@porchlight/domain/households/household';
 import { DAY } from '@porchlight/domain/time/zones';
 import type Holidays from 'date-holidays';
 
@@ -37,6 +38,12 @@ const knownYears = boundedMemo<string, Holiday[]>(2000);
 
 export async function holidayCountries(): Promise<HolidayCountry[]> {
   return (await almanac()).countries;
+}
+
+/** Only the server knows the regions, so this check is not in the household's rule. */
+export async function mustKnowRegion({ holidayCountry, holidayRegion }: Household): Promise<void> {
+  if (holidayRegion === null || findPlace(await holidayCountries(), holidayCountry, holidayRegion)) return;
+  throw invalid('holidayRegion', 'We have no public holidays for that region. Give its code, such as SCT in GB.');
 }
 
 export async function holidaysIn(country: string, region: string | null, year: number): Promise<Holiday[]> {

@@ -20,7 +20,9 @@ import type { Backend } from '../backend';
 import { OneOf, type Reader } from '../models/storage';
 import { invites, recordsOf, tableOf } from '../models/tables';
 import { profileIn } from './accounts';
+import { runCommand, type CommandRequest } from './commands';
 import { eraseHousehold } from './erasure';
+import { mustKnowRegion } from './holidays';
 import { mirrorMembership } from './members';
 import { householdSpace, ownSpace, type Asker, type SpaceRef } from './spaces';
 import type { OpenSpace, Write } from './write';
@@ -98,6 +100,16 @@ export function householdsOf({ storage }: Backend, userId: string): Promise<Hous
     return joined
       .sort((a, b) => compareText(a.joinedAt, b.joinedAt))
       .flatMap(({ id, role }) => homes.filter((home) => home.id === id).map((home) => ({ ...home, role })));
+  });
+}
+
+export function editHousehold(backend: Backend, request: CommandRequest<Household>): Promise<Household | null> {
+  return runCommand(backend, request, {
+    spaces: [request.space],
+    async follow(write, edited) {
+      const before = write.space(request.space).household;
+      if (edited && edited.holidayRegion !== before?.holidayRegion) await mustKnowRegion(edited);
+    },
   });
 }
 
