@@ -25,6 +25,7 @@ import { routeParcels } from './routes/parcels';
 import { routeRecords } from './routes/records';
 import { webBuildRouter } from './routes/webBuild';
 import { Ledger } from './services/ledger';
+import { batchSessionReads } from './services/sessions';
 
 const PRIVATE_PATHS = ['/households', '/me', '/media'];
 const ROUTES = [
@@ -83,7 +84,11 @@ export interface Api {
 }
 
 export function buildApi(surroundings: Surroundings): Api {
-  const backend: Backend = { ...surroundings, ledger: new Ledger(surroundings) };
+  const backend: Backend = {
+    ...surroundings,
+    ledger: new Ledger(surroundings),
+    sessionsByHash: batchSessionReads(surroundings.storage),
+  };
   const server = httpServerFor(buildRoutes(backend));
   const closeSockets = serveSockets(server, backend);
   return {

@@ -5,6 +5,7 @@ import type { FeedFetcher } from './services/calendarImport/fetchFeed';
 import type { Ledger } from './services/ledger';
 import type { PushGateway } from './services/notices/pushGateway';
 import type { CarrierTracker } from './services/parcels/carrierTracker';
+import type { SessionsByHash } from './services/sessions';
 
 export interface Basics {
   settings: Settings;
@@ -26,4 +27,5 @@ export interface Surroundings extends Basics {
 /** What routes, services and jobs are given. */
 export interface Backend extends Surroundings {
   ledger: Ledger;
+  sessionsByHash: SessionsByHash;
 }

@@ -152,6 +152,19 @@ it('works as two servers that start together: a write, a removal and a sign-out 
   expect([(await through(other, admin).send('GET', '/me')).status, await adminHears.closed]).toEqual([401, 4401]);
 });
 
+it('judges a write by the roles as they now are, though another server changed them', async () => {
+  const [one, other] = await Promise.all([start(), start()]);
+  const admin = await founderOn(one);
+  const member = through(other, await (await founderOn(one, 'ben')).join(admin));
+  const tryToAdd = async (title: string) => (await member.send('POST', 'tasks', { title })).status;
+  expect(await tryToAdd('As a member')).toBe(201);
+  await admin.ok('PATCH', `members/${member.id}`, { role: 'child', allowedModules: [] });
+  expect(await tryToAdd('Shut out')).toBe(403);
+  await admin.ok('PATCH', `members/${member.id}`, { allowedModules: ['tasks'] });
+  expect(await tryToAdd('Let in')).toBe(201);
+  expect((await admin.list('tasks')).map(({ title }) => title).sort()).toEqual(['As a member', 'Let in']);
+});
+
 describe('starting', () => {
   function failureWith(settings: object) {
     const { status, stderr } = spawnSync(process.execPath, [BUILT_SERVER], {

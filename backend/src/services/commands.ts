@@ -61,7 +61,7 @@ export async function runCommand<R extends Row>(
   const route = Object.values(endpointOf(action, space.id, recordId)).join(' ');
   let droppedPhotos: StoredPhoto[] = [];
 
-  const outcome = await backend.ledger.write(reach?.spaces ?? [space], async (write) => {
+  async function decide(write: Write): Promise<R | Refusal | null> {
     const context = write.contextFor(space, userId);
     async function attempt(): Promise<R | null> {
       const record = await execute({ ...request, key: key ?? randomUUID() }, context);
@@ -89,7 +89,9 @@ export async function runCommand<R extends Row>(
         put(receipts, [{ userId, key, sessionId: session.id, route, createdAt: write.now, ...gistOf(result) }]),
       );
     return result;
-  });
+  }
+
+  const outcome = await backend.ledger.write(reach?.spaces ?? [space], decide, { mayRunTwice: !reach });
   if (outcome instanceof Refusal) throw outcome;
   await removePhotoFiles(backend, droppedPhotos);
   return outcome;

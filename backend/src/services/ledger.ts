@@ -1,7 +1,8 @@
 import type { Change } from '@porchlight/domain/core/draft';
+import { sameValue } from '@porchlight/domain/core/lists';
 import { isoInstant } from '@porchlight/domain/time/moments';
 import { OneOf, type Reader, type Transaction } from '../models/storage';
-import { spaces } from '../models/tables';
+import { spaces, type SpaceHead } from '../models/tables';
 import { deliverPending, stageNotices, type NoticeWorld } from './notices/pending';
 import { outlivedBy, withdrawNotices } from './notices/withdrawal';
 import { Rosters } from './rosters';
@@ -12,6 +13,8 @@ import { Write } from './write';
 /** The spaces to lock. A function is asked again under the lock, in case its answer has grown meanwhile. */
 export type SpacesToLock = readonly SpaceRef[] | ((reader: Reader) => Promise<readonly SpaceRef[]>);
 
+type Work<Result> = (write: Write) => Promise<Result> | Result;
+
 /** The one path by which records change: for requests, jobs and imports alike. */
 export class Ledger {
   private readonly lastInLine = new Map<string, Promise<unknown>>();
@@ -21,16 +24,23 @@ export class Ledger {
   constructor(private readonly world: NoticeWorld) {}
 
   /** Locks spaces, lets `work` fill their drafts, commits, and then tells the devices. `work` must not use the network. */
-  async write<Result>(wanted: SpacesToLock, work: (write: Write) => Promise<Result> | Result): Promise<Result> {
+  async write<Result>(wanted: SpacesToLock, work: Work<Result>, { mayRunTwice = false } = {}): Promise<Result> {
     const { storage } = this.world;
     const refs = typeof wanted === 'function' ? await wanted(storage) : wanted;
     let finished: { write: Write; result: Result; changes: Change[]; hasNotices: boolean } | undefined;
     await this.inTurn(refs, () =>
       storage.transaction(async (transaction) => {
-        const write = await this.lock(transaction, refs);
+        const locking = transaction.lock(spaces, { id: new OneOf(refs.map((ref) => ref.id)) });
+        // Started from the heads last seen here, its reads follow the lock in the same round trip.
+        const expected = mayRunTwice ? refs.flatMap(({ id }) => this.rosters.lastHead(id) ?? []) : [];
+        const early = expected.length > 0 && this.workFrom(expected, transaction, work);
+        await Promise.allSettled([locking, early]);
+        const heads = await locking;
         const needed = typeof wanted === 'function' ? await wanted(transaction) : [];
         if (needed.some(({ id }) => !refs.some((ref) => ref.id === id))) return [];
-        const result = await work(write);
+        const { write, result } = await (early && sameValue(heads, expected)
+          ? early
+          : this.workFrom(heads, transaction, work));
         const changes = [...write.spaces.values()].flatMap((space) => stageChanges(write, space));
         finished = { write, result, changes, hasNotices: stageNotices(write) };
         return write.edits;
@@ -57,14 +67,17 @@ export class Ledger {
       .catch((fault: unknown) => this.world.log.error({ fault }, 'Notices were left for later'));
   }
 
-  private async lock(transaction: Transaction, refs: readonly SpaceRef[]): Promise<Write> {
-    const heads = await transaction.lock(spaces, { id: new OneOf(refs.map((ref) => ref.id)) });
+  private async workFrom<Result>(
+    heads: readonly SpaceHead[],
+    transaction: Transaction,
+    work: Work<Result>,
+  ): Promise<{ write: Write; result: Result }> {
     const write = new Write(transaction, isoInstant(this.world.clock.now()));
     for (const head of heads) {
       const { household, members } = await this.rosters.at(head, transaction);
       write.open({ kind: household ? 'household' : 'user', id: head.id }, head, household, members);
     }
-    return write;
+    return { write, result: await work(write) };
   }
 
   /** Queues here rather than in the database, so that one busy household can't take every connection. */

@@ -2,8 +2,9 @@ import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { notSignedIn } from '@porchlight/domain/core/refusal';
 import { isoInstant } from '@porchlight/domain/time/moments';
 import { DAY } from '@porchlight/domain/time/zones';
+import DataLoader from 'dataloader';
 import type { Backend } from '../backend';
-import { add, OneOf, remove } from '../models/storage';
+import { add, OneOf, remove, type Reader } from '../models/storage';
 import { sessions, type Session } from '../models/tables';
 import type { Write } from './write';
 
@@ -32,8 +33,22 @@ export async function closeSessionsOf(write: Write, userId: string, kept?: Sessi
   );
 }
 
-export async function sessionFor({ storage, clock }: Backend, token: string | undefined): Promise<Session> {
-  const [session] = token ? await storage.find(sessions, { tokenHash: hash('sha256', token) }) : [];
+export type SessionsByHash = DataLoader<string, Session | undefined>;
+
+/** Requests that arrive together share one query. Nothing is kept, so a sign-out counts from the very next request. */
+export function batchSessionReads(reader: Reader): SessionsByHash {
+  async function findAll(hashes: readonly string[]): Promise<(Session | undefined)[]> {
+    const found = await reader.find(sessions, { tokenHash: new OneOf(hashes) });
+    return hashes.map((wanted) => found.find(({ tokenHash }) => tokenHash === wanted));
+  }
+  return new DataLoader(findAll, { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate });
+}
+
+export async function sessionFor(
+  { storage, clock, sessionsByHash }: Backend,
+  token: string | undefined,
+): Promise<Session> {
+  const session = token ? await sessionsByHash.load(hash('sha256', token)) : undefined;
   const timeLeft = session ? Date.parse(session.expiresAt) - clock.now() : 0;
   if (!session || timeLeft <= 0) throw notSignedIn();
   if (timeLeft < SESSION_LIFETIME - DAY) {

@@ -78,9 +78,9 @@ export function stageChanges({ edits, signals, now }: Write, space: OpenSpace): 
   if (changes.length === 0) return changes;
   const { id, head } = space;
   const version = (head?.version ?? 0) + 1;
-  space.nextStamp = randomUUID().slice(-12);
+  space.nextHead = { id, version, stamp: randomUUID().slice(-12) };
   edits.push(
-    put(spaces, [{ id, version, stamp: space.nextStamp }]),
+    put(spaces, [space.nextHead]),
     put(
       changeMarks,
       changes.flatMap((change) => marksFor(change, id, version, now)),

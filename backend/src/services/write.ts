@@ -22,7 +22,7 @@ export interface OpenSpace extends SpaceRef {
   members: Member[];
   draft: Draft;
   /** Set once its changes have been staged, if it has any. */
-  nextStamp?: string;
+  nextHead?: SpaceHead;
 }
 
 /** One transaction's work. Nothing in it is stored or told until it has all succeeded. */
