@@ -1,4 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { warnBeforeClosing } from '../device/closing';
 import type { FormStatus } from '../state/useForm';
 import { DISCARD_QUESTION, QuestionSheet } from './ask';
 import { Button } from './Button';
@@ -17,6 +19,19 @@ export function FormSheet({
   footer,
 }: SheetProps & { form: FormStatus; saveLabel?: string }): ReactNode {
   const [isAsking, setAsking] = useState(false);
+  const page = use(NavigationContext);
+  const isGuarded = form.isDirty && !form.isSaving;
+  useEffect(() => {
+    if (!isGuarded) return;
+    const stops = [
+      warnBeforeClosing(),
+      page?.addListener('beforeRemove', (leaving) => {
+        leaving.preventDefault();
+        setAsking(true);
+      }),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  }, [isGuarded, page]);
   const save = async (): Promise<unknown> => (await form.submit()) && onClose();
   return (
     <Sheet

@@ -1,6 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, Easing, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme/look';
 import { pageWidth, radius, shadow, space } from '../theme/scale';
@@ -9,6 +8,7 @@ import { RoundButton } from './Button';
 import { EnterContext } from './Field';
 import { Inline, layout } from './layout';
 import { Scroller } from './Scroller';
+import { SheetLayer } from './SheetLayer';
 import { Text } from './Text';
 
 const useStyles = themed(({ colours }) => ({
@@ -69,11 +69,8 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
     rise.start();
     return () => rise.stop();
   }, [drop]);
-  // The browser's Back, or a notification, can take the page from under it.
-  const page = use(NavigationContext);
-  useEffect(() => page?.addListener('blur', () => onClose()), [page, onClose]);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <SheetLayer title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && layout.centred]}>
         <Backdrop onClose={onClose} />
         <Animated.View
@@ -90,6 +87,6 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetLayer>
   );
 }

@@ -2,3 +2,8 @@
 export function warnBeforeClosing(): (() => void) | undefined {
   return undefined;
 }
+
+/** Android gives its Back to an open `Modal` by itself. */
+export function catchBack(_onBack: () => void): (() => void) | undefined {
+  return undefined;
+}
