@@ -94,6 +94,17 @@ test('a child records a booster and a weight, and takes one back', async ({ devi
   await expect(page.getByRole('img', { name: 'Weight chart: 4.5 kg on 7 January' })).toBeVisible();
 });
 
+test('a child who opens the editor of someone else’s recipe by its address is told why not', async ({
+  device,
+  family,
+}) => {
+  const { id } = await family.admin.post('recipes', { title: 'Soup' });
+  const page = await device(family.child);
+  await page.goto(`/recipes/${id}/edit`);
+  await expect(words(page, 'You can only change what you added yourself.')).toBeVisible();
+  await expect(field(page, 'Title')).toBeHidden();
+});
+
 test('a pasted recipe is found, scaled and shopped for by someone else, until it is made personal', async ({
   device,
   family,

@@ -1,8 +1,12 @@
+import { mayChange } from '@porchlight/domain/core/action';
 import type { Collection, Row } from '@porchlight/domain/core/collection';
+import { capitalised } from '@porchlight/domain/core/text';
 import { use, useCallback, type ReactNode } from 'react';
 import { go } from '../navigation/go';
 import type { PageName } from '../navigation/section';
+import { useHousehold } from '../state/household';
 import { useRecord } from '../state/records';
+import { NotAvailable } from './NotAvailable';
 import { BackContext } from './Page';
 import { WithRecord } from './WithRecord';
 
@@ -17,8 +21,13 @@ interface Props<R extends Row> {
 export function OverRecordPage<R extends Row>({ list, ...editor }: Props<R>): ReactNode {
   const back = use(BackContext);
   const toList = useCallback(() => go(list), [list]);
+  const { me } = useHousehold();
+  const { collection, id } = editor;
+  const record = useRecord(collection, id);
+  if (record && !mayChange(me, collection, record))
+    return <NotAvailable title={capitalised(collection.noun)} hint="You can only change what you added yourself." />;
   return (
-    <BackContext value={useRecord(editor.collection, editor.id) ? back : toList}>
+    <BackContext value={record ? back : toList}>
       <WithRecord isHeld {...editor} />
     </BackContext>
   );

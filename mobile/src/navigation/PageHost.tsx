@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { createElement, memo, useCallback, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyView } from '../components/EmptyView';
 import { layout } from '../components/layout';
-import { BackContext, Page } from '../components/Page';
+import { NotAvailable } from '../components/NotAvailable';
+import { BackContext } from '../components/Page';
 import { PageBoundary } from '../components/PageBoundary';
 import { useHousehold } from '../state/household';
 import { go } from './go';
@@ -34,9 +34,7 @@ export const PageHost = memo(function PageHost({
           {entry.isOpenToAll || mayOpen(me, section.module) ? (
             createElement(entry.page() as ComponentType<object>, params)
           ) : (
-            <Page title={section.title}>
-              <EmptyView icon="lock-closed" title="Not available" hint="An administrator can switch this on for you." />
-            </Page>
+            <NotAvailable title={section.title} hint="An administrator can switch this on for you." />
           )}
         </PageBoundary>
       </View>
