@@ -18,9 +18,9 @@ export function SignedInApp(): ReactNode {
     <LookProvider prefs={prefs}>
       <DatesProvider>
         <AppFrame>
+          <Keepers />
           <ConnectionBanner canOpenChanges={open !== null} />
           <HouseholdContext value={open}>{open ? <HouseholdApp /> : <HouseholdsPage />}</HouseholdContext>
-          <Keepers />
         </AppFrame>
       </DatesProvider>
     </LookProvider>

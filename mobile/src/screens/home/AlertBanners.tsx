@@ -10,7 +10,7 @@ import type { AlertTap, Banners } from '../../device/notifier/port';
 import { appNavigation } from '../../navigation/go';
 import { useDevice } from '../../state/contexts';
 import { themed } from '../../theme/look';
-import { shadow, space } from '../../theme/scale';
+import { pageWidth, shadow, space } from '../../theme/scale';
 import { KindMark } from './KindMark';
 
 const MOST_SHOWN = 3;
@@ -27,6 +27,7 @@ const useStyles = themed(({ colours }) => ({
     padding: space.sm,
     zIndex: 2,
   },
+  above: { width: '100%', maxWidth: pageWidth.form, maxHeight: '40%', alignSelf: 'center', padding: space.sm },
   panel: { flexShrink: 1, padding: 0, borderWidth: 2, borderColor: colours.accent, boxShadow: shadow.floating },
   banner: { borderColor: colours.line, borderTopWidth: 1, marginTop: -1 },
   answers: { padding: space.md, paddingTop: 0 },
@@ -76,7 +77,7 @@ function AlertBanner({ alert, banners, onOpen }: Props & { alert: DeviceAlert })
   );
 }
 
-/** A browser's notifications, drawn in the page. */
+/** A browser's notifications. News floats over the page. A reminder stays, so the page makes room for it. */
 export function AlertBanners(props: Props): ReactNode {
   const { notifier } = useDevice();
   const all = useStore(props.banners);
@@ -84,7 +85,7 @@ export function AlertBanners(props: Props): ReactNode {
   const dismissAll = (): unknown => Promise.all(all.map(({ key }) => notifier.dismiss(key)));
   if (all.length === 0) return null;
   return (
-    <View style={styles.corner}>
+    <View style={all.some((alert) => 'at' in alert) ? styles.above : styles.corner}>
       <Card style={styles.panel}>
         <ScrollView>
           {all.slice(0, MOST_SHOWN).map((alert) => (
