@@ -45,6 +45,10 @@
         outline: 2px solid var(--accent);
         outline-offset: -4px;
       }
+      /* Rows that are reused out of order each state their place. */
+      div:has(> [data-ordered]) {
+        reading-flow: source-order;
+      }
       /* The whole of a date or time field opens the browser's picker. */
       input::-webkit-calendar-picker-indicator {
         position: absolute;

@@ -24,7 +24,10 @@ test('two people talk, react, quote and delete, and see what is unread or unsent
   await row(ben, 'Ada: <b>Map').click();
   await expect(heading(ben, 'Today')).toBeVisible();
   await expect(words(ben, 'New messages')).toBeVisible();
+  await expect(ben.getByRole('tablist')).toBeHidden();
+  await button(ben, 'Back').click();
   await expect(ben.getByRole('tab', { name: 'More' })).not.toContainText('2');
+  await row(ben, 'Ada: <b>Map').click();
   await expect(ben.getByRole('link')).toHaveAttribute('href', 'https://example.com/walk');
   const left = async (page) => (await said(page, 'The gate code is 4471').boundingBox()).x;
   expect(await left(ada)).toBeGreaterThan(await left(ben));
@@ -108,6 +111,26 @@ test('a long thread opens at the newest, follows a quote and keeps its place', a
   }
   await send(ada, 'Mine');
   await expect(said(ada, 'Mine')).toBeInViewport({ ratio: 1 });
+});
+
+test('the keyboard goes back through a thread in order, though its rows are reused', async ({
+  device,
+  family,
+  server,
+}) => {
+  await addLongThread(server.backend.storage, family.member, 89, server.clock.now());
+  await family.member.post('messages', { text: 'Line 89.' });
+  const ada = await device(family.admin);
+  await ada.goto('/chat', { waitUntil: 'networkidle' });
+  await row(ada, 'Options for “Line 89.').focus();
+  for (let number = 88; number > 60; number -= 1) {
+    const options = row(ada, `Options for “Line ${number}.`);
+    await options.waitFor({ state: 'attached' });
+    await ada.keyboard.press('Shift+Tab');
+    await expect(options).toBeFocused();
+    const hasReaction = number % 10 === 9;
+    if (hasReaction) await ada.keyboard.press('Shift+Tab');
+  }
 });
 
 test('acceptance 6: a poll closes by itself after a minute, offline too, and shows its results', async ({

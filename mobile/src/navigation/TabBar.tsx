@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Badge } from '../components/Chip';
 import { Icon, type IconName } from '../components/Icon';
 import { layout } from '../components/layout';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
+import { useIsKeyboardUp } from '../state/useIsKeyboardUp';
 import { themed } from '../theme/look';
 import { radius, reach, space, TYPE_SCALE } from '../theme/scale';
 import { useIsWide } from '../theme/useIsWide';
@@ -37,25 +38,15 @@ function BadgeTotal({ sections: [first, ...rest], total = 0 }: { sections: Secti
   return rest.length > 0 ? <BadgeTotal sections={rest} total={count} /> : <Badge count={count} />;
 }
 
-function useIsKeyboardUp(): boolean {
-  const [isUp, setUp] = useState(false);
-  useEffect(() => {
-    const watches = [
-      Keyboard.addListener('keyboardDidShow', () => setUp(true)),
-      Keyboard.addListener('keyboardDidHide', () => setUp(false)),
-    ];
-    return () => watches.forEach((watch) => watch.remove());
-  }, []);
-  return isUp;
-}
-
 export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const { tabs, underMore } = useMenu();
   const more = tabs.at(-1);
-  const chosen = tabs.find((section) => tabOf(section) === state.routes[state.index]?.name) ?? more;
-  if (useIsKeyboardUp() && !isWide) return null;
+  const isOpen = (section: Section): boolean => tabOf(section) === state.routes[state.index]?.name;
+  const chosen = tabs.find(isOpen) ?? more;
+  const givesWay = useIsKeyboardUp() || underMore.find(isOpen)?.needsFullHeight;
+  if (givesWay && !isWide) return null;
   return (
     <View role="tablist" style={isWide ? styles.rail : [styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map((section) => {

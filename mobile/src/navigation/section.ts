@@ -36,6 +36,8 @@ export interface Section {
   icon: IconName;
   /** The first is where its tab leads. */
   pages: [PageEntry, ...PageEntry[]];
+  /** Opened from More on a phone, it takes the tab bar's place too. */
+  needsFullHeight?: boolean;
   /** One live line for its card in More. */
   useSummary?(): string;
   /** A count shown wherever it appears in the menu. */

@@ -1,17 +1,21 @@
 import { messageActions } from '@porchlight/domain/chat/actions';
 import type { Message } from '@porchlight/domain/chat/message';
-import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { use, useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { Platform, View, type TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, RoundButton } from '../../components/Button';
 import { Inline, layout, Stack } from '../../components/layout';
+import { BackContext } from '../../components/Page';
 import { QuickField } from '../../components/QuickField';
 import { Text } from '../../components/Text';
 import { wordsFor } from '../../components/toast';
 import { useSubmit } from '../../state/actions';
 import { useHousehold } from '../../state/household';
+import { useIsKeyboardUp } from '../../state/useIsKeyboardUp';
 import { useRemembered } from '../../state/useRemembered';
 import { themed } from '../../theme/look';
 import { pageWidth, space } from '../../theme/scale';
+import { useIsWide } from '../../theme/useIsWide';
 import { NewPollSheet } from './NewPollSheet';
 import { Quote } from './Quote';
 
@@ -36,6 +40,13 @@ const ENTER_KEY = Platform.select({
   default: { enterKeyHint: 'enter', submitBehavior: 'newline' } as object,
 });
 
+/** Room for the phone's home bar, unless the keyboard or the tab bar lies between. */
+function useHomeBarRoom(): number {
+  const { bottom } = useSafeAreaInsets();
+  const isAboveTabs = !useIsWide() && !use(BackContext);
+  return useIsKeyboardUp() || isAboveTabs ? 0 : bottom;
+}
+
 interface Props {
   input: RefObject<TextInput | null>;
   replyTo: Message | undefined;
@@ -49,6 +60,7 @@ export function Composer({ input, replyTo, onEndReply, onSent }: Props): ReactNo
   const [text, setText] = useRemembered(`chat.draft.${useHousehold().household.id}`, '');
   const [problem, setProblem] = useState<string>();
   const [isAsking, setAsking] = useState(false);
+  const paddingBottom = useHomeBarRoom();
   const replyToId = replyTo?.id;
   const isBlank = text.trim() === '';
 
@@ -76,7 +88,7 @@ export function Composer({ input, replyTo, onEndReply, onSent }: Props): ReactNo
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingBottom }]}>
       <Stack gap="sm" style={styles.column}>
         {replyTo && (
           <Inline>

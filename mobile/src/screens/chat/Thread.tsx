@@ -6,6 +6,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
+import { OrderedCell } from '../../components/OrderedCell';
 import { useDevice } from '../../state/contexts';
 import { useRecords } from '../../state/records';
 import { themed } from '../../theme/look';
@@ -112,6 +113,7 @@ export function Thread({
         onLoad={() => start.isFromBottom || setLeftOut(pageBefore(offset))}
         data={listed}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={OrderedCell}
         renderItem={({ item: message, index }) => (
           <ThreadLine
             message={message}

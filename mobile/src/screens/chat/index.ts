@@ -14,6 +14,7 @@ export const chatSection: Section = {
   title: 'Chat',
   icon: 'chatbubbles',
   pages: [{ name: 'Chat', path: 'chat', page: () => ChatPage }],
+  needsFullHeight: true,
   useSummary: useChatSummary,
   useBadge: useUnreadCount,
   preloads: () => [LazyThread],
