@@ -1,11 +1,15 @@
 import { buildApi } from './app';
-import type { Backend, Surroundings } from './backend';
+import type { Surroundings } from './backend';
 import { CannotStart } from './config/settings';
 import { startJobs } from './jobs/schedule';
+import { preparePhotoFolder } from './services/photos/disk';
 
 /** Listens and runs the jobs until the process is told to stop, and then finishes what it was doing. */
-export async function serve(surroundings: Surroundings): Promise<{ backend: Backend; port: number }> {
+export async function serve(surroundings: Surroundings): Promise<{ port: number }> {
   const { settings, storage } = surroundings;
+  await preparePhotoFolder(settings.MEDIA_DIR).catch((error: NodeJS.ErrnoException) => {
+    throw new CannotStart(`Can’t keep photos in ${settings.MEDIA_DIR} (${error.code}). Check MEDIA_DIR.`);
+  });
   const api = buildApi(surroundings);
   const port = await api.listen().catch((error: NodeJS.ErrnoException) => {
     throw new CannotStart(`Can’t listen on ${settings.HOST}:${settings.PORT} (${error.code}). Check HOST and PORT.`);
@@ -18,7 +22,7 @@ export async function serve(surroundings: Surroundings): Promise<{ backend: Back
       .finally(() => process.exit());
   };
   process.on('SIGTERM', stop).on('SIGINT', stop);
-  return { backend: api.backend, port };
+  return { port };
 }
 
 export function exitWithReason(error: unknown): never {

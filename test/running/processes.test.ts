@@ -170,14 +170,23 @@ describe('starting', () => {
     const { status, stderr } = spawnSync(process.execPath, [BUILT_SERVER], {
       cwd: tmpdir(),
       encoding: 'utf8',
-      env: { DATABASE_URL: database.url, ...settings },
+      env: { DATABASE_URL: database.url, HOST: '127.0.0.1', PORT: '0', ...settings },
+      timeout: 60_000,
     });
     return [status, ...stderr.trim().split('\n')];
   }
 
-  it.each([{ DATABASE_URL: '' }, { PORT: 'eighty' }, { TRUST_PROXY: 'true' }, { FEED_ALLOWED_ADDRESSES: 'nas.local' }])(
-    'stops with one line that names the setting for %j',
-    (settings) => expect(failureWith(settings)).toEqual([1, expect.stringContaining(Object.keys(settings)[0])]),
+  it.each([
+    { DATABASE_URL: '' },
+    { DATABASE_URL: 'postgres://sam:hu#sh@localhost/home' },
+    { PORT: 'eighty' },
+    { MEDIA_DIR: '/dev/null/photos' },
+    { TRUST_PROXY: 'true' },
+    { TRUST_PROXY: '10.0.0.0/99' },
+    { CORS_ORIGINS: 'localhost:8081' },
+    { FEED_ALLOWED_ADDRESSES: 'nas.local' },
+  ])('stops with one line that names the setting for %j', (settings) =>
+    expect(failureWith(settings)).toEqual([1, expect.stringContaining(Object.keys(settings)[0])]),
   );
 
   it('stops with one line, and no password, when the database doesn’t answer', async () => {

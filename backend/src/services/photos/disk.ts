@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Basics } from '../../backend';
+
+/** Makes the folder if it is missing, and fails if photos can't be written there. */
+export async function preparePhotoFolder(folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await access(folder, constants.W_OK);
+}
 
 /** Returns the file's name, in which nothing comes from the request. */
 export async function writePhotoFile({ settings }: Basics, jpeg: Buffer): Promise<string> {
   const fileName = `${randomUUID()}.jpg`;
-  await mkdir(settings.MEDIA_DIR, { recursive: true, mode: 0o700 });
+  await preparePhotoFolder(settings.MEDIA_DIR);
   await writeFile(path.join(settings.MEDIA_DIR, fileName), jpeg, { mode: 0o600, flush: true });
   return fileName;
 }
