@@ -62,6 +62,28 @@ it('posts the documented request to PARCEL_TRACKER_URL, stores the reply, and ne
   }
 });
 
+it.each([
+  ['status', saying('Who are you?', 401), { status: 401 }],
+  ['field', saying({ status: 'in_transit', events: [{ ...EVENT, at: 'Tuesday' }] }), { field: 'events.0.at' }],
+])('logs the %s that was wrong with a reply, and none of its words', async (_what, reply, fault) => {
+  const server = await startServer({ settings: { PARCEL_TRACKER_URL: url } });
+  try {
+    const admin = await (await server.person()).found('Home', 'UTC');
+    await admin.post('parcels', { label: 'Boots', trackingNo: SHIPMENT.trackingNo });
+    answer = reply;
+    await pollParcels(server.backend);
+    expect(server.logged.map((line) => JSON.parse(line))).toMatchObject([{ fault }]);
+    expect(server.logged.join()).not.toMatch(/Who are you|Tuesday/);
+  } finally {
+    await server.stop();
+  }
+});
+
+it('takes null for no events', async () => {
+  answer = saying({ status: 'registered', events: null });
+  expect(await trackerAt(url).track(SHIPMENT)).toEqual({ status: 'registered', events: [] });
+});
+
 it('takes a 404 to mean that the number isn’t known', async () => {
   answer = saying('', 404);
   expect(await trackerAt(url).track(SHIPMENT)).toBeNull();

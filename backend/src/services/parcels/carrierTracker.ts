@@ -32,7 +32,8 @@ const reply = z.object({
         location: words.nullish().transform((place) => (place ? shorten(place, LIMITS.name) : null)),
       }),
     )
-    .default([]),
+    .nullish()
+    .transform((events) => events ?? []),
 });
 
 /** Asks a service that the operator runs, which may well be on a private address. */
