@@ -5,12 +5,9 @@ import {
   type CalendarFeed,
   type ImportReply,
 } from '@porchlight/domain/calendar/feed';
-import { mustOwnFeed } from '@porchlight/domain/calendar/feedActions';
-import { mustFind, type RuleContext } from '@porchlight/domain/core/action';
 import { Draft } from '@porchlight/domain/core/draft';
 import * as field from '@porchlight/domain/core/fields';
-import { mayOpen } from '@porchlight/domain/core/modules';
-import { moduleOff, parseInput, Refusal, refusal } from '@porchlight/domain/core/refusal';
+import { parseInput, Refusal, refusal } from '@porchlight/domain/core/refusal';
 import { households } from '@porchlight/domain/households/household';
 import { isoInstant } from '@porchlight/domain/time/moments';
 import { z } from 'zod';
@@ -19,10 +16,11 @@ import { put } from '../../models/storage';
 import { feedAddresses, recordsOf } from '../../models/tables';
 import { profileIn } from '../accounts';
 import { readAll, visiting, type Visit } from '../reading';
-import { ownSpace, type Asker } from '../spaces';
+import type { Asker } from '../spaces';
 import type { Write } from '../write';
 import { ownerNamedIn, tidyAddress } from './address';
 import { earlierImportOf, mustHaveRoom, newFeed } from './feedRecords';
+import { ownFeed, replyWith, underLock } from './feedWrites';
 import { readCalendar, type ReadingHints, type SourceCalendar } from './readCalendar';
 import { reconcile } from './reconcile';
 import { nextRefresh } from './refreshTimes';
@@ -39,7 +37,12 @@ const addRequest = feedChoices.extend({ url: feedAddress });
 const refreshRequest = z.object({ url: feedAddress.optional() });
 const fileQuery = feedChoices.extend({
   id: field.id.optional(),
-  defaultReminder: z.coerce.number().pipe(field.reminderOffset).optional(),
+  defaultReminder: z
+    .string()
+    .trim()
+    .transform((text) => (text === '' ? null : Number(text)))
+    .pipe(field.reminderOffset.nullable())
+    .optional(),
 });
 
 /** Checks the asker and gathers what reading needs, before anything is fetched or locked. */
@@ -55,25 +58,6 @@ function prepare<Found>(
   });
 }
 
-export async function ownFeed(context: Pick<RuleContext, 'actor' | 'draft'>, id: string | null): Promise<CalendarFeed> {
-  const feed = await mustFind(context, calendarFeeds, id);
-  mustOwnFeed(feed, context.actor);
-  return feed;
-}
-
-/** The asker's own space is locked too, since their number of calendars is counted across households. */
-export function underLock<Result>(
-  { ledger }: Backend,
-  { userId, space }: Asker,
-  work: (write: Write, context: Omit<RuleContext, 'newId'>) => Promise<Result>,
-): Promise<Result> {
-  return ledger.write([space, ownSpace(userId)], (write) => {
-    const context = write.contextFor(space, userId);
-    if (!mayOpen(context.actor, 'calendar')) throw moduleOff();
-    return work(write, context);
-  });
-}
-
 function keepAddress(write: Write, feed: CalendarFeed, url: string, failures = 0, problem?: Refusal): void {
   const nextRefreshAt = nextRefresh(Date.parse(write.now), failures, problem);
   write.edits.push(
@@ -86,8 +70,6 @@ function keepAddress(write: Write, feed: CalendarFeed, url: string, failures = 0
 async function download({ fetchFeed }: Backend, url: string, hints: ReadingHints): Promise<SourceCalendar> {
   return readCalendar(await fetchFeed(url), { ...hints, owner: ownerNamedIn(url) });
 }
-
-export const replyWith = (record: CalendarFeed): ImportReply => ({ record, summary: record.summary });
 
 /** The answer when a newer fetch has already been stored. */
 function overtaken(record: CalendarFeed): ImportReply {

@@ -18,7 +18,7 @@ import type { Asker } from '../spaces';
 import { tidyLocation, tidyNotes, tidyTitle } from './eventDetails';
 import { ONE_OFF, type SourceEvent } from './families';
 import { newFeed } from './feedRecords';
-import { ownFeed, replyWith, underLock } from './feeds';
+import { ownFeed, replyWith, underLock } from './feedWrites';
 import type { SourceCalendar } from './readCalendar';
 import { reconcile } from './reconcile';
 
