@@ -1,21 +1,14 @@
-import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
-import { notFound, Refusal } from '@porchlight/domain/core/refusal';
+import type { IncomingMessage, Server } from 'node:http';
 import { SOCKET_PROTOCOL } from '@porchlight/domain/protocol';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { Backend } from '../backend';
-import { bearerToken } from '../middleware/signedIn';
 import type { Session } from '../models/tables';
-import { sessionFor } from '../services/sessions';
+import { refuseHandshake, sessionOfHandshake } from './handshake';
 import { CLOSE_CODES, Rooms, type Peer } from './rooms';
 
 const HEARTBEAT_MS = 30_000;
 const MOST_MESSAGES_A_BEAT = 300;
 const MOST_MESSAGE_BYTES = 1024;
-
-function tokenOf(request: IncomingMessage): string | undefined {
-  const offered = request.headers['sec-websocket-protocol']?.split(/\s*,\s*/);
-  return bearerToken(request) ?? offered?.find((each) => each !== SOCKET_PROTOCOL);
-}
 
 /** Serves `/socket`. Returns a function that closes every socket. */
 export function serveSockets(server: Server, backend: Backend): () => void {
@@ -37,7 +30,7 @@ export function serveSockets(server: Server, backend: Backend): () => void {
     }
   }, HEARTBEAT_MS).unref();
 
-  function welcome(socket: WebSocket, session: Session, token: string | undefined): void {
+  function welcome(socket: WebSocket, session: Session, request: IncomingMessage): void {
     const peer: Peer = {
       session,
       households: new Set(),
@@ -46,7 +39,7 @@ export function serveSockets(server: Server, backend: Backend): () => void {
     };
     rooms.enter(peer);
     // A sign-out during the handshake found no peer to close.
-    sessionFor(backend, token).catch(() => peer.close(CLOSE_CODES.tryAgain));
+    sessionOfHandshake(backend, request).catch(() => peer.close(CLOSE_CODES.tryAgain));
     socket.on('pong', () => silent.delete(socket));
     socket.on('error', () => undefined);
     socket.on('close', () => rooms.leave(peer));
@@ -60,16 +53,9 @@ export function serveSockets(server: Server, backend: Backend): () => void {
 
   server.on('upgrade', (request, connection, head) => {
     connection.on('error', () => undefined);
-    const token = tokenOf(request);
-    const checked = request.url?.split('?')[0] === '/socket' ? sessionFor(backend, token) : Promise.reject(notFound());
-    checked.then(
-      (session) => sockets.handleUpgrade(request, connection, head, (socket) => welcome(socket, session, token)),
-      (error: unknown) => {
-        const status = error instanceof Refusal ? error.status : 503;
-        connection.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () =>
-          connection.destroy(),
-        );
-      },
+    sessionOfHandshake(backend, request).then(
+      (session) => sockets.handleUpgrade(request, connection, head, (socket) => welcome(socket, session, request)),
+      (error: unknown) => refuseHandshake(connection, error),
     );
   });
 

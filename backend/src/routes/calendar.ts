@@ -1,17 +1,15 @@
 import { LIMITS } from '@porchlight/domain/core/limits';
-import { raw, type RequestHandler, type Router } from 'express';
+import type { Router } from 'express';
 import type { Backend } from '../backend';
 import { byPerson, throttle } from '../middleware/throttle';
 import { addFeed, importFile, refreshFeed } from '../services/calendarImport/feeds';
 import { tooLarge } from '../services/calendarImport/problems';
 import { takeSnapshot } from '../services/calendarImport/snapshots';
 import { listOccurrences } from '../services/occurrences';
+import { fileBody } from './bodies';
 import { askerOf, HOUSEHOLD, recordIdOf } from './requests';
 
-const readBytes = raw({ type: () => true, limit: LIMITS.calendarBytes });
-
-const calendarFile: RequestHandler = (request, response, next) =>
-  readBytes(request, response, (error?: { status?: number }) => next(error?.status === 413 ? tooLarge() : error));
+const calendarFile = fileBody(LIMITS.calendarBytes, tooLarge);
 
 export function routeCalendar(router: Router, backend: Backend): void {
   const feeds = `${HOUSEHOLD}/calendar-feeds`;

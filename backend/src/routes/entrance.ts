@@ -1,10 +1,11 @@
 import { withEmail } from '@porchlight/domain/account/credentials';
-import { json, Router, type Request, type RequestHandler } from 'express';
+import { Router, type Request, type RequestHandler } from 'express';
 import type { Backend } from '../backend';
 import { sessionOf, signedInOnly } from '../middleware/signedIn';
 import { byAddress, throttle } from '../middleware/throttle';
 import { signIn, signOut, signUp } from '../services/accounts';
 import { recoverAccount } from '../services/passwords';
+import { jsonBody } from './bodies';
 
 const byEmail = (request: Request): string => withEmail.safeParse(request.body).data?.email ?? '';
 
@@ -18,7 +19,7 @@ export function entranceRouter(backend: Backend): Router {
     throttle(backend, { ...failures, limit: 100, by: byEmail }),
   ];
   return Router()
-    .use(json({ limit: '10kb' }))
+    .use(jsonBody('10kb'))
     .post('/signup', throttle(backend, { limit: 60, minutes: 60, by: byAddress }), async (request, response) => {
       response.status(201).json(await signUp(backend, request.body));
     })

@@ -2,21 +2,19 @@ import { randomUUID } from 'node:crypto';
 import * as field from '@porchlight/domain/core/fields';
 import { notFound, parseInput } from '@porchlight/domain/core/refusal';
 import { pathOfPhoto, PHOTO_LIMITS } from '@porchlight/domain/photos/photo';
-import { raw, type Request, type RequestHandler, type Router } from 'express';
+import type { Request, Router } from 'express';
 import { z } from 'zod';
 import type { Backend } from '../backend';
 import { sessionOf } from '../middleware/signedIn';
 import { byPerson, throttle } from '../middleware/throttle';
 import { notAPhoto, photoTooLarge } from '../services/photos/cleaning';
 import { photoFor, receivePhoto } from '../services/photos/transfers';
+import { fileBody } from './bodies';
 import { recordIdOf } from './requests';
 
 const ROOM_FOR_A_FORM = 64 * 1024;
 const uploadQuery = z.object({ id: field.id.default(() => randomUUID()) });
-const readBytes = raw({ type: () => true, limit: PHOTO_LIMITS.bytes + ROOM_FOR_A_FORM });
-
-const photoBody: RequestHandler = (request, response, next) =>
-  readBytes(request, response, (error?: { status?: number }) => next(error?.status === 413 ? photoTooLarge() : error));
+const photoBody = fileBody(PHOTO_LIMITS.bytes + ROOM_FOR_A_FORM, photoTooLarge);
 
 /** The body itself, or the one file of a form. */
 async function photoIn(request: Request): Promise<Buffer> {

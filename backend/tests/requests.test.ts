@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { appointment, vcalendar } from '../../test/support/calendars';
+import { serverPerFile } from '../../test/support/serverPerFile';
+
+const server = serverPerFile();
+const AS_A_FORM = { 'Content-Type': 'application/x-www-form-urlencoded' };
+const ASKS_FOR_JSON = { status: 400, body: { error: { message: expect.stringContaining('Content-Type') } } };
+
+it('says so when a sign-in isn’t labelled as JSON, and asks nothing of a request with no body', async () => {
+  const user = await server.person();
+  const { email, password } = user;
+  expect(await user.send('POST', '/auth/login', { email, password }, AS_A_FORM)).toMatchObject(ASKS_FOR_JSON);
+  expect((await user.send('POST', '/auth/logout', undefined, AS_A_FORM)).status).toBe(200);
+});
+
+it.each([
+  ['h2c', '/health', 400, 'no_such_upgrade'],
+  ['websocket', '/ws', 404, 'not_found'],
+  ['websocket', '/socket', 401, 'not_signed_in'],
+])('says why it refuses an upgrade to %s at %s', async (Upgrade, path, status, code) => {
+  const [response] = await once(get(server.origin + path, { headers: { Connection: 'Upgrade', Upgrade } }), 'response');
+  expect([response.statusCode, await json(response)]).toMatchObject([status, { error: { code } }]);
+});
+
+it.each([
+  ['', null],
+  ['0', 0],
+  ['30', 30],
+])('takes a file’s defaultReminder=%s for %s', async (written, defaultReminder) => {
+  const user = await (await server.person()).found('Home', 'UTC');
+  const feed = await user.post(`calendar-feeds/file?defaultReminder=${written}`, vcalendar(appointment('Choir')));
+  expect(feed).toMatchObject({ defaultReminder });
+});
