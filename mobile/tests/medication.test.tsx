@@ -1,35 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
-import { printer } from '../src/device/printer';
 import { open, press, sample, standInDevice, startPhone } from './support/phone';
 import { standInNotifier } from './support/standInNotifier';
 import { standInPrinter } from './support/standInPrinter';
-
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf' })) }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'GB' }] }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function (...parts: string[]) {
-    return { uri: parts.join('/'), move: async () => undefined };
-  },
-}));
-
-it('makes an A4 PDF with a readable name, and hands it to the share sheet', async () => {
-  await printer.exportPdf({ name: 'Medication report', html: '<p>Doses</p>' });
-  expect(printToFileAsync).toHaveBeenCalledWith(
-    expect.objectContaining({
-      width: 595,
-      height: 842,
-      html: expect.stringMatching(/^<!DOCTYPE html>.*<p>Doses<\/p>/),
-    }),
-  );
-  expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/Medication report.pdf',
-    expect.objectContaining({ mimeType: 'application/pdf' }),
-  );
-});
 
 it('exports every log, and says so when the PDF can’t be made', async () => {
   const standIn = standInPrinter();

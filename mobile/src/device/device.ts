@@ -63,6 +63,6 @@ export interface Device {
   chooseFile(): Promise<ChosenFile | null>;
   /** A download in a browser, and the share sheet on a phone. */
   saveFile(file: TextFile): Promise<void>;
-  /** Erases the copy that a phone keeps of a shared file. */
+  /** Erases the copy that a phone keeps of a file that was shared or chosen. */
   eraseSavedFiles?: () => void;
 }

@@ -3,13 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { ChosenFile, TextFile } from './device';
 
-export async function chooseFile(): Promise<ChosenFile | null> {
-  const [asset] = (await getDocumentAsync()).assets ?? [];
-  if (!asset) return null;
-  const file = new File(asset.uri);
-  return { name: asset.name, size: file.size, bytes: () => file.arrayBuffer() };
-}
-
 const savedFiles = (): Directory => new Directory(Paths.cache, 'saved');
 
 export function eraseSavedFiles(): void {
@@ -17,11 +10,27 @@ export function eraseSavedFiles(): void {
   if (folder.exists) folder.delete();
 }
 
-/** The file stays in the cache, since Android's chosen app may read it after the sheet has closed. */
-export async function saveFile({ name, mimeType, text }: TextFile): Promise<void> {
+/**
+ * A place for a file on its way into or out of the app. It stays until the next one or until signing out, since
+ * Android's chosen app may read it after the share sheet has closed.
+ */
+export function passingFile(name: string): File {
   eraseSavedFiles();
-  const file = new File(savedFiles(), name);
-  file.create({ intermediates: true });
+  savedFiles().create();
+  return new File(savedFiles(), name);
+}
+
+export async function chooseFile(): Promise<ChosenFile | null> {
+  const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  if (!asset) return null;
+  const file = passingFile('chosen');
+  await new File(asset.uri).move(file);
+  return { name: asset.name, size: file.size, bytes: () => file.arrayBuffer() };
+}
+
+export async function saveFile({ name, mimeType, text }: TextFile): Promise<void> {
+  const file = passingFile(name);
+  file.create();
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 }

@@ -1,8 +1,9 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { PAPER_MARGIN } from '../../theme/paper';
+import { passingFile } from '../files';
 import type { Printer } from './port';
 
 const A4 = { width: 595, height: 842 };
@@ -17,9 +18,9 @@ export const printer: Printer = {
     const paper = LETTER_COUNTRIES.includes(getLocales()[0].regionCode ?? '') ? LETTER : A4;
     const page = `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"></head><body>${html}</body></html>`;
     const { uri } = await printToFileAsync({ html: page, margins, ...paper });
-    // Its reader sees the file's name, and each export replaces the last.
-    const named = new File(Paths.cache, `${name}.pdf`);
-    await new File(uri).move(named, { overwrite: true });
+    // Its reader sees the file's name.
+    const named = passingFile(`${name}.pdf`);
+    await new File(uri).move(named);
     await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
   },
 };
