@@ -1,22 +1,34 @@
 import { profileActions, profiles } from './account/profile';
-import { noticeDeclarations } from './alerts/declarations';
-import { binDeclarations } from './bins/declarations';
+import { noticeActions, notices } from './alerts/notice';
+import { binActions } from './bins/actions';
+import { binTypes } from './bins/binType';
 import { eventActions } from './calendar/actions';
 import { events } from './calendar/event';
 import { calendarFeeds } from './calendar/feed';
 import { feedActions } from './calendar/feedActions';
-import { cardDeclarations } from './cards/declarations';
-import { chatDeclarations } from './chat/declarations';
+import { cardActions } from './cards/actions';
+import { loyaltyCards } from './cards/card';
+import { bookmarkActions, messageActions, pollActions } from './chat/actions';
+import { chatBookmarks, chatThreads, messages } from './chat/message';
+import { polls } from './chat/poll';
 import type { Action } from './core/action';
 import type { Collection, SpaceKind } from './core/collection';
 import { householdActions } from './households/actions';
 import { households, members, memberships } from './households/household';
-import { medicationDeclarations } from './medication/declarations';
-import { moodDeclarations } from './mood/declarations';
-import { noteDeclarations } from './notes/declarations';
-import { parcelDeclarations } from './parcels/declarations';
-import { petDeclarations } from './pets/declarations';
-import { recipeDeclarations } from './recipes/declarations';
+import { doseLogActions, medicationActions } from './medication/actions';
+import { doseLogs, medications } from './medication/medication';
+import { moodActions } from './mood/actions';
+import { moods } from './mood/mood';
+import { noteActions, noteGroupActions } from './notes/actions';
+import { noteGroups, notes } from './notes/note';
+import { parcelActions } from './parcels/actions';
+import { parcels } from './parcels/parcel';
+import { petActions, vaccineActions, weightActions } from './pets/actions';
+import { pets } from './pets/pet';
+import { vaccines } from './pets/vaccine';
+import { weightEntries } from './pets/weight';
+import { recipeActions } from './recipes/actions';
+import { recipes } from './recipes/recipe';
 import { favouriteActions, shoppingActions } from './shopping/actions';
 import { itemFavourites, shoppingItems } from './shopping/item';
 import { taskActions } from './tasks/actions';
@@ -33,16 +45,23 @@ const REGISTRY = new Map<Collection, Record<string, Action>>([
   [itemFavourites, favouriteActions],
   [calendarFeeds, feedActions],
   [events, eventActions],
-  ...noticeDeclarations,
-  ...moodDeclarations,
-  ...chatDeclarations,
-  ...noteDeclarations,
-  ...medicationDeclarations,
-  ...binDeclarations,
-  ...petDeclarations,
-  ...recipeDeclarations,
-  ...cardDeclarations,
-  ...parcelDeclarations,
+  [notices, noticeActions],
+  [moods, moodActions],
+  [chatThreads, {}],
+  [chatBookmarks, bookmarkActions],
+  [messages, messageActions],
+  [polls, pollActions],
+  [noteGroups, noteGroupActions],
+  [notes, noteActions],
+  [medications, medicationActions],
+  [doseLogs, doseLogActions],
+  [binTypes, binActions],
+  [pets, petActions],
+  [vaccines, vaccineActions],
+  [weightEntries, weightActions],
+  [recipes, recipeActions],
+  [loyaltyCards, cardActions],
+  [parcels, parcelActions],
 ]);
 
 export const COLLECTIONS: readonly Collection[] = [...REGISTRY.keys()];

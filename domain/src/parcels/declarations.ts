@@ -1,5 +1,0 @@
-import type { Declarations } from '../core/action';
-import { parcelActions } from './actions';
-import { parcels } from './parcel';
-
-export const parcelDeclarations: Declarations = [[parcels, parcelActions]];
