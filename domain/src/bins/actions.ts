@@ -1,14 +1,12 @@
 import { z } from 'zod';
-import { ActionsOn, householdOf, mustBeAdmin, type RuleContext } from '../core/action';
+import { todayAtHome } from '../calendar/today';
+import { ActionsOn, mustBeAdmin, type RuleContext } from '../core/action';
 import * as field from '../core/fields';
 import { invalid, limitReached } from '../core/refusal';
 import { onlyMembers } from '../households/household';
-import { dayOf, type Day } from '../time/moments';
-import { zoneNamed } from '../time/zones';
+import type { Day } from '../time/moments';
 import { BIN_DEFAULTS, BIN_LIMITS, binDate, binFields, binTypes, type BinType } from './binType';
 import { isUsualDay, pickupsBetween } from './pickups';
-
-const todayAtHome = (context: RuleContext): Day => dayOf(context.now, zoneNamed(householdOf(context).timeZone));
 
 /** Keeps only the moves that still mean something. Those in the past make way when there are too many. */
 function checked(bin: BinType, context: RuleContext): BinType {

@@ -1,8 +1,7 @@
-import { ActionsOn, householdOf, type RuleContext } from '../core/action';
+import { todayAtHome } from '../calendar/today';
+import { ActionsOn, type RuleContext } from '../core/action';
 import * as field from '../core/fields';
 import { notAllowed } from '../core/refusal';
-import { dayOf } from '../time/moments';
-import { zoneNamed } from '../time/zones';
 import { moodFields, moodId, moods, type Mood } from './mood';
 
 function mustBeOwn(mood: Mood, { actor }: RuleContext): void {
@@ -15,8 +14,8 @@ const on = new ActionsOn(moods);
 export const moodActions = {
   /** A second mood for a date changes the first. */
   create: on.list('create', newMood, async ({ date: given, ...feeling }, context) => {
-    const { spaceId: householdId, actor, draft, now } = context;
-    const date = given ?? dayOf(now, zoneNamed(householdOf(context).timeZone));
+    const { spaceId: householdId, actor, draft } = context;
+    const date = given ?? todayAtHome(context);
     const id = moodId(householdId, actor.userId, date);
     return { id, householdId, userId: actor.userId, date, note: null, ...(await draft.get(moods, id)), ...feeling };
   }),

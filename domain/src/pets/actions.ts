@@ -1,13 +1,11 @@
-import { ActionsOn, householdOf, mustBeAdmin, type RuleContext } from '../core/action';
+import { todayAtHome } from '../calendar/today';
+import { ActionsOn, mustBeAdmin, type RuleContext } from '../core/action';
 import * as field from '../core/fields';
 import { invalid } from '../core/refusal';
-import { addDays, dayOf, type Day } from '../time/moments';
-import { zoneNamed } from '../time/zones';
+import { addDays } from '../time/moments';
 import { petFields, pets, type Pet } from './pet';
 import { vaccineFields, vaccines, type Vaccine } from './vaccine';
 import { weightEntries, weightFields } from './weight';
-
-const todayAtHome = (context: RuleContext): Day => dayOf(context.now, zoneNamed(householdOf(context).timeZone));
 
 function checkedPet(pet: Pet, context: RuleContext): Pet {
   mustBeAdmin(context);

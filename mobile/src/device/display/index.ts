@@ -1,19 +1,20 @@
 import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
+import { oneAtATime } from '../../offline/stored';
 import type { Display, ScreenHold } from './port';
 
 type Undo = () => Promise<void>;
 
 /** Steps run in turn, so that a hold which starts as another ends can't take the other's setting for the usual one. */
 function holding(start: () => Promise<Undo>): ScreenHold {
-  let latest: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
   // A browser on plain HTTP, or a phone saving its battery, refuses. The page is still of use.
-  const inTurn = (step: () => unknown): void => void (latest = latest.then(step).catch(() => undefined));
+  const attempt = (step: () => Promise<unknown>): void => void inTurn(step).catch(() => undefined);
   return () => {
     let undo: Undo | undefined;
-    inTurn(async () => (undo = await start()));
-    return () => inTurn(() => undo?.());
+    attempt(async () => (undo = await start()));
+    return () => attempt(async () => undo?.());
   };
 }
 
