@@ -6,7 +6,12 @@ services:
     environment:
       DATABASE_URL: postgres://porchlight@database/porchlight
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
-    ports: ['4000:4000']
+      # Fixed inside the container. HOST and PORT in .env say where it is published.
+      HOST: 0.0.0.0
+      PORT: 4000
+      MEDIA_DIR: /photos
+    ports: ['${HOST:-0.0.0.0}:${PORT:-4000}:4000']
+    stop_grace_period: 1m
     volumes: ['photos:/photos']
     depends_on:
       database: { condition: service_healthy }
