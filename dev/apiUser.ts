@@ -1,6 +1,6 @@
 import type { Row } from '@porchlight/domain/core/collection';
 
-export interface Answer<Body> {
+interface Answer<Body> {
   status: number;
   body: Body;
   headers: Headers;

@@ -36,7 +36,7 @@ export function spacePath(kind: SpaceKind, spaceId: string): string {
   return kind === 'user' ? '/me' : `/households/${spaceId}`;
 }
 
-export interface Endpoint {
+interface Endpoint {
   method: 'post' | 'patch' | 'delete';
   path: string;
 }

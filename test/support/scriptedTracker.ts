@@ -6,7 +6,7 @@ import type { CarrierTracker, Shipment } from '../../backend/src/services/parcel
 /** What happens to a parcel, in order, and how many hours after it was added. */
 export type Journey = [hours: number, status: Stage, text: string, location?: string][];
 
-export interface ScriptedTracker extends CarrierTracker {
+interface ScriptedTracker extends CarrierTracker {
   asked: Shipment[];
   /** The carriers that can't be reached just now. */
   down: Set<string>;

@@ -10,7 +10,7 @@ import { sweepPhotos } from './sweepPhotos';
 import { tidyUp } from './tidyUp';
 
 /** Does whatever is due by the backend's clock. It must be safe to run on two servers at once. */
-export type Job = (backend: Backend, stopping?: AbortSignal) => Promise<void>;
+type Job = (backend: Backend, stopping?: AbortSignal) => Promise<void>;
 
 const SCHEDULE: [job: Job, everyMs: number][] = [
   [refreshDueFeeds, MINUTE],

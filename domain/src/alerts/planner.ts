@@ -20,7 +20,7 @@ const DAYS_AHEAD = [2, 8, 32, 128, 366];
 /** How far back a plan looks. */
 export const LATELY = DAY;
 
-export interface Circumstances {
+interface Circumstances {
   now: number;
   zone: Zone;
   writeTime: WriteTime;

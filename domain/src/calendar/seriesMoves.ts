@@ -7,7 +7,7 @@ import { DAY, WEEK } from '../time/zones';
 import { zoneOfEvent, type CalendarEvent } from './event';
 import { endFrom, seriesOf } from './occurrences';
 
-export type Times = Pick<CalendarEvent, 'allDay' | 'startAt' | 'endAt'>;
+type Times = Pick<CalendarEvent, 'allDay' | 'startAt' | 'endAt'>;
 
 const firstDayOf = (event: CalendarEvent): Day => dayOf(event.startAt, zoneOfEvent(event));
 const startTimeOf = (event: CalendarEvent): string | null => timeOf(event.startAt, zoneOfEvent(event));

@@ -7,7 +7,7 @@ import { isDay, type Day, type Moment } from '../time/moments';
 import { DAY } from '../time/zones';
 import { calendarFeeds, feedChoices, type CalendarFeed } from './feed';
 
-export const MOST_SNAPSHOT_EVENTS = 5000;
+const MOST_SNAPSHOT_EVENTS = 5000;
 /** How long a phone may be silent before another can take over its calendar unasked. */
 export const HANDOVER_AFTER = 2 * DAY;
 

@@ -8,7 +8,7 @@ import { problemWithCode, suggestFormat, typedCode } from './codes';
 import type { Barcode } from './formats';
 import { freshColour } from './stores';
 
-export const MOST_CARDS = 500;
+const MOST_CARDS = 500;
 
 function checkedCode(given: Barcode, isExact = false): string {
   const code = isExact ? given.code : typedCode(given);

@@ -40,7 +40,7 @@ export const messages: Collection<Message> = {
 
 const threadSchema = z.object({ ...inHousehold, lastSeq: z.int() });
 /** Under the household's id. It lets a message be numbered, and a new one noticed, without reading the others. */
-export type ChatThread = z.output<typeof threadSchema>;
+type ChatThread = z.output<typeof threadSchema>;
 
 export const chatThreads: Collection<ChatThread> = {
   name: 'chat-threads',

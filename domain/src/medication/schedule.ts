@@ -5,7 +5,7 @@ import type { Medication } from './medication';
 /** How long a dose waits for an answer before it is missed. */
 export const MISSED_AFTER = 2 * HOUR;
 
-export type DoseSchedule = Pick<Medication, 'times' | 'timesSince' | 'timeZone' | 'stoppedAt'>;
+type DoseSchedule = Pick<Medication, 'times' | 'timesSince' | 'timeZone' | 'stoppedAt'>;
 
 export interface DoseTime {
   at: number;

@@ -6,7 +6,7 @@ import { groupBy } from '../core/lists';
 import type { Member } from '../households/household';
 import type { Day } from '../time/moments';
 
-export const LONGEST_MOOD_NOTE = 280;
+const LONGEST_MOOD_NOTE = 280;
 
 /** From the lowest to the best. */
 export const MOOD_LEVELS = [1, 2, 3, 4, 5] as const;

@@ -13,7 +13,7 @@ export function freeFrom({ lockedAt }: Note): number {
   return lockedAt === null ? 0 : Date.parse(lockedAt) + LOCK_LASTS;
 }
 
-export function lockHolder(note: Note, now: number): string | null {
+function lockHolder(note: Note, now: number): string | null {
   return now < freeFrom(note) ? note.lockedBy : null;
 }
 

@@ -43,7 +43,7 @@ export function awaitingBooster(all: readonly Vaccine[]): DueVaccine[] {
 /** Long enough to get an appointment. */
 const SOON_DAYS = 30;
 
-export type Urgency = 'overdue' | 'soon' | 'later';
+type Urgency = 'overdue' | 'soon' | 'later';
 
 export function urgencyOf({ nextDue }: DueVaccine, today: Day): Urgency {
   if (nextDue < today) return 'overdue';

@@ -2,7 +2,7 @@ import { groupBy } from '../core/lists';
 import { byName, compareText, fold, foldedName } from '../core/text';
 import type { Grouping, ItemFavourite, ShoppingItem } from './item';
 
-export interface ItemGroup {
+interface ItemGroup {
   /** Null for the items that have no store, category or room. */
   label: string | null;
   items: ShoppingItem[];

@@ -35,7 +35,7 @@ export function offeredCalendars(listed: readonly ListedCalendar[]): OfferedCale
   return [...offered.values()].sort((a, b) => compareText(a.account, b.account) || byName(a, b));
 }
 
-export type SnapshotPart = DayWindow & { events: SnapshotEvent[] };
+type SnapshotPart = DayWindow & { events: SnapshotEvent[] };
 
 /** Halves a window until each part fits a request. Each is a whole snapshot of its own days. */
 function inParts(window: DayWindow, all: readonly SnapshotEvent[]): SnapshotPart[] {

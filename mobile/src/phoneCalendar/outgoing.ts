@@ -10,7 +10,7 @@ import type { DayWindow } from '@porchlight/domain/calendar/snapshot';
 import { UTC } from '@porchlight/domain/time/zones';
 import type { CalendarApp } from '../device/phoneCalendar/port';
 
-export const MOST_COPIES = 5000;
+const MOST_COPIES = 5000;
 const SLICE_MS = 8;
 
 /** In slices, so that a tap is answered meanwhile. */

@@ -24,7 +24,7 @@ const OVERTAKEN = ['not_found', 'feed_other_phone'];
 
 const phoneTrouble = refusal(502, 'phone_calendar_failed', 'This phone’s calendar didn’t answer.');
 
-export interface PhoneSyncStatus {
+interface PhoneSyncStatus {
   isOn: boolean;
   /** It is off because the person refused access, or took it back. */
   isRefused: boolean;

@@ -22,7 +22,7 @@ const unsentSchema = z.object({
   collection: z.string(),
   recordId: z.string(),
 });
-export type UnsentPhoto = z.output<typeof unsentSchema>;
+type UnsentPhoto = z.output<typeof unsentSchema>;
 
 interface Options {
   engine: SyncEngine;

@@ -22,7 +22,7 @@ export function readTime(text: string): WrittenTime | null {
 }
 
 /** In milliseconds. Days are counted on the wall clock, and the rest in elapsed time. */
-export interface WrittenLength {
+interface WrittenLength {
   onTheClock: number;
   elapsed: number;
 }
