@@ -44,7 +44,10 @@ function explain(error: NodeJS.ErrnoException): never {
 export async function createIfMissing(databaseUrl: string): Promise<void> {
   await runSql(databaseUrl, 'SELECT').catch((error: NodeJS.ErrnoException) =>
     error.code === '3D000'
-      ? runSql(databaseNamed('postgres'), `CREATE DATABASE ${nameIn(databaseUrl)}`).catch(explain)
+      ? runSql(
+          databaseNamed('postgres'),
+          `CREATE DATABASE ${nameIn(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
+        ).catch(explain)
       : explain(error),
   );
 }

@@ -14,6 +14,7 @@ import { byPerson, throttle } from './middleware/throttle';
 import { EVERYONE, spaces } from './models/tables';
 import { serveSockets } from './realtime/sockets';
 import { routeAccount } from './routes/account';
+import { jsonBody } from './routes/bodies';
 import { routeCalendar } from './routes/calendar';
 import { entranceRouter } from './routes/entrance';
 import { routeHolidays } from './routes/holidays';
@@ -49,6 +50,11 @@ const QUICK_COMPRESSION = {
   brotli: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
+const TAKES_A_FILE = /^\/media\/?$|\/calendar-feeds\/file\/?$/;
+const readJson = jsonBody('1mb');
+const jsonUnlessAFile: RequestHandler = (request, response, next) =>
+  TAKES_A_FILE.test(request.baseUrl + request.path) ? next() : readJson(request, response, next);
+
 const noSuchRoute: RequestHandler = (_request, _response, next) => next(notFound('There is nothing at that address.'));
 
 function buildRoutes(backend: Backend): Express {
@@ -66,7 +72,7 @@ function buildRoutes(backend: Backend): Express {
     neverCached,
     signedInOnly(backend),
     throttle(backend, { limit: 12_000, minutes: 1, by: byPerson }),
-    express.json({ limit: '1mb' }),
+    jsonUnlessAFile,
   );
   for (const addRoutes of ROUTES) addRoutes(app, backend);
   app.use(PRIVATE_PATHS, noSuchRoute);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { appointment, vcalendar } from '../../test/support/calendars';
+import { startServer } from '../../test/support/server';
 import { serverPerFile } from '../../test/support/serverPerFile';
 
 const server = serverPerFile();
@@ -32,4 +33,30 @@ it.each([
   const user = await (await server.person()).found('Home', 'UTC');
   const feed = await user.post(`calendar-feeds/file?defaultReminder=${written}`, vcalendar(appointment('Choir')));
   expect(feed).toMatchObject({ defaultReminder });
+});
+
+it('refuses an edit or an invite that isn’t labelled as JSON, rather than ignore what it says', async () => {
+  const user = await (await server.person()).found('Home', 'UTC');
+  const { id } = await user.post('tasks', { title: 'Before' });
+  expect(await user.send('PATCH', `tasks/${id}`, { title: 'After' }, AS_A_FORM)).toMatchObject(ASKS_FOR_JSON);
+  expect(await user.send('POST', 'invites', { role: 'child' }, AS_A_FORM)).toMatchObject(ASKS_FOR_JSON);
+});
+
+it('says that a time needs its offset', async () => {
+  const user = await (await server.person()).found('Home', 'UTC');
+  const { body } = await user.send<any>('POST', 'tasks', { title: 'Vet', dueAt: '2027-01-31T10:00:00' });
+  expect(body.error.message).toContain('offset');
+});
+
+it('doesn’t count a new password that is too short as a wrong guess', async () => {
+  const strict = await startServer({ settings: { RATE_LIMIT_FACTOR: '0.2' } });
+  try {
+    const user = await strict.person();
+    for (const status of [400, 400, 400])
+      expect((await user.send('POST', '/me/password', { password: user.password, newPassword: 'short' })).status).toBe(
+        status,
+      );
+  } finally {
+    await strict.stop();
+  }
 });

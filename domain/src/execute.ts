@@ -15,7 +15,7 @@ export interface Command<R extends Row = Row> {
   key: string;
 }
 
-export async function removeWithChildren(draft: Draft, collection: Collection, row: Row): Promise<void> {
+async function removeWithChildren(draft: Draft, collection: Collection, row: Row): Promise<void> {
   draft.remove(collection, row);
   for (const child of COLLECTIONS) {
     if (child.parent?.collection !== collection) continue;

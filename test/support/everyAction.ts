@@ -215,5 +215,5 @@ export async function exampleRecord(
   if (collection.module === 'chat')
     await user.post('messages', { text: word }).then(() => user.post('chat-bookmarks/move', { seq: 10_000 }));
   const { changed } = await user.ok<any>('GET', `${spacePath(collection.space, user.householdId)}/changes`);
-  return changed[collection.name][0];
+  return changed[collection.name].find(({ id }) => id === user.id) ?? changed[collection.name][0];
 }

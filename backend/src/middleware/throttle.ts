@@ -6,6 +6,7 @@ import type { Backend } from '../backend';
 import { sessionOf } from './signedIn';
 
 const tooFast = refusal(429, 'too_fast', 'Too many tries. Wait a few minutes, then try again.');
+const WRONG_GUESS = [401, 403, 404];
 
 export const byAddress = (request: Request): string => ipKeyGenerator(request.ip ?? '');
 export const byPerson = (request: Request): string => sessionOf(request).userId;
@@ -14,7 +15,7 @@ interface Rate {
   limit: number;
   minutes: number;
   by(request: Request): string;
-  /** For guessing: what succeeds isn't counted. */
+  /** For guessing: only a wrong guess is counted. */
   failuresOnly?: boolean;
 }
 
@@ -24,6 +25,7 @@ export function throttle({ settings }: Backend, rate: Rate): RequestHandler {
     windowMs: rate.minutes * MINUTE,
     keyGenerator: (request) => rate.by(request),
     skipSuccessfulRequests: rate.failuresOnly,
+    requestWasSuccessful: (_request, { statusCode }) => !WRONG_GUESS.includes(statusCode),
     standardHeaders: 'draft-7',
     legacyHeaders: false,
     // Its checks for a wrong set-up run on every request.

@@ -12,6 +12,8 @@ export async function migrate(databaseUrl: string, folder: string): Promise<void
     );
   });
   try {
+    const { rows } = await dbClient.query<{ server_encoding: string }>('SHOW server_encoding');
+    if (rows[0]?.server_encoding !== 'UTF8') throw new CannotStart('DATABASE_URL must name a database in UTF-8.');
     await runner({
       dbClient,
       dir: folder,

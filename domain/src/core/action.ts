@@ -30,9 +30,6 @@ export interface Action<R extends Row = Row, Input extends z.ZodType = z.ZodType
   run(context: RuleContext, recordId: string | null, input: z.output<Input>): Promise<R | null>;
 }
 
-/** Collections, each with the actions that a device can queue for it. */
-export type Declarations = [Collection, Record<string, Action>][];
-
 type Awaitable<Value> = Value | Promise<Value>;
 
 export function householdOf(context: RuleContext): Household {

@@ -50,8 +50,10 @@ export const instant = z.iso
   .refine(inRange, OUT_OF_RANGE)
   .transform((value) => new Date(value).toISOString());
 
+const NOT_A_MOMENT = 'Enter a real date, or a date and time with its offset from UTC.';
+
 /** A date or an instant. */
-export const moment = z.union([day, instant], 'Enter a real date, or a date and time with its offset from UTC.');
+export const moment = z.union([z.iso.date(NOT_A_MOMENT).refine(inRange, OUT_OF_RANGE), instant], NOT_A_MOMENT);
 
 export const timeZone = z.string().max(64).refine(isKnownZone, 'That isn’t a time zone that we know.');
 

@@ -1,5 +1,0 @@
-import type { Declarations } from '../core/action';
-import { recipeActions } from './actions';
-import { recipes } from './recipe';
-
-export const recipeDeclarations: Declarations = [[recipes, recipeActions]];
