@@ -60,3 +60,20 @@ it('doesn’t count a new password that is too short as a wrong guess', async ()
     await strict.stop();
   }
 });
+
+it.each(['\u200b', ' \u200e\u2060 '])('takes the invisible title %j for no title', async (title) => {
+  const user = await (await server.person()).found('Home', 'UTC');
+  expect(await user.send('POST', 'tasks', { title })).toMatchObject({
+    status: 400,
+    body: { error: { message: 'Give the task a title.' } },
+  });
+});
+
+it('keeps an invite’s code out of the log when withdrawing it fails', async () => {
+  const user = await (await server.person()).found('Home', 'UTC');
+  jest.spyOn(server.backend.ledger, 'write').mockRejectedValueOnce(new Error());
+  expect((await user.send('DELETE', 'invites/K7QM4XRD')).status).toBe(500);
+  expect(server.logged.splice(0).map((line) => JSON.parse(line).path)).toEqual([
+    `/households/${user.householdId}/invites/:code`,
+  ]);
+});

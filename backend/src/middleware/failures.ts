@@ -15,10 +15,13 @@ function asRefusal(error: unknown): Refusal {
   return new Refusal(500, 'internal', 'Something went wrong on the server.');
 }
 
+const withoutSecrets = (path: string): string => path.replace(/(?<=\/invites\/).+/i, ':code');
+
 export function answerFailures({ log }: Backend): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const { status, code, message, details } = asRefusal(error);
-    if (status === 500) log.error({ fault: error, method: request.method, path: request.path }, 'A request failed');
+    if (status === 500)
+      log.error({ fault: error, method: request.method, path: withoutSecrets(request.path) }, 'A request failed');
     if (error instanceof StorageDown) log.warn({ fault: error.cause }, 'The database did not answer');
     if (response.headersSent) response.destroy();
     else response.status(status).json({ error: { code, message, details } });

@@ -2,14 +2,16 @@ import { z } from 'zod';
 import { isKnownZone } from '../time/zones';
 import { LIMITS } from './limits';
 import { unique } from './lists';
-import { fitsIn } from './text';
+import { counted, fitsIn } from './text';
 
 // With the u flag the range matches only halves of broken pairs. PostgreSQL can store neither those nor a NUL.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+// Pasted text can bring zero-width spaces and direction marks, which trimming leaves.
+const VISIBLE = /[^\s\u00AD\u200B-\u200F\u2060]/;
 
 function bounded(base: z.ZodString, max: number): z.ZodString {
   return base
-    .refine((value) => fitsIn(value, max), `Use ${max.toLocaleString('en-GB')} characters or fewer.`)
+    .refine((value) => fitsIn(value, max), { error: () => `Use ${counted(max, 'character')} or fewer.` })
     .refine((value) => !UNSTORABLE.test(value), 'That holds a character that can’t be saved. Try typing it again.');
 }
 
@@ -26,7 +28,7 @@ export function line(max: number = LIMITS.name, whenMissing = 'Enter some text.'
 
 /** A required title or name. */
 export function name(whenMissing = 'Enter a name.'): z.ZodString {
-  return line(LIMITS.name, whenMissing).min(1, whenMissing);
+  return line(LIMITS.name, whenMissing).regex(VISIBLE, whenMissing);
 }
 
 /** Blank means absent. */

@@ -28,8 +28,13 @@ export function shorten(text: string, max: number): string {
   return `${kept.trimEnd()}…`;
 }
 
+/** "2,000". Intl is slow, and has nothing to add below a thousand. */
+export function inFigures(count: number): string {
+  return count < 1000 ? String(count) : count.toLocaleString('en-GB');
+}
+
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
+  return `${inFigures(count)} ${count === 1 ? one : many}`;
 }
 
 /** "a", "a and b", "a, b and c". */

@@ -4,6 +4,7 @@ import * as field from '../core/fields';
 import { derivedId } from '../core/ids';
 import { unique } from '../core/lists';
 import { typedNumber } from '../core/numbers';
+import { inFigures } from '../core/text';
 import { timeOfDay } from '../time/timeOfDay';
 
 export const MEDICATION_LIMITS = { medications: 200, timesADay: 24, stock: 100_000 } as const;
@@ -11,7 +12,7 @@ export const MEDICATION_LIMITS = { medications: 200, timesADay: 24, stock: 100_0
 export const doseCount = z
   .int('Enter a whole number of doses.')
   .min(0, 'Enter 0 or more.')
-  .max(MEDICATION_LIMITS.stock, `Enter ${MEDICATION_LIMITS.stock.toLocaleString('en-GB')} or fewer.`);
+  .max(MEDICATION_LIMITS.stock, { error: () => `Enter ${inFigures(MEDICATION_LIMITS.stock)} or fewer.` });
 
 /** A count as people type it. Doses are whole, so `1,000` and `1.000` are a thousand. Null if it is left empty. */
 export function typedCount(typed: string): number | null {
