@@ -5,7 +5,7 @@ import { inThreadOrder } from '@porchlight/domain/chat/thread';
 import { notes } from '@porchlight/domain/notes/note';
 import { MINUTE } from '@porchlight/domain/time/zones';
 import { openRemembered } from '../../mobile/src/offline/remembered';
-import { keepAnnouncing, threadsInView } from '../../mobile/src/screens/chat/announcer';
+import { keepAnnouncing, threadsInView } from '../../mobile/src/notifications/announcer';
 import { KEPT_STEPS, keptTextsIn, saveAsCopy } from '../../mobile/src/screens/notes/keptText';
 import { NoteTyping } from '../../mobile/src/screens/notes/typing';
 import { MemoryStore } from '../support/memoryStore';

@@ -1,7 +1,7 @@
 import { Gate } from '../auth/gate';
 import type { Device } from '../device/device';
 import { syncCalendarUnseen } from '../phoneCalendar/forVisit';
-import { announceMessages } from '../screens/chat/announcer';
+import { announceMessages } from './announcer';
 import { bellringerFor, type Bellringer } from './bellringer';
 
 let inOpenApp: Bellringer | undefined;

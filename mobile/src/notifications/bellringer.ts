@@ -124,7 +124,7 @@ export class Bellringer {
     this.endWait();
     return this.inTurn(async () => {
       // A plan from half a copy would cancel reminders that still stand.
-      if (this.isOver || !engine.spaces.all().every(({ cache }) => cache.isWhole)) return;
+      if (this.isOver || !engine.spaces.areWhole()) return;
       const since = this.changedAt ?? clock.now();
       this.changedAt = undefined;
       const inputs = await readPlanInputs(engine);

@@ -44,6 +44,11 @@ export class Spaces {
     return [this.own, ...this.homes.values()];
   }
 
+  /** False until every first sync has finished. */
+  areWhole(): boolean {
+    return this.all().every(({ cache }) => cache.isWhole);
+  }
+
   /** Hears of every change to what any space shows. Compare `peek` results to tell which. */
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);

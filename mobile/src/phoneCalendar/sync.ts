@@ -135,7 +135,7 @@ export class PhoneCalendarSync {
   private async copyOut(): Promise<void> {
     const { spaces, userId } = this.visit.engine;
     // Events that haven't arrived yet would be taken for deleted ones.
-    if (!spaces.all().every(({ cache }) => cache.isWhole)) return;
+    if (!spaces.areWhole()) return;
     const window = this.window();
     const wanted = await occurrencesToCopy(this.app, await this.readEverywhere(events), userId, window);
     await fillOurCalendar(this.app, wanted, window, this.isOn);

@@ -42,7 +42,7 @@ export class Album {
   /** Lets go of what no record shows any more: it was replaced, deleted or made personal, or the household was left. */
   async prune(unsent: readonly string[]): Promise<void> {
     const { spaces, userId } = this.engine;
-    if (!spaces.all().every(({ cache }) => cache.isWhole)) return;
+    if (!spaces.areWhole()) return;
     const rows = await Promise.all(spaces.households().flatMap((home) => PICTURED.map((each) => home.read(each))));
     const wanted = new Set([
       ...unsent,

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useDevice, useVisit } from '../../state/contexts';
-import { keepAnnouncing } from './announcer';
+import { keepAnnouncing } from '../../notifications/announcer';
 
 export function MessageAlerts(): ReactNode {
   const visit = useVisit();

@@ -4,7 +4,7 @@ import { useAct } from '../../state/actions';
 import { useHousehold } from '../../state/household';
 import { useIsWhole } from '../../state/spaceRecords';
 import { useIsInFront } from '../../state/useIsInFront';
-import { threadsInView } from './announcer';
+import { threadsInView } from '../../notifications/announcer';
 import { useUnread } from './unread';
 
 /** Moves the bookmark while the newest message can be seen. `firstUnreadId` stays put, to show where the news began. */

@@ -4,10 +4,10 @@ import { unreadBy } from '@porchlight/domain/chat/thread';
 import type { Collection, Row } from '@porchlight/domain/core/collection';
 import { counted, shorten } from '@porchlight/domain/core/text';
 import { households, members } from '@porchlight/domain/households/household';
-import type { Visit } from '../../auth/gate';
-import type { Notifier } from '../../device/notifier/port';
-import type { Replica } from '../../offline/replica';
-import { oneAtATime } from '../../offline/stored';
+import type { Visit } from '../auth/gate';
+import type { Notifier } from '../device/notifier/port';
+import type { Replica } from '../offline/replica';
+import { oneAtATime } from '../offline/stored';
 
 /** The households whose thread is on the screen. */
 export const threadsInView = new Set<string>();
