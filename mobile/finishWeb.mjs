@@ -12,6 +12,7 @@ const head = [
   ...firstFonts.map((file) => `<link rel="preload" as="font" crossorigin href="/${file.replaceAll(path.sep, '/')}" />`),
   '<link rel="manifest" href="/manifest.webmanifest" />',
   '<link rel="apple-touch-icon" href="/icon-512.png" />',
+  '<script src="/warm.js" defer></script>',
   '<script src="/install.js" defer></script>',
 ];
 writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${head.join('')}</head>`));

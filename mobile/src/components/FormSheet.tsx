@@ -20,18 +20,16 @@ export function FormSheet({
 }: SheetProps & { form: FormStatus; saveLabel?: string }): ReactNode {
   const [isAsking, setAsking] = useState(false);
   const page = use(NavigationContext);
-  const isGuarded = form.isDirty && !form.isSaving;
-  useEffect(() => {
-    if (!isGuarded) return;
-    const stops = [
-      warnBeforeClosing(),
+  useEffect(() => (form.isDirty ? warnBeforeClosing() : undefined), [form.isDirty]);
+  useEffect(
+    () =>
       page?.addListener('beforeRemove', (leaving) => {
+        if (!form.wouldLoseChanges()) return;
         leaving.preventDefault();
         setAsking(true);
       }),
-    ];
-    return () => stops.forEach((stop) => stop?.());
-  }, [isGuarded, page]);
+    [page, form],
+  );
   const save = async (): Promise<unknown> => (await form.submit()) && onClose();
   return (
     <Sheet

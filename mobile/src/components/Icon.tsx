@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLook, type Tone } from '../theme/look';
 import type { Hue } from '../theme/palette';
@@ -16,11 +16,11 @@ interface Props {
   label?: string;
 }
 
-export function Icon({ name, size = 20, tone = 'soft', colour, label }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'soft', colour, label }: Props): ReactNode {
   const { colours } = useLook();
   const meaning = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return <Ionicons name={name} size={size} color={colour ?? colours[tone]} {...meaning} />;
-}
+});
 
 /** An icon on a tinted square: how a module or a kind of thing is marked. */
 export function IconTile({

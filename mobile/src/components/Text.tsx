@@ -1,5 +1,6 @@
+import { boundedMemo } from '@porchlight/domain/core/lists';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { themed, useLook, type Tone } from '../theme/look';
 import type { TypeName } from '../theme/scale';
 
@@ -20,6 +21,13 @@ const useStyles = themed(({ type }) => ({
   struck: { textDecorationLine: 'line-through' },
 }));
 
+const inks = boundedMemo<string, TextStyle>(500);
+
+/** A browser draws a registered style much faster than an inline one. */
+function inkOf(color: string): TextStyle {
+  return inks(color, () => StyleSheet.create({ ink: { color } }).ink);
+}
+
 export function Text({
   type = 'body',
   tone = 'ink',
@@ -39,7 +47,7 @@ export function Text({
       style={[
         styles.base,
         styles[type],
-        { color: colour ?? colours[tone] },
+        inkOf(colour ?? colours[tone]),
         isCentred && styles.centred,
         isStruck && styles.struck,
         style,

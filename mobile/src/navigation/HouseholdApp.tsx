@@ -16,6 +16,7 @@ import { PageHost } from './PageHost';
 import type { Section } from './section';
 import { SECTIONS } from './sections';
 import { TabBar } from './TabBar';
+import { TabHost } from './TabHost';
 import { usePreloading } from './usePreloading';
 
 // In a browser this takes the tabs that aren't showing out of the keyboard's way.
@@ -42,7 +43,11 @@ function screensOf(section: Section, coversTabs: boolean): ReactNode {
 
 // Made once, so that moving in one section doesn't redraw the others.
 const TAB_SCREENS = SECTIONS.map((section) => {
-  const stack = <Pages.Navigator screenOptions={NO_HEADER}>{screensOf(section, false)}</Pages.Navigator>;
+  const stack = (
+    <TabHost>
+      <Pages.Navigator screenOptions={NO_HEADER}>{screensOf(section, false)}</Pages.Navigator>
+    </TabHost>
+  );
   return (
     <Tabs.Screen key={tabOf(section)} name={tabOf(section)}>
       {() => stack}

@@ -2,6 +2,10 @@ import { changedFields, sameValue } from '@porchlight/domain/core/lists';
 import { Refusal } from '@porchlight/domain/core/refusal';
 import { useRef, useState } from 'react';
 import { wordsFor } from '../components/toast';
+import { useDevice } from './contexts';
+
+/** A save on the device is over well within this, and a spinner would only flash. */
+const NOTICEABLE_WAIT_MS = 120;
 
 export interface FieldBinding<Value> {
   value: Value;
@@ -11,7 +15,10 @@ export interface FieldBinding<Value> {
 
 export interface FormStatus {
   isDirty: boolean;
+  /** True once a save has gone on for long enough to show. */
   isSaving: boolean;
+  /** Whether leaving now would lose anything. A save may itself lead elsewhere. */
+  wouldLoseChanges(): boolean;
   /** What went wrong, when it isn't the fault of one field. */
   problem: string | undefined;
   /** Resolves to whether it was saved. Called again while saving, or once saved, it does nothing. */
@@ -33,6 +40,7 @@ export function useForm<Values extends object>(
   start: Values | (() => Values),
   save: (values: Values, changes: Partial<Values>, initial: Values) => Promise<unknown>,
 ): Form<Values> {
+  const { clock } = useDevice();
   const [initial] = useState(start);
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState<Form<Values>['errors']>({});
@@ -53,8 +61,8 @@ export function useForm<Values extends object>(
   async function submit(): Promise<boolean> {
     if (stage.current !== 'editing') return false;
     stage.current = 'saving';
-    setSaving(true);
-    setErrors({});
+    const endWait = clock.after(NOTICEABLE_WAIT_MS, () => setSaving(true));
+    if (Object.values(errors).some(Boolean)) setErrors({});
     setProblem(undefined);
     let isSaved = false;
     try {
@@ -68,16 +76,19 @@ export function useForm<Values extends object>(
       if (complaints.length === 0) setProblem(wordsFor(error));
     }
     stage.current = isSaved ? 'saved' : 'editing';
+    endWait();
     setSaving(false);
     return isSaved;
   }
 
+  const isDirty = !sameValue(initial, values);
   return {
     values,
     errors,
     problem,
     isSaving,
-    isDirty: !sameValue(initial, values),
+    isDirty,
+    wouldLoseChanges: () => isDirty && stage.current === 'editing',
     set,
     submit,
     bind: (name) => ({

@@ -39,7 +39,7 @@ const [GridContext, useGrid] = requiredContext<Props & { lanes: Lanes; isWide: b
 
 const SEE_THROUGH: CalendarProps['theme'] = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
-const useStyles = themed(({ colours }) => ({
+const useStyles = themed(({ colours, type }) => ({
   grid: { paddingLeft: 0, paddingRight: 0, marginHorizontal: -space.sm },
   weekday: { flex: 1, paddingVertical: space.xs },
   cell: {
@@ -64,7 +64,9 @@ const useStyles = themed(({ colours }) => ({
     backgroundColor: colours.card,
   },
   lane: { paddingHorizontal: 1.5, pointerEvents: 'none' },
-  bar: { paddingLeft: 3, paddingVertical: 1, borderRadius: 4, overflow: 'hidden' },
+  bar: { paddingLeft: 3, paddingTop: 1, borderRadius: 4, overflow: 'hidden' },
+  tag: { height: type.tag.lineHeight + 2 },
+  micro: { height: type.micro.lineHeight + 2 },
 }));
 
 function Weekdays(): ReactNode {
@@ -85,36 +87,28 @@ function Weekdays(): ReactNode {
 /** An event or holiday in its lane, or the lane's empty place. */
 function Bar({ bar }: { bar: DayLanes<Occurrence | Holiday>['bars'][number] }): ReactNode {
   const styles = useStyles();
-  const { hueOf, hues, type } = useLook();
+  const { hueOf, hues } = useLook();
   const { isWide, isCramped } = useGrid();
   const size = isWide ? 'tag' : 'micro';
-  const height = type[size].lineHeight;
-  if (!bar) return <View style={{ height: height + 2 }} />;
+  if (!bar) return <View style={styles[size]} />;
   const shown = bar.occurrence;
   const [title, { strong, tint }] =
     'event' in shown ? [shown.event.title, hueOf(shown.event.colour)] : [shown.name, hues.quiet];
   // Cut short, a holiday would read as something else: "New", "Boxing" or "Holi".
   const isUnnamed = 'name' in shown && !isWide && bar.days === 1;
+  const tinted = [styles.bar, styles[size], { backgroundColor: tint }];
   return (
-    <View style={[styles.lane, { width: `${bar.days * 100}%` }]}>
-      <View style={[styles.bar, { backgroundColor: tint }]}>
-        {isUnnamed && isCramped ? (
-          <View style={[layout.centred, { height }]}>
-            <Icon name="flag-outline" size={12} colour={strong} />
-          </View>
-        ) : (
-          // Wrapped and cut to one line, so that it ends on a whole word and spends no room on an ellipsis.
-          <Text
-            type={size}
-            colour={strong}
-            lines={isWide ? 1 : undefined}
-            allowFontScaling={false}
-            style={{ height, overflow: 'hidden' }}
-          >
-            {isUnnamed ? 'Holiday' : title}
-          </Text>
-        )}
-      </View>
+    <View style={[styles.lane, bar.days > 1 && { width: `${bar.days * 100}%` }]}>
+      {isUnnamed && isCramped ? (
+        <View style={[tinted, layout.centred]}>
+          <Icon name="flag-outline" size={12} colour={strong} />
+        </View>
+      ) : (
+        // Wrapped and cut to one line, so that it ends on a whole word and spends no room on an ellipsis.
+        <Text type={size} colour={strong} lines={isWide ? 1 : undefined} allowFontScaling={false} style={tinted}>
+          {isUnnamed ? 'Holiday' : title}
+        </Text>
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { counted } from '@porchlight/domain/core/text';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button, IconButton } from '../../components/Button';
 import { OrderedCell } from '../../components/OrderedCell';
 import { useDevice } from '../../state/contexts';
@@ -91,12 +92,12 @@ export function Thread({
   }
   useImperativeHandle(handle, () => ({ showNewest }));
 
-  function goTo(id: string): void {
+  const goTo = useLatestCallback((id: string): void => {
     setLitId(id);
     const place = placeOf(thread, id);
     // With the one before it on the screen, its top is too.
     if (!isOnScreen(list.current, Math.max(0, place - 1) - offset)) startAt(place);
-  }
+  });
   useEffect(() => (litId ? clock.after(LIT_FOR_MS, () => setLitId(null)) : undefined), [clock, litId]);
 
   function follow(scroll: NativeScrollEvent): void {

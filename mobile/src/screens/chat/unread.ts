@@ -6,6 +6,7 @@ import { useDevice, useEngine } from '../../state/contexts';
 import { useHousehold } from '../../state/household';
 import { useIsLoading, useRecords } from '../../state/records';
 import { useRecordsIn } from '../../state/spaceRecords';
+import { useSpaceChanges } from '../../state/useSpaceChanges';
 import { useNameOf } from './useNameOf';
 
 const START_UP_SETTLES_IN_MS = 1000;
@@ -14,7 +15,7 @@ const START_UP_SETTLES_IN_MS = 1000;
 export function useUnread(): Message[] {
   const { spaces } = useEngine();
   const { household, me } = useHousehold();
-  const all = useSyncExternalStore(spaces.subscribe, () => spaces.get(household.id)?.peek(messages));
+  const all = useSyncExternalStore(useSpaceChanges(), () => spaces.get(household.id)?.peek(messages));
   const bookmarks = useRecordsIn(household.id, chatBookmarks);
   return useMemo(() => (all && bookmarks ? unreadBy(me, all, bookmarks[0]) : []), [me, all, bookmarks]);
 }
