@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../theme/look';
 import { radius, space } from '../theme/scale';
+import { useIsCramped } from '../theme/useIsCramped';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -24,10 +25,11 @@ interface Props {
 /** A tinted note within a page. */
 export function Callout({ kind, icon, lead, text, children }: Props): ReactNode {
   const { strong, tint } = useLook().hues[kind];
+  const hasRoomForIcon = !useIsCramped() || !children;
   if (text === undefined) return null;
   return (
     <View role={kind === 'danger' ? 'alert' : undefined} style={[styles.callout, { backgroundColor: tint }]}>
-      {icon && <Icon name={icon} colour={strong} />}
+      {icon && hasRoomForIcon && <Icon name={icon} colour={strong} />}
       <Text type="small" colour={strong} style={layout.fill}>
         {lead !== undefined && (
           <Text type="label" colour={strong}>

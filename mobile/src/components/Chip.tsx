@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themed, useLook } from '../theme/look';
 import type { Hue } from '../theme/palette';
-import { radius, reach, space } from '../theme/scale';
+import { radius, reach, space, TYPE_SCALE } from '../theme/scale';
+import { useIsWide } from '../theme/useIsWide';
 import { Icon, type IconName } from './Icon';
-import { layout } from './layout';
+import { Inline, layout } from './layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-const useStyles = themed(({ colours }) => ({
+const MOST_BADGE_GROWTH = 1.15;
+
+const useStyles = themed(({ colours, fontScale }) => ({
   reach: { minHeight: reach.least, maxWidth: 280, justifyContent: 'center', borderRadius: radius.pill },
   chip: {
     ...layout.inline,
@@ -20,10 +23,12 @@ const useStyles = themed(({ colours }) => ({
     borderColor: colours.inset,
     backgroundColor: colours.inset,
   },
-  round: { width: reach.least, height: reach.least, paddingHorizontal: 0, justifyContent: 'center' },
+  roundReach: { width: reach.least, flexShrink: 1, paddingHorizontal: 1 },
+  round: { aspectRatio: 1, paddingHorizontal: 0, justifyContent: 'center' },
   led: { paddingLeft: 6 },
   chosen: { borderColor: colours.accent, backgroundColor: colours.accentTint },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
+  wrapped: { marginVertical: -space.xs },
   stripContent: { gap: space.sm, paddingHorizontal: space.lg },
   pill: {
     ...layout.inline,
@@ -34,6 +39,8 @@ const useStyles = themed(({ colours }) => ({
     borderRadius: radius.md,
   },
   badge: { ...layout.centred, minWidth: 20, minHeight: 20, paddingHorizontal: 6, borderRadius: radius.pill },
+  // Any larger, and it hides the icon that it sits on.
+  count: { fontSize: TYPE_SCALE.tag.size * Math.min(fontScale, MOST_BADGE_GROWTH), lineHeight: TYPE_SCALE.label.line },
 }));
 
 interface ChipProps {
@@ -58,7 +65,7 @@ export function Chip({ label, spokenLabel, icon, leading, isChosen, role, isRoun
       aria-checked={isChosen}
       label={spokenLabel ?? label}
       onPress={onPress}
-      style={styles.reach}
+      style={[styles.reach, isRound && styles.roundReach]}
     >
       <View style={[styles.chip, Boolean(leading) && styles.led, isRound && styles.round, isChosen && styles.chosen]}>
         {icon ? <Icon name={icon} size={16} tone={icon === 'star' ? 'star' : tone} /> : leading}
@@ -70,9 +77,15 @@ export function Chip({ label, spokenLabel, icon, leading, isChosen, role, isRoun
   );
 }
 
-/** Chips on one line, which scrolls out to the page's edges. */
+/** Chips on one line, which scrolls out to the page's edges. On a wide screen they wrap, since a mouse can't swipe. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (useIsWide())
+    return (
+      <Inline wraps style={styles.wrapped}>
+        {children}
+      </Inline>
+    );
   return (
     <ScrollView
       horizontal
@@ -105,7 +118,7 @@ export function Badge({ count, tone = 'danger' }: { count: number; tone?: 'dange
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colours[tone] }]}>
-      <Text type="tag" tone="onAccent">
+      <Text type="tag" tone="onAccent" maxFontSizeMultiplier={MOST_BADGE_GROWTH} style={styles.count}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

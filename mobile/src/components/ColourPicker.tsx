@@ -3,22 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import type { FieldBinding } from '../state/useForm';
 import { useLook } from '../theme/look';
 import type { NamedColour } from '../theme/palette';
-import { radius, reach } from '../theme/scale';
+import { radius, reach, space } from '../theme/scale';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
-import { Inline, layout } from './layout';
+import { layout } from './layout';
 import { Tap } from './Tap';
 
+const WIDEST_PLACE = reach.least + space.lg;
+
 const styles = StyleSheet.create({
+  // They give a little on the narrowest phones, where the last would be left on a line of its own.
+  reach: { width: reach.least, minHeight: reach.least, flexShrink: 1, justifyContent: 'center' },
   ring: {
-    width: reach.least,
-    height: reach.least,
+    aspectRatio: 1,
     padding: 2,
     borderWidth: 2,
     borderRadius: radius.pill,
     borderColor: 'transparent',
   },
-  swatch: { ...layout.centred, flex: 1, borderRadius: radius.pill },
+  swatch: { ...layout.centred, flex: 1, borderWidth: 1, borderRadius: radius.pill },
 });
 
 export function ColourPicker({
@@ -37,7 +40,11 @@ export function ColourPicker({
   const { hueOf } = useLook();
   return (
     <Labelled label={label} error={error}>
-      <Inline wraps gap="xs" role="radiogroup" aria-label={label}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[layout.inline, layout.spread, { maxWidth: colours.length * WIDEST_PLACE }]}
+      >
         {colours.map((colour) => {
           const isChosen = colour.value === value;
           const { strong } = hueOf(colour.value);
@@ -48,15 +55,19 @@ export function ColourPicker({
               aria-checked={isChosen}
               label={colour.name}
               onPress={() => onChange(colour.value)}
-              style={[styles.ring, isChosen && { borderColor: strong }]}
+              style={styles.reach}
             >
-              <View style={[styles.swatch, { backgroundColor: pastelOf?.(colour.value) ?? strong }]}>
-                {isChosen && <Icon name="checkmark" tone={pastelOf ? 'ink' : 'onAccent'} />}
+              <View style={[styles.ring, isChosen && { borderColor: strong }]}>
+                <View
+                  style={[styles.swatch, { backgroundColor: pastelOf?.(colour.value) ?? strong, borderColor: strong }]}
+                >
+                  {isChosen && <Icon name="checkmark" tone={pastelOf ? 'ink' : 'onAccent'} />}
+                </View>
               </View>
             </Tap>
           );
         })}
-      </Inline>
+      </View>
     </Labelled>
   );
 }

@@ -13,6 +13,7 @@ import {
 import { parseRule, ruleText, untilText, withoutEnd, type Frequency, type Rule } from '@porchlight/domain/time/rule';
 import type { Zone } from '@porchlight/domain/time/zones';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useDates } from '../state/dates';
 import type { FieldBinding } from '../state/useForm';
 import { useIsCramped } from '../theme/useIsCramped';
@@ -23,7 +24,7 @@ import { ChipPicker } from './ChipPicker';
 import { DateField } from './DateField';
 import { Facts } from './Facts';
 import { Labelled } from './Labelled';
-import { Inline, layout } from './layout';
+import { layout } from './layout';
 import { ChoiceRow, Row } from './Row';
 import { Segments, type Option } from './Segments';
 import { Sheet } from './Sheet';
@@ -60,7 +61,7 @@ function Weekdays({ rule, start, onChange }: PartProps): ReactNode {
     if (days.length > 0) onChange({ ...rule, BYDAY: days.sort().map((day) => ({ weekday: day })) });
   }
   return (
-    <Inline wraps gap="xs" role="group" aria-label="On these days" style={layout.spread}>
+    <View role="group" aria-label="On these days" style={[layout.inline, layout.spread]}>
       {Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7).map((weekday) => (
         <Chip
           key={weekday}
@@ -71,7 +72,7 @@ function Weekdays({ rule, start, onChange }: PartProps): ReactNode {
           onPress={() => toggle(weekday)}
         />
       ))}
-    </Inline>
+    </View>
   );
 }
 

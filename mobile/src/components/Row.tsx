@@ -34,8 +34,7 @@ const styles = StyleSheet.create({
   },
   hasBefore: { paddingLeft: space.xs },
   hasAfter: { paddingRight: space.xs },
-  words: { flexGrow: 1, flexShrink: 1 },
-  value: { textAlign: 'right', flexShrink: 4, maxWidth: '55%' },
+  value: { textAlign: 'right', maxWidth: '45%' },
 });
 
 export function Row({
@@ -55,7 +54,7 @@ export function Row({
   const body = (
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'ink'} /> : leading}
-      <View style={styles.words}>
+      <View style={layout.fill}>
         {typeof title === 'string' ? (
           <Text type="strong" tone={tone} lines={3}>
             {title}

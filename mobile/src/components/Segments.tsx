@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { themed } from '../theme/look';
 import { radius, reach, shadow, space } from '../theme/scale';
+import { useTextScale } from '../theme/useTextScale';
 import { Badge } from './Chip';
 import { layout } from './layout';
 import { Tap } from './Tap';
@@ -19,6 +20,9 @@ interface Props<Value> {
   onChange(value: Value): unknown;
 }
 
+/** Room for one word, at the usual text size. */
+const NARROWEST_SEGMENT = 66;
+
 const useStyles = themed(({ colours }) => ({
   track: { flexDirection: 'row', backgroundColor: colours.inset, borderRadius: radius.md, paddingHorizontal: 2 },
   reach: {
@@ -29,6 +33,7 @@ const useStyles = themed(({ colours }) => ({
     paddingHorizontal: 2,
     borderRadius: radius.md,
   },
+  half: { width: '50%' },
   segment: {
     ...layout.centred,
     flexGrow: 1,
@@ -40,11 +45,12 @@ const useStyles = themed(({ colours }) => ({
   chosen: { backgroundColor: colours.raised, boxShadow: shadow.lifted },
 }));
 
-/** Segments share the width evenly until a label needs more, so that none is cut off. */
+/** Segments share the width evenly until a label needs more, so that none is cut off. Too many for one line go in pairs. */
 export function Segments<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const isPaired = options.length * NARROWEST_SEGMENT * useTextScale() > useWindowDimensions().width;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isPaired && layout.wrap]}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -53,7 +59,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.reach, { minWidth: `${80 / options.length}%` }]}
+            style={[styles.reach, isPaired ? styles.half : { minWidth: `${80 / options.length}%` }]}
           >
             <View style={[styles.segment, isChosen && styles.chosen]}>
               <Text type="label" tone={isChosen ? 'ink' : 'soft'} isCentred>

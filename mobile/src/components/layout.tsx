@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../theme/scale';
+import { useTextScale } from '../theme/useTextScale';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
@@ -21,17 +22,21 @@ export function Inline({ gap = 'sm', wraps, style, ...rest }: Props & { wraps?: 
   return <View style={[layout.inline, { columnGap: space[gap] }, wraps && layout.wrap, style]} {...rest} />;
 }
 
-/** Children side by side in equal shares. With `least`, those that would be narrower than that drop to the next line. */
+/** Room for a date field or a button. */
+const NARROWEST_COLUMN = 116;
+
+/** Children side by side in equal shares. Those narrower than `least`, which grows with the text, drop to the next line. */
 export function Columns({
   gap = 'md',
-  least = 0,
+  least = NARROWEST_COLUMN,
   children,
 }: Pick<Props, 'gap' | 'children'> & { least?: number }): ReactNode {
+  const flexBasis = least * useTextScale();
   return (
-    <View style={[layout.across, least > 0 && layout.wrap, { gap: space[gap] }]}>
+    <View style={[layout.across, layout.wrap, { gap: space[gap] }]}>
       {Children.map(
         children,
-        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: least }}>{child}</View>,
+        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{child}</View>,
       )}
     </View>
   );

@@ -1,10 +1,9 @@
 import { useWindowDimensions } from 'react-native';
-import { useLook } from './look';
+import { useTextScale } from './useTextScale';
 
 const ROOMY_FROM = 330;
 
 /** A narrow screen or large text, where a row has no room for words beside several controls. */
 export function useIsCramped(): boolean {
-  const { width, fontScale: systemScale } = useWindowDimensions();
-  return width / (useLook().fontScale * systemScale) < ROOMY_FROM;
+  return useWindowDimensions().width / useTextScale() < ROOMY_FROM;
 }

@@ -2,9 +2,11 @@ import type { Day } from '@porchlight/domain/time/moments';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rows } from '../../components/Card';
+import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useLook } from '../../theme/look';
 import { reach, space } from '../../theme/scale';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { DayMoods } from '../mood/DayMoods';
 import { useMoodsByDay } from '../mood/useMoodsByDay';
 import { DayHead } from './DayNumber';
@@ -30,6 +32,7 @@ export function WeekList({ first, onOpenDay }: { first: Day; onOpenDay(day: Day)
   const byDay = useOccurrencesByDay(first, 7);
   const holidays = useHolidaysByDay(first, 7);
   const moods = useMoodsByDay(first, 7);
+  const isCramped = useIsCramped();
   const twoFaces = { width: reach.least * Math.max(1, useLook().fontScale) };
   return (
     <Rows>
@@ -45,8 +48,13 @@ export function WeekList({ first, onOpenDay }: { first: Day; onOpenDay(day: Day)
                 Nothing planned
               </Text>
             )}
+            {isCramped && moods.has(day) && (
+              <View style={layout.across}>
+                <DayMoods felt={moods.get(day)} shows="faces" />
+              </View>
+            )}
           </View>
-          {moods.size > 0 && (
+          {!isCramped && moods.size > 0 && (
             <View style={[styles.moods, twoFaces]}>
               <DayMoods felt={moods.get(day)} shows="faces" />
             </View>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { LinkButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Badge } from '../../components/Chip';
@@ -14,6 +15,8 @@ const STEPS = [
   'Under “Integrate calendar”, copy “Secret address in iCal format”.',
 ];
 
+const styles = StyleSheet.create({ step: { alignItems: 'baseline' } });
+
 /** A row that opens the help. */
 export function AddressHelp(): ReactNode {
   const [isOpen, setOpen] = useState(false);
@@ -27,7 +30,7 @@ export function AddressHelp(): ReactNode {
       {isOpen && (
         <Sheet title="Finding the address" onClose={() => setOpen(false)}>
           {STEPS.map((step, index) => (
-            <Inline key={step} gap="md">
+            <Inline key={step} gap="md" style={styles.step}>
               <Badge count={index + 1} tone="accent" />
               <Text>{step}</Text>
             </Inline>

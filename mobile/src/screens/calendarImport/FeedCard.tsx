@@ -19,6 +19,8 @@ import { NewAddressSheet } from './NewAddressSheet';
 import { bytesToImport, useImports } from './useImports';
 import { useRemoveFeed } from './useRemoveFeed';
 
+const BUTTON_WIDTH = 132;
+
 /** Failures that waiting won't mend. */
 const NEEDS_NEW_ADDRESS = [
   'feed_address_refused',
@@ -47,7 +49,7 @@ function OwnerButtons({ feed }: { feed: CalendarFeed }): ReactNode {
       {NEEDS_NEW_ADDRESS.includes(problem?.code ?? '') && (
         <Button label="Paste a new address" onPress={() => setReplacing(true)} />
       )}
-      <Columns>
+      <Columns least={BUTTON_WIDTH}>
         <Button
           kind="quiet"
           label={kind === 'file' ? 'Import again' : 'Refresh'}
@@ -80,6 +82,7 @@ export function FeedCard({ feed }: { feed: CalendarFeed }): ReactNode {
             {feed.name}
           </Text>
           <Facts
+            lines={3}
             facts={[audience, `${feed.kind === 'file' ? 'imported' : 'updated'} ${dates.ago(feed.refreshedAt)}`]}
           />
         </View>

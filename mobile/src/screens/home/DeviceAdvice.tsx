@@ -74,7 +74,7 @@ export function DeviceWarning(): ReactNode {
   const action = { label, onPress: () => follow().then(() => setPutAway(name === 'alarms'), toastProblem) };
   return (
     <Stack gap="xs">
-      <Callout kind="warning" icon={isCramped ? undefined : icon} lead={`${title}.`} text={detail}>
+      <Callout kind="warning" icon={icon} lead={`${title}.`} text={detail}>
         {!isCramped && <LinkButton {...action} />}
         <IconButton
           icon="close"

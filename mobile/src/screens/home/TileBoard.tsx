@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Columns, Stack } from '../../components/layout';
 import { SharesRowContext } from '../../components/SmallTile';
-import { useLook } from '../../theme/look';
 import { useIsCramped } from '../../theme/useIsCramped';
 import { useIsWide } from '../../theme/useIsWide';
 import type { HomeTile } from './tiles';
@@ -20,7 +19,6 @@ function inRows(tiles: readonly HomeTile[]): HomeTile[][] {
 
 /** One column of tiles or, on a wide screen, two that are dealt to in turn. */
 export function TileBoard({ tiles }: { tiles: readonly HomeTile[] }): ReactNode {
-  const { fontScale } = useLook();
   const rows = useIsCramped() ? tiles.map((tile) => [tile]) : inRows(tiles);
   const columns = useIsWide() && rows.length > 1 ? [0, 1] : [0];
   return (
@@ -31,7 +29,7 @@ export function TileBoard({ tiles }: { tiles: readonly HomeTile[] }): ReactNode 
             .filter((_row, index) => index % columns.length === column)
             .map((row) => (
               <SharesRowContext key={row[0]?.module} value={row.length > 1}>
-                <Columns least={NARROWEST_TILE * fontScale}>
+                <Columns least={NARROWEST_TILE}>
                   {row.map(({ module, Tile }) => (
                     <Tile key={module} />
                   ))}

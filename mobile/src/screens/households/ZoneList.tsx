@@ -28,7 +28,7 @@ export function ZoneList({ value, onChange }: FieldBinding<string>): ReactNode {
   const groups = useMemo(() => groupsFor(query, placeOfZone(value), placeOfZone(here)), [query, value, here]);
   return (
     <GroupedList
-      header={<SearchField label="Search by city or country" {...search} />}
+      header={<SearchField label="Search by city or country" placeholder="City or country" {...search} />}
       groups={groups}
       renderItem={({ id, name, aliases }) => (
         <ChoiceRow

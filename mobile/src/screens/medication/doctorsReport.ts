@@ -21,7 +21,7 @@ export interface ReportContents {
 export const REPORT_NAME = 'Medication report';
 /** Each column's heading and its share of the width. */
 const MEDICATION_COLUMNS = { Medication: 37, Taken: 14, Skipped: 18, Missed: 16, 'Share taken': 15 };
-const LOG_COLUMNS = { Date: 27, Due: 15, Medication: 35, Action: 23 };
+const LOG_COLUMNS = { Date: 27, Due: 19, Medication: 31, Action: 23 };
 
 function tabulated(columns: Record<string, number>, rows: readonly Content[][]): Markup {
   const headings = Object.entries(columns).map(([name, width]) => markup`<th style="width:${width}%">${name}</th>`);

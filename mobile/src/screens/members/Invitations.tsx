@@ -8,6 +8,7 @@ import { Stack } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { toast, toastProblem } from '../../components/toast';
 import { useDates } from '../../state/dates';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { InviteCard } from './InviteCard';
 import { ROLE_NAMES } from './roleNames';
 import { useInvites } from './useInvites';
@@ -15,6 +16,7 @@ import { useInvites } from './useInvites';
 export function Invitations(): ReactNode {
   const invites = useInvites();
   const dates = useDates();
+  const isCramped = useIsCramped();
 
   async function revoke(code: string): Promise<void> {
     const message = 'Nobody else will be able to join with it. Anyone who already has will stay.';
@@ -32,7 +34,7 @@ export function Invitations(): ReactNode {
             {invites.open.map(({ code, role, expiresAt }) => (
               <Stack key={code} role="group" aria-label={`Invite ${spacedCode(code)}`}>
                 <Row
-                  icon="key-outline"
+                  icon={isCramped ? undefined : 'key-outline'}
                   title={spacedCode(code)}
                   detail={`${ROLE_NAMES[role]} · Ends ${dates.day(expiresAt)}`}
                   after={<Button kind="danger" label="Revoke" onPress={() => revoke(code)} />}

@@ -21,7 +21,7 @@ export function GroupSheet({
   });
   return (
     <FormSheet title={group ? 'Edit group' : 'New group'} form={form} {...sheet}>
-      <Field label="Name" placeholder="House, School, Holidays…" autoFocus={!group} {...form.bind('name')} />
+      <Field label="Name" placeholder="Such as Holidays" autoFocus={!group} {...form.bind('name')} />
     </FormSheet>
   );
 }

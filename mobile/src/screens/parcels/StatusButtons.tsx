@@ -19,7 +19,7 @@ import { STAGE_MARKS } from './stageMarks';
 export function StatusButtons({ parcel }: { parcel: Parcel }): ReactNode {
   const act = useAct();
   const { clock } = useDevice();
-  const { hues, fontScale } = useLook();
+  const { hues } = useLook();
   const [isChoosing, setChoosing] = useState(false);
 
   function choose(status: Stage): Promise<unknown> {
@@ -29,7 +29,7 @@ export function StatusButtons({ parcel }: { parcel: Parcel }): ReactNode {
 
   return (
     <>
-      <Columns gap="sm" least={140 * fontScale}>
+      <Columns gap="sm" least={140}>
         {isExpected(parcel) && (
           <Button label={parcel.readyToCollect ? 'Collected' : 'It’s arrived'} onPress={() => choose('delivered')} />
         )}

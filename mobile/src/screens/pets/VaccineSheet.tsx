@@ -5,10 +5,11 @@ import { dueAfter, gapBetween, type DueVaccine, type Vaccine } from '@porchlight
 import type { Day } from '@porchlight/domain/time/moments';
 import { useState, type ReactNode } from 'react';
 import { Callout } from '../../components/Callout';
-import { Chip, ChipStrip } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { DateField } from '../../components/DateField';
 import { Field } from '../../components/Field';
 import { FormSheet } from '../../components/FormSheet';
+import { Inline } from '../../components/layout';
 import { useSubmit } from '../../state/actions';
 import { useDates } from '../../state/dates';
 import { useForm } from '../../state/useForm';
@@ -77,7 +78,7 @@ export function VaccineSheet({ petId, entry, boosts, onClose }: Props): ReactNod
         onChange={(day) => setDue(day)}
         onClear={() => setDue(null)}
       />
-      <ChipStrip>
+      <Inline wraps>
         {USUAL_MONTHS.map((months) => (
           <Chip
             key={months}
@@ -87,7 +88,7 @@ export function VaccineSheet({ petId, entry, boosts, onClose }: Props): ReactNod
             onPress={() => setDue(dueAfter(givenOn, { months }), { months })}
           />
         ))}
-      </ChipStrip>
+      </Inline>
       <ReminderNote nextDue={nextDue} />
     </FormSheet>
   );

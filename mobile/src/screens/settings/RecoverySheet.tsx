@@ -13,6 +13,7 @@ import { useProfile } from '../../state/spaceRecords';
 import { useForm } from '../../state/useForm';
 import { themed } from '../../theme/look';
 import { radius, space } from '../../theme/scale';
+import { useIsCramped } from '../../theme/useIsCramped';
 
 const useStyles = themed(({ colours }) => ({
   plate: {
@@ -24,9 +25,12 @@ const useStyles = themed(({ colours }) => ({
   code: { letterSpacing: 1 },
 }));
 
+const inTwoLines = (code: string): string => code.replace(/^(\S+ \S+) /, '$1\n');
+
 /** Takes the password, and then shows the code. It is one sheet throughout, as iOS can't open one while another closes. */
 export function RecoverySheet({ onClose }: { onClose(): void }): ReactNode {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const engine = useEngine();
   const { copy } = useDevice();
   const { hasRecoveryCode } = useProfile();
@@ -75,7 +79,7 @@ export function RecoverySheet({ onClose }: { onClose(): void }): ReactNode {
     <Sheet title="Your recovery code" onClose={onClose} footer={buttons}>
       <View style={styles.plate}>
         <Text type="heading" tone="accent" isCentred selectable style={styles.code}>
-          {code}
+          {isCramped ? inTwoLines(code) : code}
         </Text>
       </View>
       <Text tone="soft">
