@@ -2,6 +2,7 @@ import { use, useMemo, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { themed } from '../theme/look';
 import { radius, space } from '../theme/scale';
+import { useHeaderRule } from './HeaderRule';
 import { Stack } from './layout';
 import { ContentStyleContext } from './Page';
 
@@ -28,6 +29,7 @@ const useStyles = themed(({ colours }) => ({
   item: { backgroundColor: colours.card, borderColor: colours.line, borderWidth: 1, borderTopWidth: 0 },
   first: { marginTop: space.md, borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  topmost: { marginTop: 0, paddingTop: 0 },
   empty: { flexGrow: 1, paddingTop: space.md },
 }));
 
@@ -53,19 +55,21 @@ export function GroupedList<Item extends { id: string }>({
   return (
     <FlatList
       data={lines}
-      renderItem={({ item: line }) =>
-        'item' in line ? (
-          <View style={[styles.item, line.isFirst && styles.first, line.isLast && styles.last]}>
+      renderItem={({ item: line, index }) => {
+        const topmost = index === 0 && !header && styles.topmost;
+        return 'item' in line ? (
+          <View style={[styles.item, line.isFirst && styles.first, line.isLast && styles.last, topmost]}>
             {renderItem(line.item)}
           </View>
         ) : (
-          <View style={styles.heading}>{line.heading}</View>
-        )
-      }
+          <View style={[styles.heading, topmost]}>{line.heading}</View>
+        );
+      }}
       ListHeaderComponent={<Stack>{header}</Stack>}
       ListFooterComponent={footer ? <Stack style={styles.heading}>{footer}</Stack> : undefined}
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
       contentContainerStyle={{ ...use(ContentStyleContext), ...styles.content }}
+      onScroll={useHeaderRule()}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={10}
       maxToRenderPerBatch={8}

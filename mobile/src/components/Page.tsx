@@ -1,7 +1,8 @@
-import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { pageWidth, reach, space } from '../theme/scale';
+import { createContext, use, useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { NARROW_UNDER, pageWidth, reach, space, type TypeName } from '../theme/scale';
 import { Button, RoundButton, type ButtonAction } from './Button';
+import { HeaderRule, HeaderRuleContext, useHeaderRule } from './HeaderRule';
 import { Inline, layout } from './layout';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
@@ -36,6 +37,20 @@ const styles = StyleSheet.create({
   add: { alignItems: 'flex-end', pointerEvents: 'box-none' },
 });
 
+/** A page's content, scrolling under its header. An `isFixed` page may put one where it needs it. */
+export function PageScroller({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Scroller style={use(ContentStyleContext)} onScroll={useHeaderRule()}>
+      {children}
+    </Scroller>
+  );
+}
+
+function useTitleType(hasBack: boolean): TypeName {
+  if (useWindowDimensions().width < NARROW_UNDER) return hasBack ? 'narrowHeading' : 'narrowTitle';
+  return hasBack ? 'heading' : 'title';
+}
+
 export function Page({
   title,
   subtitle,
@@ -47,6 +62,8 @@ export function Page({
   children,
 }: PageProps): ReactNode {
   const onBack = use(BackContext);
+  const titleType = useTitleType(Boolean(onBack));
+  const [ruleOpacity] = useState(() => new Animated.Value(0));
   const column = { ...styles.column, maxWidth: pageWidth[width] };
   const content = { ...column, ...styles.content, paddingBottom: add ? reach.large + space.xxl : space.xl };
   return (
@@ -56,7 +73,7 @@ export function Page({
         <View style={styles.titles}>
           {overline}
           {title !== '' && (
-            <Text role="heading" aria-level={1} type={onBack ? 'heading' : 'title'} lines={2}>
+            <Text role="heading" aria-level={1} type={titleType} lines={2}>
               {title}
             </Text>
           )}
@@ -70,11 +87,12 @@ export function Page({
         </View>
         {actions}
       </Inline>
-      {isFixed ? (
-        <ContentStyleContext value={content}>{children}</ContentStyleContext>
-      ) : (
-        <Scroller style={content}>{children}</Scroller>
-      )}
+      <HeaderRule opacity={ruleOpacity} />
+      <HeaderRuleContext value={ruleOpacity}>
+        <ContentStyleContext value={content}>
+          {isFixed ? children : <PageScroller>{children}</PageScroller>}
+        </ContentStyleContext>
+      </HeaderRuleContext>
       {add && (
         <View style={styles.addLayer}>
           <View style={[column, styles.add]}>

@@ -1,10 +1,15 @@
 import { createContext, use, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 
 const RevealContext = createContext<((view: View) => void) | undefined>(undefined);
 
+interface Props extends Pick<ScrollViewProps, 'onScroll'> {
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
 /** The part of a page or sheet that scrolls. */
-export function Scroller({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }): ReactNode {
+export function Scroller({ style, onScroll, children }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
   const reveal = useCallback((view: View) => {
@@ -20,8 +25,11 @@ export function Scroller({ style, children }: { style: StyleProp<ViewStyle>; chi
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={style}
-      scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+      scrollEventThrottle={16}
+      onScroll={(event) => {
+        scrolled.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
     >
       <RevealContext value={reveal}>{children}</RevealContext>
     </ScrollView>

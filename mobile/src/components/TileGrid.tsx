@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../theme/scale';
 import { useIsCramped } from '../theme/useIsCramped';
 import { useIsWide } from '../theme/useIsWide';
+import { useHeaderRule } from './HeaderRule';
 import { ContentStyleContext } from './Page';
 
 const styles = StyleSheet.create({
@@ -40,6 +41,7 @@ export function TileGrid<Item extends Row>({ items, renderItem, rowsInView, head
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={use(ContentStyleContext)}
+      onScroll={useHeaderRule()}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={rowsInView}
       maxToRenderPerBatch={rowsInView - 1}

@@ -69,7 +69,7 @@ export function composeLook(
       TYPE_SCALE,
       ({ size, line, weight }) => {
         // Titles are large already, so they grow by half as much.
-        const scale = size > 20 ? (1 + fontScale) / 2 : fontScale;
+        const scale = weight === 'heavy' ? (1 + fontScale) / 2 : fontScale;
         return { ...faceOf(font, weight), fontSize: size * scale, lineHeight: Math.round(line * scale) };
       },
     ),

@@ -4,6 +4,8 @@ export const reach = { least: 44, usual: 48, large: 56 } as const;
 
 /** From this width the tabs become a side rail. */
 export const WIDE_FROM = 700;
+/** Under this width a page's title is set smaller, to fit between its buttons. */
+export const NARROW_UNDER = 350;
 export const pageWidth = { form: 560, usual: 720, broad: 1120 } as const;
 
 export const shadow = {
@@ -16,6 +18,8 @@ export const TYPE_SCALE = {
   display: { size: 32, line: 38, weight: 'heavy' },
   title: { size: 28, line: 34, weight: 'heavy' },
   heading: { size: 22, line: 28, weight: 'heavy' },
+  narrowTitle: { size: 24, line: 30, weight: 'heavy' },
+  narrowHeading: { size: 20, line: 25, weight: 'heavy' },
   subheading: { size: 18, line: 24, weight: 'bold' },
   strong: { size: 16, line: 22, weight: 'bold' },
   body: { size: 16, line: 22, weight: 'regular' },

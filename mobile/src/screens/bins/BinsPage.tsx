@@ -2,6 +2,7 @@ import { binTypes } from '@porchlight/domain/bins/binType';
 import type { BinDay } from '@porchlight/domain/bins/pickups';
 import { useState, type ReactNode } from 'react';
 import { LinkButton } from '../../components/Button';
+import { Facts } from '../../components/Facts';
 import { GroupedList } from '../../components/GroupedList';
 import { Heading } from '../../components/Heading';
 import { Page } from '../../components/Page';
@@ -29,7 +30,12 @@ export function BinsPage(): ReactNode {
     </>
   );
   return (
-    <Page title="Bins" subtitle="Reminder the evening before" add={hasBins && isAdmin && ADD_BIN} isFixed>
+    <Page
+      title="Bins"
+      subtitle={<Facts facts={['Reminder the evening before']} />}
+      add={hasBins && isAdmin && ADD_BIN}
+      isFixed
+    >
       <GroupedList
         header={hasBins && header}
         groups={[{ key: 'coming', items: others }]}

@@ -3,10 +3,10 @@ import { addDays, type Day } from '@porchlight/domain/time/moments';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { DateTime } from 'luxon';
 import { use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton, RoundButton } from '../../components/Button';
 import { Inline, layout } from '../../components/layout';
-import { ContentStyleContext, Page } from '../../components/Page';
+import { ContentStyleContext, Page, PageScroller } from '../../components/Page';
 import { Segments } from '../../components/Segments';
 import { go } from '../../navigation/go';
 import { useDates } from '../../state/dates';
@@ -44,7 +44,7 @@ function Body({
   return (
     <View style={layout.fill} {...useSwipe(onStep)}>
       {scrolls ? (
-        <ScrollView contentContainerStyle={content}>{children}</ScrollView>
+        <PageScroller>{children}</PageScroller>
       ) : (
         <View style={{ ...content, ...styles.fixed }}>{children}</View>
       )}

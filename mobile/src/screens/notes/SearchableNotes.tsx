@@ -4,12 +4,16 @@ import { use, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoMatches } from '../../components/EmptyView';
 import { SearchField } from '../../components/Field';
+import { HeaderRuleContext } from '../../components/HeaderRule';
 import { ContentStyleContext } from '../../components/Page';
 import { useQuery } from '../../state/useQuery';
 import { space } from '../../theme/scale';
 import { LazyNoteBoard } from './lazyParts';
 
-const styles = StyleSheet.create({ search: { flexGrow: 0, paddingBottom: space.md / 2 } });
+const styles = StyleSheet.create({
+  search: { flexGrow: 0, paddingBottom: space.md / 2 },
+  overList: { paddingBottom: 0 },
+});
 
 interface Props {
   label: string;
@@ -27,11 +31,12 @@ export function SearchableNotes({ label, notes, children }: Props): ReactNode {
   return (
     <>
       {notes.length > 0 && (
-        <View style={[content, styles.search]}>
+        <View style={[content, styles.search, showsChildren && styles.overList]}>
           <SearchField label={label} {...search} />
         </View>
       )}
-      {showsChildren ? children : results}
+      {/* These scroll under the search field, and never reach the header. */}
+      <HeaderRuleContext value={null}>{showsChildren ? children : results}</HeaderRuleContext>
     </>
   );
 }

@@ -80,21 +80,24 @@ export function ParcelsPage(): ReactNode {
       action={add}
     />
   );
+  const hasSearch = all.length >= SEARCH_FROM || query !== '';
   return (
     <Page title="Parcels" subtitle={hasParcels && summary} add={hasParcels && add} isFixed>
       <GroupedList
         header={
-          <>
-            {tracking === 'byHand' && (
-              <Callout
-                kind="quiet"
-                icon="hand-left-outline"
-                lead="Updates are by hand."
-                text="This server doesn’t check with carriers."
-              />
-            )}
-            {(all.length >= SEARCH_FROM || query !== '') && <SearchField label="Search parcels" {...queryField} />}
-          </>
+          (tracking === 'byHand' || hasSearch) && (
+            <>
+              {tracking === 'byHand' && (
+                <Callout
+                  kind="quiet"
+                  icon="hand-left-outline"
+                  lead="Updates are by hand."
+                  text="This server doesn’t check with carriers."
+                />
+              )}
+              {hasSearch && <SearchField label="Search parcels" {...queryField} />}
+            </>
+          )
         }
         groups={groups}
         renderItem={(parcel) => <ParcelRow parcel={parcel} />}
