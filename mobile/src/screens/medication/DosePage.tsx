@@ -30,6 +30,8 @@ export interface DoseLink {
   answer?: string;
 }
 
+const GO_HOME = { label: 'Go to Home', onPress: () => go('Home') };
+
 /** Logs a notification's answer once. Returns whether the dose turned out to have been answered before. */
 function useAnswerFromLink({ medication, scheduledAt, log }: Dose, answer: DoseLink['answer']): boolean {
   const act = useAct();
@@ -123,15 +125,17 @@ export function DosePage({ medicationId, scheduledAt, answer }: DoseLink): React
       {alsoDue.map((dose) => (
         <DoseCard key={dose.id} dose={dose} />
       ))}
-      {!linked && alsoDue.length === 0 && (
+      {!linked && alsoDue.length === 0 ? (
         <EmptyView
           icon="medkit"
           hue="medication"
           title="No dose is due"
           hint="A dose shows here when its time comes."
+          action={{ ...GO_HOME, icon: 'home-outline' }}
         />
+      ) : (
+        <Button kind="quiet" {...GO_HOME} />
       )}
-      <Button kind="quiet" label="Go to Home" onPress={() => go('Home')} />
     </Page>
   );
 }

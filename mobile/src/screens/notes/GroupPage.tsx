@@ -54,7 +54,7 @@ function OpenGroup({ group }: { group: NoteGroup }): ReactNode {
         <GroupSheet
           group={group}
           onClose={close}
-          footer={<Button kind="danger" icon="trash-outline" label="Delete group" onPress={remove} />}
+          footer={<Button kind="danger" label="Delete group" onPress={remove} />}
         />
       )}
     </Page>

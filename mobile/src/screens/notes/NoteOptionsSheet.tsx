@@ -45,7 +45,7 @@ export function NoteOptionsSheet({
     <Sheet
       title="Note options"
       onClose={onClose}
-      footer={<Button kind="danger" icon="trash-outline" label="Delete note" onPress={remove} />}
+      footer={<Button kind="danger" label="Delete note" onPress={remove} />}
     >
       <Segments label="Type" options={NOTE_TYPES} value={note.type} onChange={(type) => change({ type })} />
       <Callout kind="danger" text={problem} />

@@ -4,7 +4,6 @@ import { IconButton } from '../../components/Button';
 import { Rows } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
 import { useDates } from '../../state/dates';
 import { useProfile } from '../../state/spaceRecords';
 import { useRemembered } from '../../state/useRemembered';
@@ -25,8 +24,8 @@ export function RecoveryNudge(): ReactNode {
       {!hasRecoveryCode && now >= quietUntil && (
         <Rows>
           <Row
-            leading={<IconTile name="key" hue={hues.quiet} size={34} />}
-            title={<Text type="label">Make a recovery code</Text>}
+            leading={<IconTile name="key" hue={hues.quiet} />}
+            title="Make a recovery code"
             detail="In case you forget your password"
             trailing={null}
             after={
