@@ -1,6 +1,7 @@
 import { binTypes, type BinType } from '@porchlight/domain/bins/binType';
 import { byName } from '@porchlight/domain/core/text';
 import type { ReactNode } from 'react';
+import { briefly } from '../../components/briefly';
 import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
 import { Facts } from '../../components/Facts';
@@ -17,7 +18,10 @@ import { ADD_BIN, NoBins } from './NoBins';
 function BinRow({ bin }: { bin: BinType }): ReactNode {
   const dates = useDates();
   const { me, person } = useHousehold();
-  const rota = bin.rotation.flatMap((id) => person(id)?.displayName ?? []).join(', ');
+  const rota = bin.rotation
+    .flatMap((id) => person(id)?.displayName ?? [])
+    .map(briefly)
+    .join(', ');
   const rhythm = `${intervalInWords(bin.intervalWeeks)} on ${dates.weekday(bin.startDate)}`;
   return (
     <Row

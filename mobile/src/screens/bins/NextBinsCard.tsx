@@ -3,6 +3,7 @@ import { addDays, daysBetween } from '@porchlight/domain/time/moments';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { briefly } from '../../components/briefly';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Inline, layout, Stack } from '../../components/layout';
@@ -31,8 +32,8 @@ const styles = StyleSheet.create({
 function dutyInWords(name: string | undefined, day: string, dates: Dates): string {
   const away = daysBetween(dates.today, day);
   if (name === undefined) return 'Nobody is on duty';
-  if (away === 0 || away > 7) return `${name}’s turn`;
-  return `${name} puts it out ${away === 1 ? 'tonight' : `on ${dates.weekday(addDays(day, -1))}`}`;
+  if (away === 0 || away > 7) return `${briefly(name)}’s turn`;
+  return `${briefly(name)} puts it out ${away === 1 ? 'tonight' : `on ${dates.weekday(addDays(day, -1))}`}`;
 }
 
 function DutyLine({ pickup, ground, isShared }: { pickup: Pickup; ground: string; isShared: boolean }): ReactNode {

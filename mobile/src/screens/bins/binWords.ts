@@ -1,6 +1,7 @@
 import { binNames, peopleOnDuty, type Pickup } from '@porchlight/domain/bins/pickups';
 import { listed } from '@porchlight/domain/core/text';
 import { daysBetween } from '@porchlight/domain/time/moments';
+import { briefly } from '../../components/briefly';
 import type { Dates } from '../../state/dates';
 import type { OpenHousehold } from '../../state/household';
 
@@ -11,7 +12,7 @@ export function intervalInWords(weeks: number): string {
 /** "Dan’s turn". Null when nobody is on duty. */
 export function turnInWords(pickups: readonly Pickup[], { person }: OpenHousehold): string | null {
   const names = peopleOnDuty(pickups).flatMap((id) => person(id)?.displayName ?? []);
-  return names.length === 0 ? null : `${listed(names)}’s turn`;
+  return names.length === 0 ? null : `${listed(names.map(briefly))}’s turn`;
 }
 
 /** "Moved from Mon", with the bins' names if only some of them were. Null when none was. */

@@ -3,6 +3,7 @@ import { binOutlook } from '@porchlight/domain/bins/pickups';
 import { counted } from '@porchlight/domain/core/text';
 import { daysBetween } from '@porchlight/domain/time/moments';
 import { useMemo } from 'react';
+import { briefly } from '../../components/briefly';
 import { useDates } from '../../state/dates';
 import { useRecords } from '../../state/records';
 
@@ -20,5 +21,5 @@ export function useBinSummary(): string {
   const { day, pickups } = next;
   const away = daysBetween(dates.today, day);
   const when = ['today', 'tonight'][away] ?? `on ${away < 7 ? dates.weekday(day) : dates.date(day)}`;
-  return `${pickups.length > 1 ? counted(pickups.length, 'bin') : pickups[0].bin.name} ${when}`;
+  return `${pickups.length > 1 ? counted(pickups.length, 'bin') : briefly(pickups[0].bin.name)} ${when}`;
 }

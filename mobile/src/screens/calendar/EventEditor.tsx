@@ -15,6 +15,7 @@ import { Field } from '../../components/Field';
 import { ReminderPicker } from '../../components/ReminderPicker';
 import { RepeatPicker } from '../../components/RepeatPicker';
 import type { Option } from '../../components/Segments';
+import { TitleField } from '../../components/TitleField';
 import { toast } from '../../components/toast';
 import { VisibilityPicker } from '../../components/VisibilityPicker';
 import { useAct, useSubmit } from '../../state/actions';
@@ -108,7 +109,7 @@ export function EventEditor({ fields, occurrence }: { fields: EventFields; occur
       form={form}
       exits={[occurrence && { label: 'Delete event', run: () => remove(occurrence) }]}
     >
-      <Field label="Title" placeholder="What’s happening?" autoFocus={!occurrence} {...form.bind('title')} />
+      <TitleField label="Title" placeholder="What’s happening?" autoFocus={!occurrence} {...form.bind('title')} />
       <EventTimeFields value={form.values} errors={form.errors} onChange={form.set} />
       <Rows>
         {!isBirthday && (

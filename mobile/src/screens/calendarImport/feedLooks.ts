@@ -1,5 +1,6 @@
 import { DEFAULT_EVENT_COLOUR } from '@porchlight/domain/calendar/colours';
 import { calendarFeeds, type CalendarFeed } from '@porchlight/domain/calendar/feed';
+import { briefly } from '../../components/briefly';
 import { useHousehold } from '../../state/household';
 import { useRecords } from '../../state/records';
 import { EVENT_COLOURS } from '../../theme/palette';
@@ -14,7 +15,7 @@ export function useUnusedColour(): string {
 export function useAudience(): (feed: CalendarFeed) => string {
   const { me, person } = useHousehold();
   return ({ ownerId, visibility }) => {
-    if (ownerId !== me.id) return `Shared by ${person(ownerId)?.displayName}`;
+    if (ownerId !== me.id) return `Shared by ${briefly(person(ownerId)?.displayName ?? 'someone')}`;
     return visibility === 'shared' ? 'Shared' : 'Only me';
   };
 }

@@ -16,7 +16,7 @@ import { useLook } from '../../theme/look';
 import { space } from '../../theme/scale';
 import { useIsCramped } from '../../theme/useIsCramped';
 import { DoseSheet } from './DoseSheet';
-import { outcomeOf } from './doseWords';
+import { NEVER_CUT, outcomeOf } from './doseWords';
 import { useLogDose } from './useLogDose';
 import { useTodaysDoses } from './useTodaysDoses';
 
@@ -80,7 +80,7 @@ function DueRow({ dose }: { dose: Dose }): ReactNode {
           </IconButton>
         }
         title={medication.name}
-        detail={<Facts lines={5} facts={facts} />}
+        detail={<Facts lines={NEVER_CUT} facts={facts} />}
         trailing={null}
         after={!isCramped && taken}
         onPress={() => setAnswering(true)}

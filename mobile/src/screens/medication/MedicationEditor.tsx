@@ -11,6 +11,7 @@ import { EditorPage } from '../../components/EditorPage';
 import { Field } from '../../components/Field';
 import { Labelled } from '../../components/Labelled';
 import { Columns } from '../../components/layout';
+import { TitleField } from '../../components/TitleField';
 import { WithRecord } from '../../components/WithRecord';
 import { useAct, useSubmit } from '../../state/actions';
 import { useDevice } from '../../state/contexts';
@@ -56,14 +57,14 @@ function MedicationEditor({ medication }: { medication?: Medication }): ReactNod
   };
   return (
     <EditorPage title={medication ? 'Edit medication' : 'New medication'} form={form} exits={[removal]}>
-      <Field
+      <TitleField
         label="Name"
         placeholder="What do you take?"
         autoCorrect={false}
         autoFocus={!medication}
         {...form.bind('name')}
       />
-      <Field label="Dose" placeholder="Such as 1 tablet, or 5 ml" autoCapitalize="none" {...form.bind('dose')} />
+      <TitleField label="Dose" placeholder="Such as 1 tablet, or 5 ml" autoCapitalize="none" {...form.bind('dose')} />
       <DoseTimesField {...form.bind('times')} />
       {isOnOtherClock(form.values, dates) && (
         <Callout kind="warning" icon="globe-outline" text={`These are ${placeOf(form.values.timeZone)} times.`}>

@@ -5,6 +5,7 @@ import { dayOf } from '@porchlight/domain/time/moments';
 import type { ReactNode } from 'react';
 import { ask, confirmFirst } from '../../components/ask';
 import { Avatar } from '../../components/Avatar';
+import { briefly } from '../../components/briefly';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
@@ -41,7 +42,7 @@ function MemberControls({ stored }: { stored: Member }): ReactNode {
 
   async function chooseRole(role: Role): Promise<void> {
     const isSure = await ask({
-      title: `Make ${isMe ? 'yourself' : displayName} ${BECOMING[role].name}?`,
+      title: `Make ${isMe ? 'yourself' : briefly(displayName)} ${BECOMING[role].name}?`,
       message: isMe ? 'Only another administrator can change it back.' : BECOMING[role].effect,
       answers: [{ value: true, label: 'Change role' }],
     });
@@ -51,10 +52,10 @@ function MemberControls({ stored }: { stored: Member }): ReactNode {
   async function remove(): Promise<void> {
     const message =
       'What they shared stays, under their name. Their personal records here are deleted, and every open invite stops working.';
-    if (!(await confirmFirst(`Remove ${displayName}?`, message, 'Remove'))) return;
+    if (!(await confirmFirst(`Remove ${briefly(displayName)}?`, message, 'Remove'))) return;
     await desk.remove(id).then(() => {
       go('Members');
-      toast(`${displayName} was removed`);
+      toast(`${briefly(displayName)} was removed`);
     }, toastProblem);
   }
 

@@ -2,12 +2,14 @@ import type { MemberMood } from '@porchlight/domain/mood/mood';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { briefly } from '../../components/briefly';
 import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { useDates } from '../../state/dates';
 import { reach, space } from '../../theme/scale';
+import { useIsCramped } from '../../theme/useIsCramped';
 import { Face, Faces } from './Face';
 import { MoodRows } from './MoodRows';
 import { moodsInWords } from './moodWords';
@@ -39,11 +41,12 @@ interface Props {
 export function DayMoods({ felt = [], shows }: Props): ReactNode {
   const dates = useDates();
   const [isOpen, setOpen] = useState(false);
+  const isCramped = useIsCramped();
   if (!felt[0]) return null;
   return (
     <>
       <Tap label={moodsInWords(felt)} onPress={() => setOpen(true)} style={[styles.reach, styles[shows]]}>
-        {shows === 'faces' ? (
+        {shows === 'faces' || (shows === 'people' && isCramped) ? (
           <Faces felt={felt} size="small" />
         ) : (
           felt.map(({ id, member, mood, note }) => (
@@ -52,7 +55,7 @@ export function DayMoods({ felt = [], shows }: Props): ReactNode {
               <Face mood={mood} size="body" />
               {shows === 'notes' && (
                 <Text type="small" tone="soft" lines={1}>
-                  <Text type="label"> {member.displayName}</Text> {note}
+                  <Text type="label"> {briefly(member.displayName)}</Text> {note}
                 </Text>
               )}
             </View>

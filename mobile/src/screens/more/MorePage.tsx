@@ -5,6 +5,7 @@ import { Avatars } from '../../components/Avatar';
 import { RoundButton } from '../../components/Button';
 import { Card, Rows } from '../../components/Card';
 import { Badge } from '../../components/Chip';
+import { Facts } from '../../components/Facts';
 import { IconTile } from '../../components/Icon';
 import { Grid } from '../../components/layout';
 import { Page } from '../../components/Page';
@@ -49,7 +50,7 @@ function SectionRow({ section }: { section: Section }): ReactNode {
     <Row
       leading={<IconTile name={section.icon} hue={hues[section.module ?? 'accent']} />}
       title={section.title}
-      detail={section.useSummary?.()}
+      detail={<Facts facts={[section.useSummary?.()]} />}
       trailing={<Badge count={section.useBadge?.() ?? 0} />}
       onPress={() => go(section.pages[0].name)}
     />

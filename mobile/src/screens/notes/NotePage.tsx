@@ -2,6 +2,7 @@ import { mayChange } from '@porchlight/domain/core/action';
 import { noteGroups, notes, type Note } from '@porchlight/domain/notes/note';
 import { use, useState, type ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
+import { briefly } from '../../components/briefly';
 import { Button, RoundButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { BackContext, Page } from '../../components/Page';
@@ -27,7 +28,7 @@ function OpenNote({ note }: { note: Note }): ReactNode {
   const [showsOptions, setShowsOptions] = useState(false);
   const isAllowed = mayChange(me, notes, note);
   const canEdit = isAllowed && !isHeldByAnother;
-  const lastEditor = note.editedBy === me.id ? 'you' : person(note.editedBy)?.displayName;
+  const lastEditor = note.editedBy === me.id ? 'you' : briefly(person(note.editedBy)?.displayName ?? 'someone');
 
   const actions = canEdit && (
     <>
@@ -41,7 +42,7 @@ function OpenNote({ note }: { note: Note }): ReactNode {
         <Callout
           kind="warning"
           icon="lock-closed"
-          lead={`Being edited by ${editor.displayName}.`}
+          lead={`Being edited by ${briefly(editor.displayName)}.`}
           text="You can edit as soon as it’s free."
         >
           <Avatar person={editor} />

@@ -2,6 +2,7 @@ import type { Parcel } from '@porchlight/domain/parcels/parcel';
 import { STAGE_NAMES, STAGE_STEPS, stageOf } from '@porchlight/domain/parcels/stages';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { briefly } from '../../components/briefly';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { Inline, layout } from '../../components/layout';
@@ -21,7 +22,7 @@ function useStatusSource({ statusBy, statusAt, lastCheckedAt }: Parcel): string 
   const tracking = useTracking();
   const { me, person } = useHousehold();
   if (statusBy !== null)
-    return `Set by ${statusBy === me.id ? 'you' : person(statusBy)?.displayName} ${dates.ago(statusAt)}`;
+    return `Set by ${statusBy === me.id ? 'you' : briefly(person(statusBy)?.displayName ?? 'someone')} ${dates.ago(statusAt)}`;
   if (lastCheckedAt !== null) return `Checked ${dates.ago(lastCheckedAt)}`;
   return tracking === 'byHand' ? 'Updates are by hand' : 'No news yet';
 }

@@ -1,7 +1,8 @@
-import { capitalised, counted, shorten } from '@porchlight/domain/core/text';
+import { capitalised, counted } from '@porchlight/domain/core/text';
 import { urgencyOf, type DueVaccine } from '@porchlight/domain/pets/vaccine';
 import { daysBetween } from '@porchlight/domain/time/moments';
 import type { ReactNode } from 'react';
+import { briefly } from '../../components/briefly';
 import { Pill } from '../../components/Chip';
 import { Inline } from '../../components/layout';
 import { useDates, type Dates } from '../../state/dates';
@@ -21,7 +22,7 @@ export function DuePill({ vaccine, isNamed }: { vaccine: DueVaccine; isNamed?: b
   const { hues } = useLook();
   const urgency = urgencyOf(vaccine, dates.today);
   const words = dueInWords(vaccine, dates);
-  const named = urgency === 'later' ? 'Vaccines up to date' : `${shorten(vaccine.name, 24)} ${words}`;
+  const named = urgency === 'later' ? 'Vaccines up to date' : `${briefly(vaccine.name)} ${words}`;
   return (
     <Inline>
       <Pill label={isNamed ? named : capitalised(words)} hue={hues[HUES[urgency]]} />

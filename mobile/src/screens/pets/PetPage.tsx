@@ -2,6 +2,7 @@ import { ageInWords, pets, type Pet } from '@porchlight/domain/pets/pet';
 import type { Vaccine } from '@porchlight/domain/pets/vaccine';
 import type { WeightEntry } from '@porchlight/domain/pets/weight';
 import { useState, type ReactNode } from 'react';
+import { briefly } from '../../components/briefly';
 import { RoundButton } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { Facts } from '../../components/Facts';
@@ -55,7 +56,7 @@ function Introduction({ pet }: { pet: Pet }): ReactNode {
         <Text role="heading" aria-level={1} type="title" lines={3}>
           {pet.name}
         </Text>
-        <Facts facts={[pet.species, pet.birthDate && ageInWords(pet.birthDate, today)]} />
+        <Facts facts={[briefly(pet.species), pet.birthDate && ageInWords(pet.birthDate, today)]} />
         {soonest && <DuePill vaccine={soonest} isNamed />}
       </Stack>
     </Arrangement>

@@ -1,6 +1,7 @@
 import { byName } from '@porchlight/domain/core/text';
 import { ageInWords, pets, type Pet } from '@porchlight/domain/pets/pet';
 import { useMemo, type ReactNode } from 'react';
+import { briefly } from '../../components/briefly';
 import { EmptyView, Skeleton } from '../../components/EmptyView';
 import { Facts } from '../../components/Facts';
 import { GroupedList } from '../../components/GroupedList';
@@ -36,7 +37,7 @@ function PetRow({ pet }: { pet: Pet }): ReactNode {
       }
       detail={
         <Stack gap="xs">
-          <Facts facts={[pet.species, age]} />
+          <Facts facts={[briefly(pet.species), age]} />
           {soonest && <DuePill vaccine={soonest} isNamed />}
         </Stack>
       }

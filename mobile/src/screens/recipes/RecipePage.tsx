@@ -5,6 +5,7 @@ import { RECIPE_LIMITS, recipes, type Recipe } from '@porchlight/domain/recipes/
 import { ingredientsFor } from '@porchlight/domain/recipes/scaling';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { briefly } from '../../components/briefly';
 import { Button, LinkButton, RoundButton } from '../../components/Button';
 import { Rows } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
@@ -86,7 +87,7 @@ function RecipeReader({ recipe }: { recipe: Recipe }): ReactNode {
   const edit = mayChange(me, recipes, recipe)
     ? ({ icon: 'create-outline', label: 'Edit recipe', onPress: () => go('EditRecipe', { id }) } as const)
     : undefined;
-  const addedBy = `Added by ${ownerId === me.id ? 'you' : (person(ownerId)?.displayName ?? 'someone else')}`;
+  const addedBy = `Added by ${ownerId === me.id ? 'you' : briefly(person(ownerId)?.displayName ?? 'someone else')}`;
   const about = (
     <Facts
       facts={[

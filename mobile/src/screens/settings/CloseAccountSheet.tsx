@@ -2,6 +2,7 @@ import { fateWithout, othersThan } from '@porchlight/domain/households/departure
 import { memberships } from '@porchlight/domain/households/household';
 import type { ReactNode } from 'react';
 import { closeAccount } from '../../api/account';
+import { briefly } from '../../components/briefly';
 import { Callout } from '../../components/Callout';
 import { ChipPicker } from '../../components/ChipPicker';
 import { PasswordField } from '../../components/Field';
@@ -33,10 +34,15 @@ function HouseholdFate({ householdId, successorId, onChoose }: FateProps): React
     );
   const options = othersThan(home.members, userId).map(({ id, displayName, role }) => ({
     value: id,
-    label: role === 'child' ? `${displayName} (child)` : displayName,
+    label: role === 'child' ? `${briefly(displayName)} (child)` : displayName,
   }));
   return (
-    <ChipPicker label={`New administrator of ${name}`} options={options} value={successorId} onChange={onChoose} />
+    <ChipPicker
+      label={`New administrator of ${briefly(name)}`}
+      options={options}
+      value={successorId}
+      onChange={onChoose}
+    />
   );
 }
 

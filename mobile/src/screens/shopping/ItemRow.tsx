@@ -1,12 +1,17 @@
 import { favouriteActions, shoppingActions } from '@porchlight/domain/shopping/actions';
 import type { ShoppingItem } from '@porchlight/domain/shopping/item';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { Facts } from '../../components/Facts';
+import { Inline } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Tick';
 import { useAct } from '../../state/actions';
 import { CardButton } from './CardButton';
+
+const styles = StyleSheet.create({ title: { alignItems: 'baseline' } });
 
 export function StarButton({ name, isStarred }: { name: string; isStarred: boolean }): ReactNode {
   const act = useAct();
@@ -37,14 +42,18 @@ export const ItemRow = memo(function ItemRow({ item, isStarred, showsStore, onOp
         <Tick label={name} value={bought} onChange={(value) => act(shoppingActions.edit, id, { bought: value })} />
       }
       title={
-        <Text lines={3}>
-          <Text type={bought ? 'body' : 'strong'} tone={bought ? 'faint' : 'ink'} isStruck={bought}>
+        <Inline wraps style={styles.title}>
+          <Text type={bought ? 'body' : 'strong'} tone={bought ? 'faint' : 'ink'} isStruck={bought} lines={3}>
             {name}
           </Text>
-          {qty !== null && <Text type="small" tone="soft">{`  ${qty}`}</Text>}
-        </Text>
+          {qty !== null && (
+            <Text type="small" tone="soft" lines={2}>
+              {qty}
+            </Text>
+          )}
+        </Inline>
       }
-      detail={showsStore && !bought && store}
+      detail={showsStore && !bought && <Facts facts={[store]} lines={1} />}
       trailing={null}
       after={
         !bought && (

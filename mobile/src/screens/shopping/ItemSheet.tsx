@@ -9,7 +9,8 @@ import { Button } from '../../components/Button';
 import { Chip, ChipStrip } from '../../components/Chip';
 import { Field, type FieldProps } from '../../components/Field';
 import { FormSheet } from '../../components/FormSheet';
-import { Columns, Stack } from '../../components/layout';
+import { Stack } from '../../components/layout';
+import { TitleField } from '../../components/TitleField';
 import { useSubmit } from '../../state/actions';
 import { useRecords } from '../../state/records';
 import { useForm } from '../../state/useForm';
@@ -73,10 +74,8 @@ export function ItemSheet({ item, onClose }: { item: ShoppingItem; onClose(): vo
       onClose={onClose}
       footer={<Button kind="danger" label="Remove from the list" onPress={() => removeOne(item).then(onClose)} />}
     >
-      <Columns>
-        <Field label="Name" {...form.bind('name')} />
-        <Field label="Quantity" placeholder="2, or 500 g" autoCapitalize="none" {...form.bind('qty')} />
-      </Columns>
+      <TitleField label="Name" {...form.bind('name')} />
+      <Field label="Quantity" placeholder="2, or 500 g" autoCapitalize="none" {...form.bind('qty')} />
       {GROUPINGS.map(({ value, label }) => (
         <PlaceField
           key={value}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { confirmFirst } from '../../components/ask';
 import { Avatar } from '../../components/Avatar';
+import { briefly } from '../../components/briefly';
 import { Button } from '../../components/Button';
 import { Facts } from '../../components/Facts';
 import { Columns } from '../../components/layout';
@@ -29,7 +30,7 @@ export function ApprovalRow({ task }: { task: Task }): ReactNode {
       <Row
         leading={author && <Avatar person={author} size={40} />}
         title={task.title}
-        detail={<Facts facts={[author && `From ${author.displayName}`, ...facts]} />}
+        detail={<Facts lines={3} facts={[author && `From ${briefly(author.displayName)}`, ...facts]} />}
         onPress={() => go('Task', { id: task.id })}
       />
       <View style={styles.answers}>

@@ -15,6 +15,7 @@ import { Columns } from '../../components/layout';
 import { PeoplePicker } from '../../components/PeoplePicker';
 import { ReminderPicker } from '../../components/ReminderPicker';
 import { RepeatPicker } from '../../components/RepeatPicker';
+import { TitleField } from '../../components/TitleField';
 import { toast } from '../../components/toast';
 import { useAct, useSubmit } from '../../state/actions';
 import { useDates } from '../../state/dates';
@@ -91,7 +92,7 @@ export function TaskEditor({ task }: { task?: Task }): ReactNode {
           }
         />
       )}
-      <Field label="Title" placeholder="What needs doing?" autoFocus={!task} {...form.bind('title')} />
+      <TitleField label="Title" placeholder="What needs doing?" autoFocus={!task} {...form.bind('title')} />
       <PeoplePicker label="Who" {...form.bind('assignees')} />
       <Columns>
         <DateField

@@ -2,6 +2,7 @@ import { mayChange } from '@porchlight/domain/core/action';
 import { listed } from '@porchlight/domain/core/text';
 import { tasks, type Task } from '@porchlight/domain/tasks/task';
 import type { ReactNode } from 'react';
+import { briefly } from '../../components/briefly';
 import { Callout } from '../../components/Callout';
 import { Card, Rows } from '../../components/Card';
 import { Facts } from '../../components/Facts';
@@ -25,7 +26,7 @@ function TaskDetails({ task }: { task: Task }): ReactNode {
           title={<Text type="subheading">{task.title}</Text>}
           detail={<Facts facts={useTaskFacts(task)} />}
         />
-        <Row icon="people-outline" title="Who" value={listed(names) || 'Anyone'} />
+        <Row icon="people-outline" title="Who" detail={listed(names) || 'Anyone'} />
       </Rows>
       {task.notes !== null && (
         <Card>
@@ -35,7 +36,7 @@ function TaskDetails({ task }: { task: Task }): ReactNode {
       <Callout
         kind="quiet"
         icon="lock-closed-outline"
-        text={`${person(task.createdBy)?.displayName ?? 'Someone else'} added this. Ask an adult if it needs changing.`}
+        text={`${briefly(person(task.createdBy)?.displayName ?? 'Someone else')} added this. Ask an adult if it needs changing.`}
       />
     </Page>
   );

@@ -6,6 +6,7 @@ import { dayOf, isDay, isoInstant } from '@porchlight/domain/time/moments';
 import { repeatInBrief } from '@porchlight/domain/time/repeatWords';
 import { memo, type ReactNode } from 'react';
 import { Avatars } from '../../components/Avatar';
+import { briefly } from '../../components/briefly';
 import { Facts, type Fact } from '../../components/Facts';
 import { reminderInWords } from '../../components/ReminderPicker';
 import { Row } from '../../components/Row';
@@ -23,7 +24,7 @@ export function useTaskFacts(task: Task): Fact[] {
   const { person } = useHousehold();
   const { dueAt, rrule, reminderMinutes, completedAt } = task;
   if (completedAt !== null)
-    return [`Done by ${person(task.completedBy)?.displayName ?? 'someone'}`, dates.day(completedAt)];
+    return [`Done by ${briefly(person(task.completedBy)?.displayName ?? 'someone')}`, dates.day(completedAt)];
   if (dueAt === null) return [];
   const isLaterToday = !isDay(dueAt) && dayOf(dueAt, dates.zone) === dates.today;
   const isLate = isOverdue(task, dates);
