@@ -10,6 +10,7 @@ import { PARCELS_STOPS } from './parcels';
 import { PETS_STOPS } from './pets';
 import { RECIPES_STOPS } from './recipes';
 import { SETTINGS_STOPS } from './settings';
+import { TROUBLE_STOPS } from './trouble';
 
 /** Every screen and sheet. The accessibility test and the screenshots both follow it. */
 export const TOUR = {
@@ -25,4 +26,5 @@ export const TOUR = {
   recipes: RECIPES_STOPS,
   cards: CARDS_STOPS,
   parcels: PARCELS_STOPS,
+  trouble: TROUBLE_STOPS,
 };

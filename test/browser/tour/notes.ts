@@ -9,6 +9,7 @@ export const NOTES_STOPS: Stop[] = [
   ['notes-locked', '/notes', 'Around the house', /^Garden jobs/],
   ['notes-reorder', '/notes', 'Trips', /^Camping kit/, 'Reorder'],
   ['notes-options', '/notes', 'Trips', /^Camping kit/, 'Note options'],
+  ['notes-delete', '/notes', 'Trips', /^Camping kit/, 'Note options', 'Delete note'],
   ['notes-search', '/notes', (page) => field(page, 'Search all notes').fill('pepper')],
   ['notes-new', '/notes', 'Add note'],
   ['notes-new-group', '/notes', 'Add group'],

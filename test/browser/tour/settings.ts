@@ -3,7 +3,8 @@ import { button, field, row } from '../controls';
 import type { Stop } from './stop';
 
 export const SETTINGS_STOPS: Stop[] = [
-  ['members', '/members', (page) => button(page, 'New code').waitFor()],
+  ['members', '/members'],
+  ['members-invite-child', '/members', 'As a child', (page) => button(page, 'New code').waitFor()],
   ['members-revoke', '/members', 'Revoke'],
   ['members-child', '/members', /^Nell/],
   ['members-role', '/members', /^Dan/, 'Administrator'],
