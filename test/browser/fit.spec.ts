@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { addSampleHousehold } from '../../dev/sample';
 import type { TestServer } from '../support/server';
 import { field, heading, row, sheet, words } from './controls';
@@ -9,9 +9,11 @@ import { misfitsOn } from './tour/misfits';
 import { visit } from './tour/stop';
 
 const SMALLEST_PHONE = { viewport: { width: 320, height: 640 } };
+const SMALL_TABLET = { viewport: { width: 700, height: 900 } };
 const LAPTOP = { viewport: { width: 1100, height: 760 } };
+const LARGEST_TEXT = { prefs: { font: 'serif', fontScale: 1.4 } };
 
-/** Between them, these hold every part of the kit. */
+/** The whole tour would take minutes. */
 const CROWDED_STOPS = `home tasks shopping calendar-week task-repeat tasks-filter shopping-item event-repeating more
   members settings-household-zone settings-appearance account notes-group medication medication-editor bins
   pet-vaccines recipe cards parcel`.split(/\s+/);
@@ -30,6 +32,15 @@ async function longNamedAdmin(server: TestServer, padding = PADDINGS.spaced) {
   return priya;
 }
 
+async function misfitsAt(page: Page, stopNames: string[]) {
+  const faults: string[] = [];
+  for (const name of stopNames) {
+    await visit(page, stopNamed(name));
+    faults.push(...(await misfitsOn(page)).map((misfit) => `${name}: ${misfit}`));
+  }
+  return faults;
+}
+
 const linesOf = (controls: Locator) =>
   controls.evaluateAll((all) => new Set(all.map((each) => each.getBoundingClientRect().top)).size);
 
@@ -39,16 +50,18 @@ for (const [kind, padding] of Object.entries(PADDINGS)) {
     server,
   }) => {
     const admin = await longNamedAdmin(server, padding);
-    await admin.ok('PATCH', '/me', { prefs: { font: 'serif', fontScale: 1.4 } });
-    const page = await device(admin, SMALLEST_PHONE);
-    const faults: string[] = [];
-    for (const name of CROWDED_STOPS) {
-      await visit(page, stopNamed(name));
-      faults.push(...(await misfitsOn(page)).map((misfit) => `${name}: ${misfit}`));
-    }
-    expect(faults).toEqual([]);
+    await admin.ok('PATCH', '/me', LARGEST_TEXT);
+    expect(await misfitsAt(await device(admin, SMALLEST_PHONE), CROWDED_STOPS)).toEqual([]);
   });
 }
+
+test('a small tablet gives up its columns when the text is too large for them', async ({ device, server }) => {
+  const admin = await longNamedAdmin(server);
+  await admin.ok('PATCH', '/me', LARGEST_TEXT);
+  const page = await device(admin, SMALL_TABLET);
+  expect(await misfitsAt(page, ['home', 'calendar-week'])).toEqual([]);
+  await expect(words(page, 'Nothing planned').first()).toBeVisible();
+});
 
 test('a long name leaves room for the words beside it and after it', async ({ device, server }) => {
   const page = await device(await longNamedAdmin(server));

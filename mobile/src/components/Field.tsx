@@ -2,7 +2,7 @@ import { createContext, use, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldBinding } from '../state/useForm';
 import { themed, useLook } from '../theme/look';
-import { radius, reach, space } from '../theme/scale';
+import { MOST_SYSTEM_SCALE, radius, reach, space } from '../theme/scale';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Labelled, useFieldStyles } from './Labelled';
@@ -80,7 +80,7 @@ export function Field({
           placeholderTextColor={colours.faint}
           cursorColor={colours.accent}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MOST_SYSTEM_SCALE}
           onChangeText={onChange}
           onSubmitEditing={input.multiline ? undefined : () => onEnter?.()}
           onFocus={(event) => {

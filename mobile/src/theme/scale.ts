@@ -14,6 +14,9 @@ export const shadow = {
   floating: '0 6px 18px rgba(20, 18, 15, 0.24)',
 } as const;
 
+/** How far text follows the phone's own size setting. */
+export const MOST_SYSTEM_SCALE = 1.6;
+
 export const TYPE_SCALE = {
   display: { size: 32, line: 38, weight: 'heavy' },
   title: { size: 28, line: 34, weight: 'heavy' },

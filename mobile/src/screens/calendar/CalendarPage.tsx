@@ -12,7 +12,7 @@ import { go } from '../../navigation/go';
 import { useDates } from '../../state/dates';
 import { useRemembered } from '../../state/useRemembered';
 import { space } from '../../theme/scale';
-import { useIsWide } from '../../theme/useIsWide';
+import { useFitsColumns } from '../../theme/useFitsColumns';
 import { MonthView } from './MonthView';
 import { TimelineView } from './TimelineView';
 import { useSwipe } from './useSwipe';
@@ -55,11 +55,11 @@ function Body({
 export function CalendarPage({ day: asked }: { day?: Day }): ReactNode {
   const navigation = useNavigation<NavigationProp<{ Calendar: { day?: Day } }, 'Calendar'>>();
   const dates = useDates();
-  const isWide = useIsWide();
+  const fitsColumns = useFitsColumns();
   const [view, setView] = useRemembered<CalendarView>('calendar.view', 'month');
   const day = field.day.safeParse(asked).data ?? dates.today;
   const week = dates.startOfWeek(day);
-  const isTimeline = view === 'day' || (view === 'week' && isWide);
+  const isTimeline = view === 'day' || (view === 'week' && fitsColumns);
 
   const choose = (chosen?: Day): void => navigation.setParams({ day: chosen });
   const step = (by: number): void =>
@@ -102,7 +102,7 @@ export function CalendarPage({ day: asked }: { day?: Day }): ReactNode {
           <IconButton icon="chevron-forward" tone="ink" label={`Next ${view}`} onPress={() => step(1)} />
         </Inline>
         {view === 'month' && <MonthView day={day} onChoose={choose} />}
-        {view === 'week' && !isWide && <WeekList first={week} onOpenDay={openDay} />}
+        {view === 'week' && !fitsColumns && <WeekList first={week} onOpenDay={openDay} />}
         {isTimeline && (
           <TimelineView
             key={view}

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   moods: { alignSelf: 'center' },
 });
 
-/** The week on a phone, where seven timeline columns would be too narrow to read. */
+/** The week on a phone or with large text, where seven timeline columns would be too narrow to read. */
 export function WeekList({ first, onOpenDay }: { first: Day; onOpenDay(day: Day): void }): ReactNode {
   const byDay = useOccurrencesByDay(first, 7);
   const holidays = useHolidaysByDay(first, 7);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Columns, Stack } from '../../components/layout';
 import { SharesRowContext } from '../../components/SmallTile';
+import { useFitsColumns } from '../../theme/useFitsColumns';
 import { useIsCramped } from '../../theme/useIsCramped';
-import { useIsWide } from '../../theme/useIsWide';
 import type { HomeTile } from './tiles';
 
 const NARROWEST_TILE = 130;
@@ -20,7 +20,7 @@ function inRows(tiles: readonly HomeTile[]): HomeTile[][] {
 /** One column of tiles or, on a wide screen, two that are dealt to in turn. */
 export function TileBoard({ tiles }: { tiles: readonly HomeTile[] }): ReactNode {
   const rows = useIsCramped() ? tiles.map((tile) => [tile]) : inRows(tiles);
-  const columns = useIsWide() && rows.length > 1 ? [0, 1] : [0];
+  const columns = useFitsColumns() && rows.length > 1 ? [0, 1] : [0];
   return (
     <Columns gap="xl">
       {columns.map((column) => (
