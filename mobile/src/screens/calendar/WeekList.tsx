@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useLook } from '../../theme/look';
 import { reach, space } from '../../theme/scale';
 import { useIsCramped } from '../../theme/useIsCramped';
+import { useTextScale } from '../../theme/useTextScale';
 import { DayMoods } from '../mood/DayMoods';
 import { useMoodsByDay } from '../mood/useMoodsByDay';
 import { DayHead } from './DayNumber';
@@ -32,7 +33,8 @@ export function WeekList({ first, onOpenDay }: { first: Day; onOpenDay(day: Day)
   const byDay = useOccurrencesByDay(first, 7);
   const holidays = useHolidaysByDay(first, 7);
   const moods = useMoodsByDay(first, 7);
-  const isCramped = useIsCramped();
+  const textScale = useTextScale();
+  const areMoodsBelow = useIsCramped() && textScale > 1;
   const twoFaces = { width: reach.least * Math.max(1, useLook().fontScale) };
   return (
     <Rows>
@@ -48,13 +50,13 @@ export function WeekList({ first, onOpenDay }: { first: Day; onOpenDay(day: Day)
                 Nothing planned
               </Text>
             )}
-            {isCramped && moods.has(day) && (
+            {areMoodsBelow && moods.has(day) && (
               <View style={layout.across}>
                 <DayMoods felt={moods.get(day)} shows="faces" />
               </View>
             )}
           </View>
-          {!isCramped && moods.size > 0 && (
+          {!areMoodsBelow && moods.size > 0 && (
             <View style={[styles.moods, twoFaces]}>
               <DayMoods felt={moods.get(day)} shows="faces" />
             </View>

@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { Chip, ChipStrip } from '../../components/Chip';
 import { Field, type FieldProps } from '../../components/Field';
 import { FormSheet } from '../../components/FormSheet';
-import { Stack } from '../../components/layout';
+import { Columns, Stack } from '../../components/layout';
 import { TitleField } from '../../components/TitleField';
 import { useSubmit } from '../../state/actions';
 import { useRecords } from '../../state/records';
@@ -19,6 +19,7 @@ import { GROUPINGS } from './groupings';
 import { useRemoveItems } from './useRemoveItems';
 
 const MOST_OFFERED = 12;
+const NAME_WIDTH = 220;
 const USUAL: Record<Grouping, string[]> = {
   store: [],
   category: CATEGORIES,
@@ -74,8 +75,10 @@ export function ItemSheet({ item, onClose }: { item: ShoppingItem; onClose(): vo
       onClose={onClose}
       footer={<Button kind="danger" label="Remove from the list" onPress={() => removeOne(item).then(onClose)} />}
     >
-      <TitleField label="Name" {...form.bind('name')} />
-      <Field label="Quantity" placeholder="2, or 500 g" autoCapitalize="none" {...form.bind('qty')} />
+      <Columns least={NAME_WIDTH}>
+        <TitleField label="Name" {...form.bind('name')} />
+        <Field label="Quantity" placeholder="2, or 500 g" autoCapitalize="none" {...form.bind('qty')} />
+      </Columns>
       {GROUPINGS.map(({ value, label }) => (
         <PlaceField
           key={value}
