@@ -80,6 +80,21 @@ test('signing out warns of unsent changes, and clears the device', async ({ devi
   expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain(family.admin.id);
 });
 
+test('signing out warns of refused text that is being kept', async ({ device, family: { admin } }) => {
+  const { id } = await admin.post('tasks', { title: 'Sweep' });
+  const page = await device(admin);
+  await page.goto(`/tasks/${id}`);
+  await goOffline(page);
+  await field(page, 'Notes').fill('Under the stairs too');
+  await button(page, 'Save').click();
+  await admin.ok('DELETE', `tasks/${id}`);
+  await page.context().setOffline(false);
+  await button(page, 'Review').waitFor();
+  await page.goto('/switch');
+  await button(page, 'Sign out').click();
+  await expect(sheet(page)).toContainText('Text that couldn’t be saved');
+});
+
 test('signing out in one tab leaves nothing of the person in another', async ({
   device,
   family: { admin },

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button, RoundButton } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { toast, toastProblem } from '../../components/toast';
 import { WithRecord } from '../../components/WithRecord';
 import { go } from '../../navigation/go';
 import { useDevice } from '../../state/contexts';
 import { useHousehold } from '../../state/household';
+import { useCopy } from '../../state/useCopy';
 import { useKeepAwake, useScreenHold } from '../../state/useKeepAwake';
 import { cardGround, PRINT } from '../../theme/cardColours';
 import { radius, shadow, space, type TypeName } from '../../theme/scale';
@@ -29,7 +29,8 @@ const styles = StyleSheet.create({
 
 export function CardAtTheTill({ card }: { card: LoyaltyCard }): ReactNode {
   const { id, store, code, format, colour, shared, ownerId } = card;
-  const { display, copy } = useDevice();
+  const { display } = useDevice();
+  const copy = useCopy();
   const { me, person } = useHousehold();
   useKeepAwake();
   useScreenHold(display.brighten);
@@ -54,12 +55,7 @@ export function CardAtTheTill({ card }: { card: LoyaltyCard }): ReactNode {
           </Text>
         </View>
       </View>
-      <Button
-        kind="plain"
-        icon="copy-outline"
-        label="Copy the number"
-        onPress={() => copy(code).then(() => toast('Number copied'), toastProblem)}
-      />
+      <Button kind="plain" icon="copy-outline" label="Copy the number" onPress={() => copy(code, 'Number copied')} />
       {!display.brighten && (
         <Text type="small" tone="faint" isCentred>
           If it won’t scan, turn up your screen’s brightness.

@@ -10,30 +10,21 @@ import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
 import type { OutboxEntry } from '../../offline/outbox';
 import { typedText } from '../../offline/typedText';
-import { useDevice, useEngine } from '../../state/contexts';
+import { useEngine } from '../../state/contexts';
 import { useDates } from '../../state/dates';
+import { useCopy } from '../../state/useCopy';
 import { changeInWords } from './changeWords';
 
 function StuckChange({ entry, onClose }: { entry: OutboxEntry; onClose(): void }): ReactNode {
   const engine = useEngine();
-  const { copy } = useDevice();
+  const copy = useCopy();
   const typed = typedText(entry.input).join('\n');
   const buttons = (
     <>
       {typed !== '' && (
-        <Button
-          kind="quiet"
-          icon="copy-outline"
-          label="Copy the text"
-          onPress={() =>
-            copy(typed)
-              .then(onClose)
-              .then(() => toast('Copied'))
-          }
-        />
+        <Button kind="quiet" icon="copy-outline" label="Copy the text" onPress={() => copy(typed).then(onClose)} />
       )}
       <Button kind="destructive" label="Discard this change" onPress={() => engine.discard(entry).then(onClose)} />
     </>

@@ -9,10 +9,9 @@ import { Labelled } from '../../components/Labelled';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
 import { useAct } from '../../state/actions';
-import { useDevice } from '../../state/contexts';
 import { useHousehold } from '../../state/household';
+import { useCopy } from '../../state/useCopy';
 import { EmojiChoices } from './EmojiChoices';
 import { Quote } from './Quote';
 import { reactionsTo } from './Reactions';
@@ -42,7 +41,7 @@ interface Props {
 
 export function MessageSheet({ message, poll, onReply, onClose }: Props): ReactNode {
   const act = useAct();
-  const { copy } = useDevice();
+  const copy = useCopy();
   const { me } = useHousehold();
   const { id, text, reactions } = message;
   const isMine = (emoji: string): boolean => reactions[emoji]?.includes(me.id) ?? false;
@@ -67,12 +66,7 @@ export function MessageSheet({ message, poll, onReply, onClose }: Props): ReactN
       />
       <Rows>
         <Row icon="arrow-undo-outline" title="Reply" trailing={null} onPress={() => closeAnd(() => onReply(id))} />
-        <Row
-          icon="copy-outline"
-          title="Copy"
-          trailing={null}
-          onPress={() => closeAnd(() => copy(text).then(() => toast('Copied')))}
-        />
+        <Row icon="copy-outline" title="Copy" trailing={null} onPress={() => closeAnd(() => copy(text))} />
         {message.authorId === me.id && (
           <Row icon="trash-outline" tone="danger" title="Delete" trailing={null} onPress={() => closeAnd(remove)} />
         )}

@@ -10,10 +10,10 @@ import { Heading } from '../../components/Heading';
 import { Columns, Stack } from '../../components/layout';
 import { Segments, type Option } from '../../components/Segments';
 import { Text } from '../../components/Text';
-import { toast } from '../../components/toast';
 import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
+import { useCopy } from '../../state/useCopy';
 import { useForm } from '../../state/useForm';
 import type { Invites } from './useInvites';
 
@@ -25,7 +25,8 @@ const ROLES: Option<Invite['role']>[] = [
 const styles = StyleSheet.create({ code: { letterSpacing: 4 } });
 
 function InviteCode({ invite }: { invite: Invite }): ReactNode {
-  const { copy, shareText } = useDevice();
+  const { shareText } = useDevice();
+  const copy = useCopy();
   const { household } = useHousehold();
   const dates = useDates();
   const code = spacedCode(invite.code);
@@ -40,11 +41,7 @@ function InviteCode({ invite }: { invite: Invite }): ReactNode {
         </Text>
       </Stack>
       <Columns>
-        <Button
-          kind={shareText ? 'quiet' : 'primary'}
-          label="Copy"
-          onPress={() => copy(code).then(() => toast('Code copied'))}
-        />
+        <Button kind={shareText ? 'quiet' : 'primary'} label="Copy" onPress={() => copy(code, 'Code copied')} />
         {shareText && <Button label="Share" onPress={() => shareText(invitationTo(household.name, invite.code))} />}
       </Columns>
     </>

@@ -11,9 +11,10 @@ import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { go } from '../../navigation/go';
 import { typedText } from '../../offline/typedText';
-import { useDevice, useVisit } from '../../state/contexts';
+import { useVisit } from '../../state/contexts';
 import { useHousehold } from '../../state/household';
 import { useRecords } from '../../state/records';
+import { useCopy } from '../../state/useCopy';
 import { useForm } from '../../state/useForm';
 import { useRemembered } from '../../state/useRemembered';
 import { themed } from '../../theme/look';
@@ -27,7 +28,7 @@ const useStyles = themed(({ colours }) => ({
 function Offer({ kept }: { kept: KeptText }): ReactNode {
   const styles = useStyles();
   const visit = useVisit();
-  const { copy } = useDevice();
+  const copy = useCopy();
   const typed = typedText(kept.content).join('\n');
   const saving = useForm({}, async () => {
     const saved = await saveAsCopy(visit, kept);
@@ -52,7 +53,7 @@ function Offer({ kept }: { kept: KeptText }): ReactNode {
         <Text type="small" lines={4} style={layout.fill}>
           {typed}
         </Text>
-        <IconButton icon="copy-outline" label="Copy the text" onPress={() => copy(typed).then(() => toast('Copied'))} />
+        <IconButton icon="copy-outline" label="Copy the text" onPress={() => copy(typed)} />
       </Inline>
       <Callout kind="danger" text={saving.problem} />
       <Columns gap="sm" least={140}>

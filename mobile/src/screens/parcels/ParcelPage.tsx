@@ -9,18 +9,18 @@ import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { toast, toastProblem } from '../../components/toast';
+import { toastProblem } from '../../components/toast';
 import { WithRecord } from '../../components/WithRecord';
 import { go } from '../../navigation/go';
-import { useDevice } from '../../state/contexts';
 import { useHousehold } from '../../state/household';
+import { useCopy } from '../../state/useCopy';
 import { ParcelProgress } from './ParcelProgress';
 import { ParcelTimeline } from './ParcelTimeline';
 import { StatusButtons } from './StatusButtons';
 
 function ParcelDetails({ parcel }: { parcel: Parcel }): ReactNode {
   const { id, label, carrier, trackingNo } = parcel;
-  const { copy } = useDevice();
+  const copy = useCopy();
   const { me } = useHousehold();
   const link = trackingPage(parcel);
   const edit = mayChange(me, parcels, parcel) && (
@@ -48,7 +48,7 @@ function ParcelDetails({ parcel }: { parcel: Parcel }): ReactNode {
               icon="copy-outline"
               tone="accent"
               label="Copy tracking number"
-              onPress={() => copy(trackingNo).then(() => toast('Tracking number copied'), toastProblem)}
+              onPress={() => copy(trackingNo, 'Tracking number copied')}
             />
           }
         />

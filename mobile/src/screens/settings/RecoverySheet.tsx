@@ -8,6 +8,7 @@ import { PasswordField } from '../../components/Field';
 import { Columns } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { toastProblem } from '../../components/toast';
 import { useDevice, useEngine } from '../../state/contexts';
 import { useProfile } from '../../state/spaceRecords';
 import { useForm } from '../../state/useForm';
@@ -70,7 +71,7 @@ export function RecoverySheet({ onClose }: { onClose(): void }): ReactNode {
         kind="quiet"
         icon={isCopied ? 'checkmark' : 'copy-outline'}
         label={isCopied ? 'Copied' : 'Copy'}
-        onPress={() => copy(code).then(() => setCopied(true))}
+        onPress={() => copy(code).then(() => setCopied(true), toastProblem)}
       />
       <Button label="Done" onPress={onClose} />
     </Columns>
