@@ -1,7 +1,7 @@
 import { serverChoice } from '@porchlight/domain/account/serverChoice';
 import { parseInput } from '@porchlight/domain/core/refusal';
 import type { ReactNode } from 'react';
-import { mustBeOurs } from '../../api/online';
+import { mustBeOurs } from '../../api/entrance';
 import { Callout } from '../../components/Callout';
 import { Field } from '../../components/Field';
 import { FormSheet } from '../../components/FormSheet';

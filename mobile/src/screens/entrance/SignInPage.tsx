@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Image, Platform, ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import logo from '../../../assets/logo.png';
-import { enter, type Entrance } from '../../api/online';
+import { enter, type Entrance } from '../../api/entrance';
 import type { Account } from '../../auth/gate';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';

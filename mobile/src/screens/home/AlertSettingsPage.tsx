@@ -9,10 +9,10 @@ import { Page } from '../../components/Page';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useHousehold } from '../../state/household';
 import { useRecords } from '../../state/records';
+import { switched, usePrefs } from '../../state/usePrefs';
 import { KIND_LOOKS } from './alertKinds';
 import { DeviceRows } from './DeviceAdvice';
 import { KindMark } from './KindMark';
-import { switched, usePrefs } from './usePrefs';
 
 const REMINDER_KINDS: readonly AlertKind[] = ['task', 'event', 'dose', 'bin', 'vaccine'];
 

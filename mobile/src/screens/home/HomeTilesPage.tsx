@@ -9,10 +9,10 @@ import { MoveButtons } from '../../components/MoveButtons';
 import { Page } from '../../components/Page';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useHousehold } from '../../state/household';
+import { switched, usePrefs } from '../../state/usePrefs';
 import { useLook } from '../../theme/look';
 import { useIsCramped } from '../../theme/useIsCramped';
 import { arrangeTiles } from './tiles';
-import { switched, usePrefs } from './usePrefs';
 
 const styles = StyleSheet.create({ arrows: { justifyContent: 'flex-end' } });
 

@@ -19,7 +19,7 @@ export interface HomeTile {
 }
 
 /** In their default order. */
-export const HOME_TILES: readonly HomeTile[] = [
+const HOME_TILES: readonly HomeTile[] = [
   { module: 'tasks', title: 'Today’s tasks', icon: 'checkbox', Tile: TodaysTasksTile },
   { module: 'calendar', title: 'Next up', icon: 'calendar', Tile: NextEventsTile },
   { module: 'bins', title: 'Bin duty', icon: 'trash', Tile: BinDutyTile, isSmall: true },

@@ -1,22 +1,13 @@
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
-import { checksCarriers } from '../../api/parcels';
-import { useEngine } from '../../state/contexts';
-import { useRemembered } from '../../state/useRemembered';
+import { z } from 'zod';
+import { useKeptReply } from '../../state/useKeptReply';
 
 export type Tracking = 'automatic' | 'byHand' | 'unknown';
 
-/** Whether the server asks carriers for news. Its last answer serves while it is out of reach. */
+const trackingReply = z.object({ automatic: z.boolean() });
+
+/** Whether the server asks carriers for news. */
 export function useTracking(): Tracking {
-  const engine = useEngine();
-  const isOffline = useStore(engine.health, (health) => health.isRetrying);
-  const [tracking, setTracking] = useRemembered<Tracking>('parcels.tracking', 'unknown');
-  useEffect(() => {
-    if (isOffline) return;
-    checksCarriers(engine).then(
-      (isAutomatic) => setTracking(isAutomatic ? 'automatic' : 'byHand'),
-      () => undefined,
-    );
-  }, [engine, isOffline, setTracking]);
-  return tracking;
+  const { reply } = useKeptReply('/me/parcel-tracking', trackingReply);
+  if (!reply) return 'unknown';
+  return reply.automatic ? 'automatic' : 'byHand';
 }

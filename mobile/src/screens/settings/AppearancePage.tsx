@@ -9,10 +9,10 @@ import { ChoiceRow, Row } from '../../components/Row';
 import { Segments, type Option } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { go } from '../../navigation/go';
+import { usePrefs } from '../../state/usePrefs';
 import { faceOf, type FontName } from '../../theme/fonts';
 import { useLoadedFont } from '../../theme/LookProvider';
 import { ACCENTS } from '../../theme/palette';
-import { usePrefs } from '../home/usePrefs';
 
 const THEMES: Option<Prefs['theme']>[] = [
   { value: 'light', label: 'Light' },

@@ -11,8 +11,8 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useMenu } from '../../navigation/menu';
 import type { Section } from '../../navigation/section';
+import { usePrefs } from '../../state/usePrefs';
 import { useLook } from '../../theme/look';
-import { usePrefs } from '../home/usePrefs';
 
 export function MenuOrderPage(): ReactNode {
   const { hues } = useLook();

@@ -1,6 +1,6 @@
 import { profileActions, type Prefs } from '@porchlight/domain/account/profile';
-import { useAct } from '../../state/actions';
-import { useProfile } from '../../state/spaceRecords';
+import { useAct } from './actions';
+import { useProfile } from './spaceRecords';
 
 /** The person's preferences, which follow them to every device. */
 export function usePrefs(): [Prefs, (changes: Partial<Prefs>) => unknown] {
