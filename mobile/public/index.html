@@ -58,9 +58,9 @@
         opacity: 0;
         cursor: pointer;
       }
-      /* It reads "Tomorrow" until it is being typed into. */
-      .dated:not(:focus-within) input,
-      .dated:focus-within span {
+      /* It reads "Tomorrow", unless it is being typed into or was left half typed. */
+      .dated:not(:focus-within) input:valid,
+      .dated:is(:focus-within, :has(:invalid)) span {
         opacity: 0;
       }
     </style>

@@ -1,5 +1,6 @@
-import { useState, type CSSProperties, type ReactNode } from 'react';
+import { use, useCallback, useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { FieldChecksContext } from '../state/useForm';
 import { useLook } from '../theme/look';
 import type { DateInputProps } from './DateField';
 import { Icon } from './Icon';
@@ -18,16 +19,38 @@ const COVERING: CSSProperties = {
 };
 
 /** The browser's own input, laid over our words for its value. index.html shows one or the other. */
-export function DateInput({ kind, label, text, value, error, onChange, onClear }: DateInputProps): ReactNode {
+export function DateInput({
+  kind,
+  label,
+  text,
+  value,
+  error,
+  onChange,
+  onClear,
+  onUnfinished,
+}: DateInputProps): ReactNode {
   const frame = useFieldStyles();
   const { colours, type } = useLook();
   // A year being typed passes through 0002 and 0020, which must stay in the input and out of the form.
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
   const [isFocused, setFocused] = useState(false);
+  const input = useRef<HTMLInputElement>(null);
+  const formChecks = use(FieldChecksContext);
+
+  const check = useCallback(() => {
+    const isValid = input.current?.validity.valid ?? true;
+    onUnfinished(!isValid);
+    return isValid;
+  }, [onUnfinished]);
+  useEffect(() => {
+    formChecks?.add(check);
+    return () => void formChecks?.delete(check);
+  }, [formChecks, check]);
 
   function take({ value: typed, validity }: HTMLInputElement): void {
     const isWhole = typed !== '' && validity.valid;
     setHalfTyped(isWhole ? null : typed);
+    if (validity.valid) onUnfinished(false);
     if (isWhole) onChange(typed);
     else if (validity.valid) onClear?.();
   }
@@ -40,6 +63,7 @@ export function DateInput({ kind, label, text, value, error, onChange, onClear }
           <Text tone={value === null ? 'faint' : 'ink'}>{text}</Text>
         </span>
         <input
+          ref={input}
           type={kind}
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -47,9 +71,9 @@ export function DateInput({ kind, label, text, value, error, onChange, onClear }
           value={halfTyped ?? value ?? ''}
           onChange={({ target }) => take(target)}
           onFocus={() => setFocused(true)}
-          onBlur={() => {
+          onBlur={({ target }) => {
             setFocused(false);
-            setHalfTyped(null);
+            setHalfTyped(check() ? null : target.value);
           }}
           style={{
             ...COVERING,

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { warnBeforeClosing } from '../device/closing';
-import type { FormStatus } from '../state/useForm';
+import { FieldChecksContext, type FormStatus } from '../state/useForm';
 import { ask, DISCARD_QUESTION } from './ask';
 import { Button } from './Button';
 import { Callout } from './Callout';
@@ -60,7 +60,9 @@ export function EditorPage({ title, form, saveLabel = 'Save', exits = [], childr
           <Callout kind="danger" text={form.problem} />
         </Revealed>
       )}
-      <EnterContext value={save}>{children}</EnterContext>
+      <FieldChecksContext value={form.checks}>
+        <EnterContext value={save}>{children}</EnterContext>
+      </FieldChecksContext>
       {exits.map(
         (exit) =>
           exit && (

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { warnBeforeClosing } from '../device/closing';
-import type { FormStatus } from '../state/useForm';
+import { FieldChecksContext, type FormStatus } from '../state/useForm';
 import { DISCARD_QUESTION, QuestionSheet } from './ask';
 import { Button } from './Button';
 import { Callout } from './Callout';
@@ -42,7 +42,9 @@ export function FormSheet({
         </>
       }
     >
-      <EnterContext value={save}>{children}</EnterContext>
+      <FieldChecksContext value={form.checks}>
+        <EnterContext value={save}>{children}</EnterContext>
+      </FieldChecksContext>
       {form.problem !== undefined && (
         <Revealed>
           <Callout kind="danger" text={form.problem} />

@@ -1,6 +1,6 @@
 import { changedFields, sameValue } from '@porchlight/domain/core/lists';
 import { Refusal } from '@porchlight/domain/core/refusal';
-import { useRef, useState } from 'react';
+import { createContext, useRef, useState } from 'react';
 import { wordsFor } from '../components/toast';
 import { useDevice } from './contexts';
 
@@ -13,7 +13,12 @@ export interface FieldBinding<Value> {
   error?: string;
 }
 
+/** For what is typed in a field but isn't a value yet. Each shows its own complaint, and says whether all is well. */
+type FieldChecks = Set<() => boolean>;
+export const FieldChecksContext = createContext<FieldChecks | undefined>(undefined);
+
 export interface FormStatus {
+  checks: FieldChecks;
   isDirty: boolean;
   /** True once a save has gone on for long enough to show. */
   isSaving: boolean;
@@ -46,6 +51,7 @@ export function useForm<Values extends object>(
   const [errors, setErrors] = useState<Form<Values>['errors']>({});
   const [problem, setProblem] = useState<string>();
   const [isSaving, setSaving] = useState(false);
+  const [checks] = useState<FieldChecks>(() => new Set());
   const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
 
   function set(changes: Partial<Values>): void {
@@ -59,7 +65,7 @@ export function useForm<Values extends object>(
   }
 
   async function submit(): Promise<boolean> {
-    if (stage.current !== 'editing') return false;
+    if (stage.current !== 'editing' || ![...checks].every((check) => check())) return false;
     stage.current = 'saving';
     const endWait = clock.after(NOTICEABLE_WAIT_MS, () => setSaving(true));
     if (Object.values(errors).some(Boolean)) setErrors({});
@@ -83,6 +89,7 @@ export function useForm<Values extends object>(
 
   const isDirty = !sameValue(initial, values);
   return {
+    checks,
     values,
     errors,
     problem,

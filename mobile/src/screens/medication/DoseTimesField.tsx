@@ -2,7 +2,7 @@ import { MEDICATION_LIMITS } from '@porchlight/domain/medication/medication';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
-import { DateInput } from '../../components/DateInput';
+import { TimeField } from '../../components/DateField';
 import { Labelled } from '../../components/Labelled';
 import { Inline, layout } from '../../components/layout';
 import { useDates } from '../../state/dates';
@@ -22,12 +22,11 @@ export function DoseTimesField({ value: times, onChange, error }: FieldBinding<s
       error={error}
     >
       {times.map((time, index) => (
-        <Inline key={index} gap="xs">
+        <Inline key={`${index} of ${times.length}`} gap="xs">
           <View style={layout.fill}>
-            <DateInput
-              kind="time"
+            <TimeField
+              hidesLabel
               label={`Time ${index + 1}`}
-              text={dates.clock(time)}
               value={time}
               onChange={(picked) => onChange(times.map((other, at) => (at === index ? picked : other)))}
             />
