@@ -241,7 +241,7 @@ describe('the history', () => {
     await home.run(actions.edit, id, { dose: '20 mg' });
     await log('2027-07-02T12:00:00Z', 'missed');
     await log('2027-07-01T23:00:00Z', 'taken');
-    const history = doseHistory(home.all(medications), home.all(doseLogs));
+    const history = doseHistory(home.all(medications), home.all(doseLogs), Date.parse(home.now));
     expect([...dosesByDay(history, zone)].map(([day, doses]) => [day, doses.map(({ log }) => log.dose)])).toEqual([
       ['2027-07-01', ['10 mg']],
       ['2027-07-02', ['20 mg', '20 mg']],
@@ -250,12 +250,19 @@ describe('the history', () => {
     expect(tallyDoses(second)).toEqual({ taken: 1, skipped: 0, missed: 1, asNeeded: 0, total: 2, percentTaken: 50 });
   });
 
+  it('counts the doses missed in a week offline, before any server has logged them', async () => {
+    const { home, log } = await patient();
+    await log(jan(7, '20:00'), 'taken');
+    const history = doseHistory(home.all(medications), home.all(doseLogs), Date.parse(jan(14, '09:59')));
+    expect(tallyDoses(history)).toMatchObject({ taken: 1, missed: 12, percentTaken: 8 });
+  });
+
   it('leaves doses taken as needed out of the share', async () => {
     const { home, log } = await patient();
     await log(jan(6, '08:00'), 'taken');
     await log(jan(6, '20:00'), 'missed');
     for (const time of ['09:10', '13:10', '17:10']) await log(jan(6, time), 'taken', { asNeeded: true });
-    const tally = tallyDoses(doseHistory(home.all(medications), home.all(doseLogs)));
+    const tally = tallyDoses(doseHistory(home.all(medications), home.all(doseLogs), Date.parse(home.now)));
     expect(tally).toMatchObject({ taken: 1, asNeeded: 3, total: 2, percentTaken: 50 });
   });
 

@@ -159,3 +159,14 @@ test('a dose that falls due just after a reload is shown, by the browser too, an
     .toMatchObject([{ action: 'taken', scheduledAt: '2027-01-07T11:00:00.000Z' }]);
   expect(await page.evaluate('window.poppedUp')).toBe('Iron');
 });
+
+test('a dose’s banner goes once the dose counts as missed', async ({ family: { admin }, device, passTime }) => {
+  await admin.post('/me/medications', { name: 'Iron', times: ['10:30'], timeZone: 'Europe/London' });
+  const page = await device(admin);
+  await passTime(30 * MINUTE);
+  await page.getByRole('alert').waitFor();
+  await passTime(110 * MINUTE);
+  await expect(page.getByRole('alert')).toContainText('Iron');
+  await passTime(10 * MINUTE);
+  await expect(page.getByRole('alert')).toBeHidden();
+});

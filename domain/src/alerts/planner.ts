@@ -63,7 +63,7 @@ export function planReminders(views: readonly SpaceView[], given: Circumstances)
       .map((reminder) => ({
         ...reminder,
         key: `${household?.id ?? me.userId}/${reminder.key}`,
-        body: reminder.body + where,
+        body: where ? reminder.body.replace(/\.$/, '') + where : reminder.body,
       }));
   });
   all.sort((a, b) => a.at - b.at || compareText(a.key, b.key));

@@ -1,6 +1,7 @@
 import { addDays, dayOf, momentOn, type Day } from '../time/moments';
 import type { Zone } from '../time/zones';
 import type { DoseAction, DoseLog, Medication } from './medication';
+import { uncheckedMisses } from './missed';
 import { byDoseTime, loggedDose, type Dose } from './today';
 
 export type LoggedDose = Required<Dose>;
@@ -20,11 +21,13 @@ export interface DoseTally extends Record<DoseAction, number> {
   percentTaken: number | null;
 }
 
-/** The logs of these medications, oldest first. */
-export function doseHistory(chosen: readonly Medication[], logs: readonly DoseLog[]): LoggedDose[] {
+/** The logs of these medications, oldest first, with the misses that the server hasn't yet told this device of. */
+export function doseHistory(chosen: readonly Medication[], logs: readonly DoseLog[], now: number): LoggedDose[] {
+  const misses = chosen.flatMap((medication) => uncheckedMisses(medication, now));
+  const logged = new Set(misses.length > 0 ? logs.map(({ id }) => id) : []);
   const byId = new Map(chosen.map((medication) => [medication.id, medication]));
   const history: LoggedDose[] = [];
-  for (const log of logs) {
+  for (const log of logs.concat(misses.filter(({ id }) => !logged.has(id)))) {
     const medication = byId.get(log.medicationId);
     if (medication) history.push(loggedDose(medication, log));
   }

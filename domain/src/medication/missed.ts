@@ -1,28 +1,31 @@
 import type { Draft } from '../core/draft';
 import { isoInstant } from '../time/moments';
-import { doseLogId, doseLogs, type Medication } from './medication';
+import { doseLogId, doseLogs, type DoseLog, type Medication } from './medication';
 import { expectedDoses, firstDoseFrom, MISSED_AFTER } from './schedule';
 
-/** Logs each dose whose time for an answer has run out, however long ago. Returns the medication, checked up to now. */
-export async function logMisses(draft: Draft, medication: Medication, now: string): Promise<Medication> {
+/** The log that each unchecked dose gets if it has none, once its time for an answer has run out. */
+export function uncheckedMisses(medication: Medication, now: number): DoseLog[] {
   const { id: medicationId, userId, dose, uncheckedFrom } = medication;
+  if (uncheckedFrom === null) return [];
+  return expectedDoses(medication, Date.parse(uncheckedFrom), now - MISSED_AFTER).map((scheduledAt) => ({
+    id: doseLogId(medication, scheduledAt),
+    userId,
+    medicationId,
+    scheduledAt,
+    action: 'missed',
+    at: isoInstant(Date.parse(scheduledAt) + MISSED_AFTER),
+    dose,
+    tookStock: false,
+    asNeeded: false,
+  }));
+}
+
+/** Logs the misses, however long ago. Returns the medication, checked up to now. */
+export async function logMisses(draft: Draft, medication: Medication, now: string): Promise<Medication> {
   const cutoff = Date.parse(now) - MISSED_AFTER;
-  if (uncheckedFrom === null || Date.parse(uncheckedFrom) > cutoff) return medication;
-  for (const scheduledAt of expectedDoses(medication, Date.parse(uncheckedFrom), cutoff)) {
-    const id = doseLogId(medication, scheduledAt);
-    if (await draft.get(doseLogs, id)) continue;
-    const at = isoInstant(Date.parse(scheduledAt) + MISSED_AFTER);
-    draft.put(doseLogs, {
-      id,
-      userId,
-      medicationId,
-      scheduledAt,
-      action: 'missed',
-      at,
-      dose,
-      tookStock: false,
-      asNeeded: false,
-    });
+  if (medication.uncheckedFrom === null || Date.parse(medication.uncheckedFrom) > cutoff) return medication;
+  for (const miss of uncheckedMisses(medication, Date.parse(now))) {
+    if (!(await draft.get(doseLogs, miss.id))) draft.put(doseLogs, miss);
   }
   return { ...medication, uncheckedFrom: firstDoseFrom(medication, cutoff + 1) };
 }

@@ -1,5 +1,7 @@
 import type { DeviceAlert } from '@porchlight/domain/alerts/alert';
 import type { Booking } from '@porchlight/domain/alerts/reminder';
+import { MISSED_AFTER } from '@porchlight/domain/medication/schedule';
+import { DAY } from '@porchlight/domain/time/zones';
 import { createStore } from 'zustand/vanilla';
 import type { AlertTap, Banners, Notifier, NotifyPermission } from './port';
 
@@ -42,10 +44,20 @@ function show(alert: DeviceAlert | Booking): void {
   if (permission() === 'granted' && ('at' in alert || !document.hasFocus())) popUp(alert);
 }
 
+/** When a reminder would start to mislead. Last night's dose must not read as one to take now. */
+function staleFrom({ kind, at }: Booking): number {
+  return at + (kind === 'dose' ? MISSED_AFTER : DAY / 2);
+}
+
 function showWhatIsDue(): void {
   clearTimeout(timer);
   for (const booking of bookings.values()) if (booking.at <= Date.now() && bookings.delete(booking.key)) show(booking);
-  const waits = [...bookings.values()].map(({ at }) => at - Date.now());
+  const shown = banners.getState().filter((alert): alert is Booking => 'at' in alert);
+  for (const reminder of shown) if (staleFrom(reminder) <= Date.now()) dismiss(reminder.key);
+  const waits = [...bookings.values()]
+    .map(({ at }) => at)
+    .concat(shown.map(staleFrom))
+    .map((at) => at - Date.now());
   if (waits.length > 0) timer = setTimeout(showWhatIsDue, Math.min(LONGEST_WAIT_MS, ...waits));
 }
 

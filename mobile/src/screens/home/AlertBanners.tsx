@@ -84,11 +84,12 @@ export function AlertBanners(props: Props): ReactNode {
   const styles = useStyles();
   const dismissAll = (): unknown => Promise.all(all.map(({ key }) => notifier.dismiss(key)));
   if (all.length === 0) return null;
+  const dosesFirst = [...all].sort((a, b) => Number(b.kind === 'dose') - Number(a.kind === 'dose'));
   return (
     <View style={all.some((alert) => 'at' in alert) ? styles.above : styles.corner}>
       <Card style={styles.panel}>
         <ScrollView>
-          {all.slice(0, MOST_SHOWN).map((alert) => (
+          {dosesFirst.slice(0, MOST_SHOWN).map((alert) => (
             <AlertBanner key={alert.key} alert={alert} {...props} />
           ))}
           {all.length >= MOST_SHOWN && (

@@ -30,9 +30,9 @@ function DoseDayHeading({ day, doses }: { day: Day; doses: readonly LoggedDose[]
 export function DoseHistoryList({ of, children }: { of: readonly Medication[]; children: ReactNode }): ReactNode {
   const logs = useRecords(doseLogs);
   const isLoading = useIsLoading(doseLogs);
-  const { zone } = useDates();
+  const { zone, now } = useDates();
   const [opened, setOpened] = useState<Dose>();
-  const history = useMemo(() => doseHistory(of, logs), [of, logs]);
+  const history = useMemo(() => doseHistory(of, logs, now), [of, logs, now]);
   const groups = useMemo(
     () =>
       [...dosesByDay(history, zone)].reverse().map(([day, doses]) => ({

@@ -12,7 +12,7 @@ import { useEngine } from '../../state/contexts';
 import { useDates } from '../../state/dates';
 import { useRecordsIn } from '../../state/spaceRecords';
 import { useRemembered } from '../../state/useRemembered';
-import { placeOf } from './doseWords';
+import { cityOf } from '../households/zoneWords';
 
 /** Asks, once on each arrival in another time zone, whether dose times should follow the device. */
 export function DoseZoneWatch(): ReactNode {
@@ -43,7 +43,7 @@ export function DoseZoneWatch(): ReactNode {
       engine.submit(engine.userId, medicationActions.edit, id, change).catch(toastProblem);
   }
 
-  const [from, to] = [placeOf(example.timeZone), placeOf(here)];
+  const [from, to] = [cityOf(example.timeZone), cityOf(here)];
   const timeHere = dates.time(momentOn(dates.today, time, zoneNamed(example.timeZone)));
   const question = {
     title: `Move your doses to ${to} time?`,

@@ -20,8 +20,9 @@ import { useAct } from '../../state/actions';
 import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
 import { useRecord } from '../../state/records';
+import { cityOf } from '../households/zoneWords';
 import { DoseHistoryList } from './DoseHistoryList';
-import { placeOf, timesInWords } from './doseWords';
+import { timesInWords } from './doseWords';
 import { RefillSheet } from './RefillSheet';
 import { StockLevel } from './StockRow';
 import { useTapToLog } from './useLogDose';
@@ -35,7 +36,7 @@ function WhileTaking({ medication }: { medication: Medication }): ReactNode {
   const { clock } = useDevice();
   const [isRefilling, setRefilling] = useState(false);
   const { id, name, times, timeZone } = medication;
-  const daily = isOnOtherClock(medication, dates) ? `Every day, ${placeOf(timeZone)} time` : 'Every day';
+  const daily = isOnOtherClock(medication, dates) ? `Every day, ${cityOf(timeZone)} time` : 'Every day';
 
   async function stop(): Promise<void> {
     if (await act(medicationActions.stop, id, { at: isoInstant(clock.now()) }))

@@ -17,8 +17,8 @@ import { useAct, useSubmit } from '../../state/actions';
 import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
 import { useForm } from '../../state/useForm';
+import { cityOf } from '../households/zoneWords';
 import { DoseTimesField, FIRST_TIME } from './DoseTimesField';
-import { placeOf } from './doseWords';
 
 type Typed = Record<'name' | 'dose' | 'timeZone' | 'stock' | 'lowStock', string> & { times: string[] };
 
@@ -67,7 +67,7 @@ function MedicationEditor({ medication }: { medication?: Medication }): ReactNod
       <TitleField label="Dose" placeholder="Such as 1 tablet, or 5 ml" autoCapitalize="none" {...form.bind('dose')} />
       <DoseTimesField {...form.bind('times')} />
       {isOnOtherClock(form.values, dates) && (
-        <Callout kind="warning" icon="globe-outline" text={`These are ${placeOf(form.values.timeZone)} times.`}>
+        <Callout kind="warning" icon="globe-outline" text={`These are ${cityOf(form.values.timeZone)} times.`}>
           <LinkButton label="Use local time" onPress={() => form.set({ timeZone: here })} />
         </Callout>
       )}

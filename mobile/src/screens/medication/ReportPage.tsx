@@ -41,7 +41,7 @@ export function ReportPage(): ReactNode {
   const [period, setPeriod] = useState<Period>('all');
   const [isBusy, setBusy] = useState(false);
 
-  const history = useMemo(() => doseHistory(all, logs), [all, logs]);
+  const history = useMemo(() => doseHistory(all, logs, dates.now), [all, logs, dates.now]);
   const contents = useMemo((): ReportContents => {
     const { today, zone } = dates;
     const chosen = typeof period === 'number' ? lastDays(period, today) : period;

@@ -1,3 +1,4 @@
+import { inFigures } from '@porchlight/domain/core/text';
 import type { Medication } from '@porchlight/domain/medication/medication';
 import { needsRefill, stockLasts } from '@porchlight/domain/medication/stock';
 import { useState, type ReactNode } from 'react';
@@ -17,7 +18,7 @@ const styles = StyleSheet.create({
   refill: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.sm + 2 },
 });
 
-export function RefillPill({ medication }: { medication: Medication }): ReactNode {
+function RefillPill({ medication }: { medication: Medication }): ReactNode {
   const { hues } = useLook();
   return needsRefill(medication) && <Pill label="Refill" hue={hues.warning} />;
 }
@@ -29,7 +30,7 @@ export function StockLevel({ medication }: { medication: Medication }): ReactNod
   if (stock === null) return <Facts facts={['Not counted']} />;
   return (
     <Stack gap="xs">
-      <Facts facts={[`${stock.toLocaleString('en-GB')} left`, stockLasts(medication)]} />
+      <Facts facts={[`${inFigures(stock)} left`, stockLasts(medication)]} />
       <Meter parts={[{ amount: stock, colour }]} whole={Math.max(stock, fullStock)} />
     </Stack>
   );

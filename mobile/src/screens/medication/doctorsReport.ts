@@ -7,7 +7,8 @@ import { dayOf, type Day, type Moment } from '@porchlight/domain/time/moments';
 import type { Printable } from '../../device/printer/port';
 import type { Dates } from '../../state/dates';
 import { PAPER_STYLES } from '../../theme/paper';
-import { placeOf, tallyInWords, timesInWords } from './doseWords';
+import { cityOf } from '../households/zoneWords';
+import { tallyInWords, timesInWords } from './doseWords';
 import { Markup, markup, type Content } from './markup';
 
 export interface ReportContents {
@@ -52,7 +53,7 @@ function medicationRows({ all, doses, span }: ReportContents, dates: Dates): Con
       const facts = [
         dose,
         timesInWords(medication, dates),
-        isOnOtherClock(medication, dates) && `${placeOf(timeZone)} time`,
+        isOnOtherClock(medication, dates) && `${cityOf(timeZone)} time`,
         earlier.length > 0 && `earlier ${listed(earlier)}`,
         stoppedAt && `stopped ${datedInFull(stoppedAt, dates)}`,
       ];
@@ -103,7 +104,7 @@ export function doctorsReport(contents: ReportContents, dates: Dates, mostListed
       <p>${datedInFull(span.from, dates)} to ${datedInFull(span.to, dates)}</p>
       <p class="aside">
         Self-reported in Porchlight, and exported on ${datedInFull(dates.today, dates)}. Times are
-        ${placeOf(dates.region.timeZone)} time. Missed means that nothing was logged within two hours.
+        ${cityOf(dates.region.timeZone)} time. Missed means that nothing was logged within two hours.
       </p>
       <h3>Summary</h3>
       <p>${summaryOf(doses)}</p>

@@ -1,4 +1,4 @@
-import { listed } from '@porchlight/domain/core/text';
+import { inFigures, listed } from '@porchlight/domain/core/text';
 import type { DoseTally } from '@porchlight/domain/medication/history';
 import { DOSE_ACTIONS, type Medication } from '@porchlight/domain/medication/medication';
 import type { Dose } from '@porchlight/domain/medication/today';
@@ -12,11 +12,6 @@ export const NEVER_CUT = 0;
 /** "08:00 and 20:00", by the medication's own clock. */
 export function timesInWords({ times }: Medication, dates: Dates): string {
   return listed(times.map((time) => dates.clock(time))) || 'As needed';
-}
-
-/** "New York" for America/New_York. */
-export function placeOf(timeZone: string): string {
-  return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 
 /** "Yesterday", for one of last night's among today's doses. */
@@ -36,7 +31,7 @@ export function outcomeOf({ state, scheduledAt, log }: Dose, dates: Dates): Fact
 
 /** "26 taken · 1 skipped · 2 missed · 3 as needed" */
 export function tallyInWords(tally: DoseTally): string {
-  const part = (count: number, words: string): string => `${count.toLocaleString('en-GB')}\u00a0${words}`;
+  const part = (count: number, words: string): string => `${inFigures(count)}\u00a0${words}`;
   const scheduled = DOSE_ACTIONS.map((action) => part(tally[action], action));
   if (tally.asNeeded === 0) return scheduled.join(' · ');
   return [...(tally.total > 0 ? scheduled : []), part(tally.asNeeded, 'as\u00a0needed')].join(' · ');

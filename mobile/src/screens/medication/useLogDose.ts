@@ -7,6 +7,7 @@ import { isoInstant } from '@porchlight/domain/time/moments';
 import { toast } from '../../components/toast';
 import { useAct } from '../../state/actions';
 import { useDevice } from '../../state/contexts';
+import { useSingleTap } from '../../state/useSingleTap';
 
 /** With no `scheduledAt`, it is a dose outside the schedule, at this moment. */
 type Answerable = Pick<Dose, 'medication'> & Partial<Dose>;
@@ -29,18 +30,9 @@ export function useLogDose(): (dose: Answerable, action: DoseAnswer, at?: string
   };
 }
 
-const DOUBLE_TAP_MS = 350;
-let lastTapAt = -Infinity;
-
-function isSecondTap(now: number): boolean {
-  if (Math.abs(now - lastTapAt) < DOUBLE_TAP_MS) return true;
-  lastTapAt = now;
-  return false;
-}
-
-/** For buttons that log at a touch. An answered card makes way for the next, which a double tap would answer too. */
+/** For buttons that log at a touch. */
 export function useTapToLog(): (dose: Answerable, action: DoseAnswer) => unknown {
   const logDose = useLogDose();
-  const { clock } = useDevice();
-  return (dose, action) => isSecondTap(clock.now()) || logDose(dose, action);
+  const once = useSingleTap();
+  return (dose, action) => once(() => logDose(dose, action));
 }
