@@ -74,6 +74,13 @@ test('a pasted address brings events to a second device, follows its source, and
   await expect(sheet(page)).toContainText('Its start isn’t a real date.');
   await button(page, 'Close').click();
 
+  const [{ colour }] = await family.admin.list('calendar-feeds');
+  await button(page, 'Add calendar').click();
+  await page.getByLabel('Secret address').fill(source.url);
+  await button(page, 'Import').click();
+  await expect(words(page, 'You already had this calendar')).toBeVisible();
+  expect(await family.admin.list('calendar-feeds')).toMatchObject([{ colour, visibility: 'shared' }]);
+
   source.answer = vcalendar(appointment('Play'));
   await button(page, 'Refresh').click();
   await expect(row(other, /Concert|Play/)).toHaveText([/Play/]);

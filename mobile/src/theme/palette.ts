@@ -1,3 +1,5 @@
+import { NAMED_EVENT_COLOURS } from '@porchlight/domain/calendar/colours';
+
 /** A colour for text and marks, and the tint that it reads well on. */
 export interface Hue {
   strong: string;
@@ -79,18 +81,9 @@ export const ACCENTS: (NamedColour & { dark: string })[] = [
   { name: 'Moss', value: '#44700C', dark: '#B5D98A' },
 ];
 
-const EVENT_HUES = {
-  Blue: 'chat',
-  Jade: 'shopping',
-  Moss: 'bins',
-  Amber: 'notes',
-  Orange: 'calendar',
-  Rose: 'medication',
-  Violet: 'cards',
-} as const;
-export const EVENT_COLOURS: NamedColour[] = Object.entries(EVENT_HUES).map(([name, each]) => ({
+export const EVENT_COLOURS: NamedColour[] = Object.entries(NAMED_EVENT_COLOURS).map(([name, value]) => ({
   name,
-  value: HUES[each].light.strong,
+  value,
 }));
 
 /** In the order that members are given them. */

@@ -1,5 +1,6 @@
+import { mayRead } from '@porchlight/domain/core/collection';
 import { hash, randomUUID } from 'node:crypto';
-import { DEFAULT_EVENT_COLOUR } from '@porchlight/domain/calendar/colours';
+import { unusedFeedColour } from '@porchlight/domain/calendar/colours';
 import { events } from '@porchlight/domain/calendar/event';
 import { calendarFeeds, type CalendarFeed } from '@porchlight/domain/calendar/feed';
 import type { Draft } from '@porchlight/domain/core/draft';
@@ -26,13 +27,15 @@ export async function newFeed(
   source: SourceCalendar,
 ): Promise<CalendarFeed> {
   await mustHaveRoom(write.reader, userId);
+  const { actor, draft } = write.contextFor(space, userId);
+  const seen = (await draft.where(calendarFeeds, {})).filter((feed) => mayRead(actor, calendarFeeds, feed));
   return {
     id: randomUUID(),
     householdId: space.id,
     ownerId: userId,
     kind,
     name: source.name ?? 'Imported calendar',
-    colour: DEFAULT_EVENT_COLOUR,
+    colour: unusedFeedColour(seen),
     visibility: 'personal',
     defaultReminder: null,
     sourceKey: kind === 'file' ? sourceKeyOf(source) : null,

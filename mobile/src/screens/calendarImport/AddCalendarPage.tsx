@@ -1,3 +1,4 @@
+import { calendarFeeds } from '@porchlight/domain/calendar/feed';
 import type { Visibility } from '@porchlight/domain/core/fields';
 import type { ReactNode } from 'react';
 import { Callout } from '../../components/Callout';
@@ -6,10 +7,11 @@ import { ColourPicker } from '../../components/ColourPicker';
 import { EditorPage } from '../../components/EditorPage';
 import { Labelled } from '../../components/Labelled';
 import { Row } from '../../components/Row';
-import { toastProblem } from '../../components/toast';
+import { toast, toastProblem } from '../../components/toast';
 import { VisibilityPicker } from '../../components/VisibilityPicker';
 import type { ChosenFile } from '../../device/device';
 import { useDevice } from '../../state/contexts';
+import { useRecords } from '../../state/records';
 import { useForm, type FieldBinding } from '../../state/useForm';
 import { EVENT_COLOURS } from '../../theme/palette';
 import { AddressField } from './AddressField';
@@ -45,10 +47,16 @@ function FileField({ value, onChange, error }: FieldBinding<ChosenFile | null>):
 
 export function AddCalendarPage({ from }: { from?: 'file' }): ReactNode {
   const imports = useImports();
+  const known = useRecords(calendarFeeds);
   const form = useForm<Values>(
     { url: '', file: null, visibility: 'personal', colour: useUnusedColour() },
-    async ({ url, file, ...choices }) =>
-      from === 'file' ? imports.upload(await bytesToImport(file), choices) : imports.add(url, choices),
+    // The form starts from the server's own defaults. Sending those would unshare a calendar that is added again.
+    async ({ url, file }, { url: _url, file: _file, ...choices }) => {
+      const { record } = await (from === 'file'
+        ? imports.upload(await bytesToImport(file), choices)
+        : imports.add(url, choices));
+      if (known.some(({ id }) => id === record.id)) toast('You already had this calendar. It is now up to date.');
+    },
   );
   return (
     <EditorPage title={from === 'file' ? 'Import a file' : 'Add a calendar'} form={form} saveLabel="Import">

@@ -1,13 +1,15 @@
 import type { CalendarFeed } from '@porchlight/domain/calendar/feed';
+import { Refusal } from '@porchlight/domain/core/refusal';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { Facts } from '../../components/Facts';
 import { Icon, IconTile } from '../../components/Icon';
 import { Columns, Inline, layout } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { toastProblem } from '../../components/toast';
+import { toastProblem, warn } from '../../components/toast';
 import { go } from '../../navigation/go';
 import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
@@ -30,6 +32,12 @@ const NEEDS_NEW_ADDRESS = [
   'feed_private_address',
 ];
 
+/** The server keeps why a fetch failed, and the card shows that in full. */
+function pointToCard(error: unknown): void {
+  if (!(error instanceof Refusal && [422, 502].includes(error.status))) throw error;
+  warn('That calendar couldn’t be refreshed.');
+}
+
 function OwnerButtons({ feed }: { feed: CalendarFeed }): ReactNode {
   const imports = useImports();
   const { chooseFile } = useDevice();
@@ -41,7 +49,7 @@ function OwnerButtons({ feed }: { feed: CalendarFeed }): ReactNode {
     const file = kind === 'file' ? await chooseFile() : undefined;
     if (file === null) return;
     setBusy(true);
-    return file ? imports.upload(await bytesToImport(file), { id }) : imports.refresh(id);
+    return file ? imports.upload(await bytesToImport(file), { id }) : imports.refresh(id).catch(pointToCard);
   }
 
   return (
@@ -92,11 +100,22 @@ export function FeedCard({ feed }: { feed: CalendarFeed }): ReactNode {
           <Icon name="checkmark-circle" tone="good" size={24} label="Working" />
         )}
       </Inline>
-      <ImportResult feed={feed} />
       {isMine ? (
-        <OwnerButtons feed={feed} />
+        <>
+          <ImportResult feed={feed} />
+          <OwnerButtons feed={feed} />
+        </>
       ) : (
-        me.role === 'admin' && <Button kind="quiet" label="Remove calendar" onPress={() => remove(feed)} />
+        <>
+          {feed.problem && (
+            <Callout
+              kind="warning"
+              lead="It isn’t refreshing."
+              text="Whoever shared it can see why. Its events are still here."
+            />
+          )}
+          {me.role === 'admin' && <Button kind="quiet" label="Remove calendar" onPress={() => remove(feed)} />}
+        </>
       )}
     </Card>
   );

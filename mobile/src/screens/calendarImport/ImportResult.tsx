@@ -1,5 +1,5 @@
 import type { CalendarFeed } from '@porchlight/domain/calendar/feed';
-import { counted } from '@porchlight/domain/core/text';
+import { counted, inFigures } from '@porchlight/domain/core/text';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LinkButton } from '../../components/Button';
@@ -44,7 +44,7 @@ export function ImportResult({ feed: { summary, skips, problem, eventCount } }: 
               style={layout.fill}
             >
               <Text type="heading" isCentred>
-                {summary[outcome].toLocaleString('en-GB')}
+                {inFigures(summary[outcome])}
               </Text>
               <Text type="fine" tone="soft" isCentred>
                 {outcome}

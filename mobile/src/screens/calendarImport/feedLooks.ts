@@ -1,14 +1,12 @@
-import { DEFAULT_EVENT_COLOUR } from '@porchlight/domain/calendar/colours';
+import { unusedFeedColour } from '@porchlight/domain/calendar/colours';
 import { calendarFeeds, type CalendarFeed } from '@porchlight/domain/calendar/feed';
 import { briefly } from '../../components/briefly';
 import { useHousehold } from '../../state/household';
 import { useRecords } from '../../state/records';
-import { EVENT_COLOURS } from '../../theme/palette';
 
 /** For a new calendar. */
 export function useUnusedColour(): string {
-  const feeds = useRecords(calendarFeeds);
-  return EVENT_COLOURS.find(({ value }) => !feeds.some((feed) => feed.colour === value))?.value ?? DEFAULT_EVENT_COLOUR;
+  return unusedFeedColour(useRecords(calendarFeeds));
 }
 
 /** Says who can see a calendar, and whose it is if it isn't the reader's. */
