@@ -29,7 +29,7 @@ const ACCESS: Record<string, Record<string, string[]>> = {
   households: { see: HOUSEHOLD, edit: ADMIN },
   members: { see: HOUSEHOLD },
   tasks: { ...USUAL, complete: ALLOWED, reopen: ALLOWED, skip: ADULTS, approve: ADMIN, reject: ADMIN },
-  'shopping-items': { ...USUAL, edit: ALLOWED, 'clear-bought': ALLOWED },
+  'shopping-items': { ...USUAL, edit: ALLOWED, buy: ALLOWED, 'clear-bought': ALLOWED },
   'item-favourites': { ...USUAL, edit: ALLOWED },
   'calendar-feeds': { see: ALLOWED, edit: OWNER, delete: OWNER },
   events: { ...USUAL, 'edit-occurrence': ADULTS, 'cancel-occurrence': ADULTS },

@@ -51,6 +51,9 @@ it.each([
 
 it.each([
   ['500 g', '500g', '1000 g'],
+  ['1500g', '0.5kg', '2000g'],
+  ['1 litre', '250 ml', '1250 ml'],
+  ['1 kg', '250 ml', '1 kg + 250 ml'],
   ['1 tin', '2 tins', '3 tins'],
   ['½', '1 1/2', '2'],
   ['500 g', '2 cups', '500 g + 2 cups'],
@@ -96,6 +99,33 @@ it('starts a new line for something that has been bought', async () => {
   await tick((await add('Milk')).id);
   await add('Milk');
   expect(home.all(shoppingItems).map((item) => item.bought)).toEqual([true, false]);
+});
+
+it.each([
+  ['4 + 2 pints', '6'],
+  [null, '6'],
+  ['a dozen', '1 box'],
+  ['2 tins', '1 tin'],
+])('leaves on the list what was added to %s by the time that a tick of it arrived', async (seen, more) => {
+  const { id } = await add('Milk', { qty: seen });
+  await add('Milk', { qty: more });
+  for (const run of [home.run, home.as(home.member)]) await run(shoppingActions.buy, id, { seen });
+  expect(home.all(shoppingItems)).toMatchObject([
+    { id, qty: seen, bought: true },
+    { qty: more, bought: false },
+  ]);
+});
+
+it.each(['2', '1', '2 pints', null])('ticks the whole line when the 2 that was seen is now %s', async (qty) => {
+  await home.run(shoppingActions.buy, (await add('Milk', { qty })).id, { seen: '2' });
+  expect(home.all(shoppingItems)).toMatchObject([{ qty, bought: true }]);
+});
+
+it('puts a corrected slip with the thing that was meant, and stops suggesting it', async () => {
+  await add('Milk', { qty: '1', store: 'Grocer' });
+  await home.run(shoppingActions.edit, (await add('Mlik', { qty: '2' })).id, { name: 'Milk' });
+  expect(home.all(shoppingItems)).toMatchObject([{ name: 'Milk', qty: '3' }]);
+  expect(home.all(itemFavourites)).toMatchObject([{ name: 'Milk', store: 'Grocer' }]);
 });
 
 it('clears only what that person saw ticked and is still ticked', async () => {

@@ -39,7 +39,7 @@ test('changes made with the server stopped survive a restart of the app and arri
   await addItem(page, '1 milk');
   await checkbox(page, 'Milk').click();
   await offlineBanner(page).click();
-  await expect(words(page, /shopping item “Milk”/)).toHaveText([/^Add/, /^Add/, /^Edit/]);
+  await expect(words(page, /shopping item “Milk”/)).toHaveText([/^Add/, /^Add/, /^Tick/]);
   await page.goto('about:blank');
   await server.resume();
   await page.goto('/unsent');

@@ -50,6 +50,7 @@ const EXAMPLES: Record<string, Examples> = {
     create: text('name', { qty: '2', store: 'Grocer' }),
     edit: () => ({ bought: true }),
     delete: nothing,
+    buy: () => ({ seen: '1' }),
     'clear-bought': justThis,
   },
   'item-favourites': { create: text('name'), edit: text('store'), delete: nothing },

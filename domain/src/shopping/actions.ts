@@ -15,7 +15,7 @@ import {
   type ItemFavourite,
   type ShoppingItem,
 } from './item';
-import { combineQuantities } from './quantities';
+import { combineQuantities, quantityGained } from './quantities';
 
 const MOST_ALIASES = 200;
 
@@ -44,6 +44,21 @@ async function merged(item: ShoppingItem, { draft }: RuleContext): Promise<Shopp
   return { ...line, name, qty, category: line.category ?? item.category, room: line.room ?? item.room, aliases };
 }
 
+/** A renamed item takes what is remembered of its new name. An old name used only for it was a slip, and is forgotten. */
+async function renamed(item: ShoppingItem, before: ShoppingItem, context: RuleContext): Promise<ShoppingItem> {
+  const [old, memory] = [await memoryOf(before.name, context), await memoryOf(item.name, context)];
+  if (old.id === memory.id) return item;
+  if (old.useCount <= 1 && !old.starred) context.draft.remove(itemFavourites, old);
+  const filled = (key: keyof Place): string | null => item[key] ?? (before[key] === null ? memory[key] : null);
+  return {
+    ...item,
+    favouriteId: memory.id,
+    store: filled('store'),
+    category: filled('category'),
+    room: filled('room'),
+  };
+}
+
 const newItem = itemFields.partial().extend({ id: field.id.optional(), name: itemFields.shape.name });
 const on = new ActionsOn(shoppingItems);
 
@@ -68,17 +83,26 @@ export const shoppingActions = {
 
   edit: on.edit(
     itemFields.partial(),
-    async (item, before, context) => {
-      const renamed = item.name !== before.name;
-      const learnt = renamed ? placeOf(item) : changedFields(placeOf(before), placeOf(item));
+    async (edited, before, context) => {
+      const isRenamed = edited.name !== before.name;
+      const item = isRenamed ? await renamed(edited, before, context) : edited;
+      const learnt = isRenamed ? placeOf(item) : changedFields(placeOf(before), placeOf(item));
       if (Object.keys(learnt).length > 0) {
         const memory = await memoryOf(item.name, context);
         context.draft.put(itemFavourites, { ...memory, ...learnt, name: item.name, useCount: memory.useCount || 1 });
       }
-      return merged({ ...item, favouriteId: favouriteId(context.spaceId, item.name) }, context);
+      return merged(item, context);
     },
     ['bought'],
   ),
+
+  /** Ticks the quantity that the person saw. Any more that was asked for meanwhile stays on the list. */
+  buy: on.record('buy', z.object({ seen: itemFields.shape.qty }), (item, { seen }, { draft, newId }) => {
+    const unseen = item.bought ? null : quantityGained(seen, item.qty);
+    if (unseen === null) return { ...item, bought: true };
+    draft.put(shoppingItems, { ...item, id: newId('unseen'), qty: unseen, aliases: [] });
+    return { ...item, qty: seen, bought: true };
+  }),
 
   delete: on.delete(),
 

@@ -31,19 +31,24 @@ export function asFraction(value: number): string | undefined {
 const MEASURED = new RegExp(`^(${AMOUNT})( ?[^\\d\\s.,/–-][^\\d]*)?$`);
 
 /** "tins" and "Tin" are one unit. */
-const unitKey = (unit = ''): string =>
+const unitKey = (unit: string): string =>
   unitFor(1, unit.trim())
     .toLowerCase()
     .replace(/(..)s$/, '$1');
 
-function sumOf(a: string, b: string): string | null {
-  const [, amountA, unitA] = MEASURED.exec(a) ?? [];
-  const [, amountB, unitB] = MEASURED.exec(b) ?? [];
-  if (amountA === undefined || amountB === undefined || unitKey(unitA) !== unitKey(unitB)) return null;
-  const total = Math.round((amountValue(amountA) + amountValue(amountB)) * 1000) / 1000;
-  const longer = (unitB ?? '').trim().length > (unitA ?? '').trim().length ? unitB : unitA;
+const THOUSANDS: Record<string, string> = { kg: 'g', kilo: 'g', l: 'ml', litre: 'ml', liter: 'ml' };
+
+/** `a` and so many times `b`, in the smaller of their units. Null if the units are unlike. */
+function sumOf(a: string, b: string, times = 1): { total: number; text: string } | null {
+  const [, amountA, unitA = ''] = MEASURED.exec(a) ?? [];
+  const [, amountB, unitB = ''] = MEASURED.exec(b) ?? [];
+  const [keyA, keyB] = [unitKey(unitA), unitKey(unitB)];
+  const [scaleA, scaleB] = [THOUSANDS[keyA] === keyB ? 1000 : 1, THOUSANDS[keyB] === keyA ? 1000 : 1];
+  if (amountA === undefined || amountB === undefined || (keyA !== keyB && scaleA === scaleB)) return null;
+  const total = Math.round((amountValue(amountA) * scaleA + times * amountValue(amountB) * scaleB) * 1000) / 1000;
+  const unit = (scaleA - scaleB || unitB.trim().length - unitA.trim().length) > 0 ? unitB : unitA;
   const fraction = /[.,]/.test(amountA + amountB) ? undefined : asFraction(total);
-  return `${fraction ?? total}${(longer ?? '').replace(/\S+/, (unit) => unitFor(total, unit))}`;
+  return { total, text: `${fraction ?? total}${unit.replace(/\S+/, (word) => unitFor(total, word))}` };
 }
 
 /** Both quantities on one line: like units add up, and unlike ones stand side by side. */
@@ -54,8 +59,20 @@ export function combineQuantities(first: string | null, second: string | null): 
     const sums = parts.map((part) => sumOf(part, added));
     const index = sums.findIndex((sum) => sum !== null);
     const sum = sums[index];
-    if (sum) parts[index] = sum;
+    if (sum) parts[index] = sum.text;
     else if (/\d/.test(added) || !parts.includes(added)) parts.push(added);
   }
   return parts.join(' + ');
+}
+
+/** What a quantity has gained since it was `earlier`. Null if nothing, or if it was rewritten and not added to. */
+export function quantityGained(earlier: string | null, present: string | null): string | null {
+  const parts = present?.split(' + ') ?? [];
+  for (const taken of earlier?.split(' + ') ?? []) {
+    const index = parts.findIndex((part) => part === taken || sumOf(part, taken));
+    if (index < 0) return null;
+    const left = sumOf(parts[index] ?? '', taken, -1);
+    parts.splice(index, 1, ...(left && left.total > 0 ? [left.text] : []));
+  }
+  return parts.join(' + ') || null;
 }

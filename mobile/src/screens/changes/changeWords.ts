@@ -8,6 +8,7 @@ import { typedText } from '../../offline/typedText';
 /** For the actions whose own names don't read as "<verb> <noun>". */
 const VERBS: Record<string, string> = {
   create: 'add',
+  buy: 'tick',
   'edit-occurrence': 'edit',
   'cancel-occurrence': 'delete',
   react: 'react to',

@@ -1,8 +1,9 @@
-import { counted, foldedName } from '@porchlight/domain/core/text';
+import { counted } from '@porchlight/domain/core/text';
 import { comesFromTheTap, groceriesFor } from '@porchlight/domain/recipes/groceries';
 import type { Ingredient } from '@porchlight/domain/recipes/recipe';
 import { shoppingActions } from '@porchlight/domain/shopping/actions';
 import { shoppingItems } from '@porchlight/domain/shopping/item';
+import { thingOf } from '@porchlight/domain/shopping/names';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button, LinkButton } from '../../components/Button';
 import { Rows } from '../../components/Card';
@@ -29,7 +30,7 @@ interface Props {
 export function GroceriesSheet({ ingredients, servings, onClose }: Props): ReactNode {
   const act = useAct();
   const items = useRecords(shoppingItems);
-  const onTheList = useMemo(() => new Set(items.filter(({ bought }) => !bought).map(foldedName)), [items]);
+  const onTheList = useMemo(() => new Set(items.filter(({ bought }) => !bought).map(thingOf)), [items]);
   const [groceries] = useState(() => groceriesFor(ingredients));
   const [wanted, setWanted] = useState(() => groceries.filter((grocery) => !comesFromTheTap(grocery)));
 
@@ -66,7 +67,7 @@ export function GroceriesSheet({ ingredients, servings, onClose }: Props): React
               isChosen={isWanted}
               leading={<Icon {...(isWanted ? TICKED : UNTICKED)} size={30} />}
               title={<IngredientWords {...grocery} />}
-              detail={onTheList.has(foldedName(grocery)) && 'Already on the list'}
+              detail={onTheList.has(thingOf(grocery)) && 'Already on the list'}
               trailing={null}
               onPress={() =>
                 setWanted(groceries.filter((each) => (each === grocery ? !isWanted : wanted.includes(each))))

@@ -10,6 +10,7 @@ import { Heading } from '../../components/Heading';
 import { Columns } from '../../components/layout';
 import { OverRecordPage } from '../../components/OverRecordPage';
 import { PhotoPicker } from '../../components/PhotoPicker';
+import { TitleField } from '../../components/TitleField';
 import { VisibilityPicker } from '../../components/VisibilityPicker';
 import { photoEdit, usePhotoEditing, type PhotoChoice } from '../../photos/usePhotoEditing';
 import { useAct, useSubmit } from '../../state/actions';
@@ -50,7 +51,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }): ReactNode {
       <PhotoPicker of={recipe} onPick={pickPhoto} {...form.bind('photo')}>
         <DishPicture of={recipe} choice={form.values.photo} plateSize={64} style={THUMBNAIL} />
       </PhotoPicker>
-      <Field label="Title" placeholder="What’s cooking?" autoFocus={!recipe} {...form.bind('title')} />
+      <TitleField label="Title" placeholder="What’s cooking?" autoFocus={!recipe} {...form.bind('title')} />
       <Columns least={160}>
         <Field label="Servings" inputMode="numeric" selectTextOnFocus {...form.bind('servings')} />
         {(!recipe || recipe.ownerId === me.id) && <VisibilityPicker {...form.bind('visibility')} />}

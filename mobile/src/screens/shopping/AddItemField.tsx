@@ -2,10 +2,11 @@ import { parseInput } from '@porchlight/domain/core/refusal';
 import { counted } from '@porchlight/domain/core/text';
 import { shoppingActions } from '@porchlight/domain/shopping/actions';
 import { parseTypedItems, type TypedItem } from '@porchlight/domain/shopping/entry';
-import { itemFavourites } from '@porchlight/domain/shopping/item';
+import { itemFavourites, shoppingItems } from '@porchlight/domain/shopping/item';
 import { suggestItems } from '@porchlight/domain/shopping/listing';
 import { useMemo, useState, type ReactNode, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
+import { briefly } from '../../components/briefly';
 import { IconButton } from '../../components/Button';
 import { Chip, ChipStrip } from '../../components/Chip';
 import { QuickField } from '../../components/QuickField';
@@ -16,10 +17,13 @@ import { useQuery } from '../../state/useQuery';
 
 const MOST_SUGGESTIONS = 6;
 const MOST_LINES = 200;
+/** In a longer list, a new item may land out of sight. */
+const ROWS_IN_VIEW = 6;
 
 export function AddItemField({ input }: { input: RefObject<TextInput | null> }): ReactNode {
   const submit = useSubmit();
   const remembered = useRecords(itemFavourites);
+  const isLong = useRecords(shoppingItems).length >= ROWS_IN_VIEW;
   const [query, { value: typed, onChange: setTyped }] = useQuery();
   const [error, setError] = useState<string>();
   const suggestions = useMemo(
@@ -34,8 +38,11 @@ export function AddItemField({ input }: { input: RefObject<TextInput | null> }):
       // One bad line holds back the whole paste, so that mending it and trying again adds nothing twice.
       for (const item of items) parseInput(shoppingActions.create.input, item);
       setTyped('');
-      await Promise.all(items.map((item) => submit(shoppingActions.create, item)));
+      const [line] = await Promise.all(items.map((item) => submit(shoppingActions.create, item)));
       if (items.length > 1) toast(`Added ${counted(items.length, 'item')}`);
+      else if (line?.aliases.length)
+        toast(`Already on the list: ${briefly(line.name)}${items[0]?.qty ? `, now ${line.qty}` : ''}`);
+      else if (line && isLong) toast(`Added: ${briefly(line.name)}`);
     } catch (problem) {
       setTyped(text);
       setError(wordsFor(problem));

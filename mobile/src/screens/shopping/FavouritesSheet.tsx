@@ -4,7 +4,7 @@ import { shoppingActions } from '@porchlight/domain/shopping/actions';
 import { itemFavourites, shoppingItems, type ItemFavourite } from '@porchlight/domain/shopping/item';
 import { thingOf } from '@porchlight/domain/shopping/names';
 import { useState, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Pill } from '../../components/Chip';
@@ -13,6 +13,7 @@ import { Facts } from '../../components/Facts';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Backdrop, SheetHead } from '../../components/Sheet';
+import { SheetLayer } from '../../components/SheetLayer';
 import { useAct } from '../../state/actions';
 import { useRecords } from '../../state/records';
 import { themed, useLook } from '../../theme/look';
@@ -75,7 +76,7 @@ export function FavouritesSheet({ onClose }: { onClose(): void }): ReactNode {
   const [starredAtFirst] = useState(() => new Set(remembered.filter((each) => each.starred).map((each) => each.id)));
   const favourites = remembered.filter((each) => each.starred || starredAtFirst.has(each.id)).sort(byName);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Favourites" onRequestClose={onClose}>
+    <SheetLayer title="Favourites" onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <Backdrop onClose={onClose} />
         {/* It takes the first focus, or a browser would scroll the page to a button that is still sliding in. */}
@@ -111,6 +112,6 @@ export function FavouritesSheet({ onClose }: { onClose(): void }): ReactNode {
           </BottomSheet>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetLayer>
   );
 }

@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Tick';
 import { useAct } from '../../state/actions';
+import { useSingleTap } from '../../state/useSingleTap';
 import { CardButton } from './CardButton';
 
 const styles = StyleSheet.create({ title: { alignItems: 'baseline' } });
@@ -36,11 +37,12 @@ interface Props {
 export const ItemRow = memo(function ItemRow({ item, isStarred, showsStore, onOpen }: Props): ReactNode {
   const act = useAct();
   const { id, name, qty, bought, store } = item;
+  const once = useSingleTap();
+  const toggle = (): unknown =>
+    bought ? act(shoppingActions.edit, id, { bought: false }) : act(shoppingActions.buy, id, { seen: qty });
   return (
     <Row
-      before={
-        <Tick label={name} value={bought} onChange={(value) => act(shoppingActions.edit, id, { bought: value })} />
-      }
+      before={<Tick label={name} value={bought} onChange={() => once(toggle)} />}
       title={
         <Inline wraps style={styles.title}>
           <Text type={bought ? 'body' : 'strong'} tone={bought ? 'faint' : 'ink'} isStruck={bought} lines={3}>
