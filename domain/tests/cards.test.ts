@@ -110,3 +110,13 @@ it('finds a store’s cards whatever the case, spacing or apostrophe, and gives 
   ]);
   expect(new Set(all(loyaltyCards).map(({ colour }) => colour)).size).toBe(3);
 });
+
+it.each([
+  ['Greens', ['Greens Club']],
+  ['Bells Extra', ['Bell’s']],
+  ['bells', ['Bell’s']],
+  ['Green', []],
+])('offers for the store %s the cards %j', (store, names) => {
+  const cards = ['Greens Club', 'Bell’s', 'Bell’s Café'].map((name) => ({ store: name }));
+  expect(cardsForStore(cards as any, store).map((card) => card.store)).toEqual(names);
+});

@@ -16,9 +16,16 @@ export function storeKey(store: string): string {
   return fold(store).replace(/[\s'.-]/g, '');
 }
 
+function beginsWithWords(name: string, start: string): boolean {
+  const words = name.split(/\s+/);
+  return words.some((_word, index) => storeKey(words.slice(0, index + 1).join('')) === storeKey(start));
+}
+
+/** Those of that name or, failing that, with words added to it or left off: "Greens Club" is a card for "Greens". */
 export function cardsForStore(cards: readonly LoyaltyCard[], store: string): LoyaltyCard[] {
-  const wanted = storeKey(store);
-  return cards.filter((card) => storeKey(card.store) === wanted);
+  const exact = cards.filter((card) => storeKey(card.store) === storeKey(store));
+  if (exact.length > 0) return exact;
+  return cards.filter((card) => beginsWithWords(card.store, store) || beginsWithWords(store, card.store));
 }
 
 export function byStore(a: LoyaltyCard, b: LoyaltyCard): number {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { spacedCode, typedCode } from '../account/codes';
+import { CODE_ALPHABET, spacedCode, typedCode } from '../account/codes';
 import { WEEK } from '../time/zones';
 
 export const INVITE_LENGTH = 8;
@@ -17,8 +17,10 @@ export function invitationTo(householdName: string, code: string): string {
   return `Join ${householdName} on Porchlight with the code ${spacedCode(code)}`;
 }
 
+const WRITTEN_CODE = new RegExp(`\\b[${CODE_ALPHABET}]{4}[\\s-]?[${CODE_ALPHABET}]{4}\\b`, 'g');
+
 /** A phone copies a message whole, so that is what gets pasted. */
 const withoutInvitation = (typed: unknown): unknown =>
-  typeof typed === 'string' ? typed.split('with the code').at(-1) : typed;
+  typeof typed === 'string' ? (typed.match(WRITTEN_CODE)?.at(-1) ?? typed) : typed;
 
 export const joinRequest = z.object({ code: z.preprocess(withoutInvitation, typedCode('invite code', INVITE_LENGTH)) });
