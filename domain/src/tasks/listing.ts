@@ -55,6 +55,12 @@ export function filterTasks(all: readonly Task[], filter: TaskFilter, view: View
   });
 }
 
+const byAge = (a: Task, b: Task): number => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+
+export function inOrderOfAsking(pending: readonly Task[]): Task[] {
+  return [...pending].sort(byAge);
+}
+
 /** The groups that have tasks, in order: the soonest due first, and the latest completed first. */
 export function groupTasks(all: readonly Task[], { now, zone }: Viewpoint): { group: TaskGroup; tasks: Task[] }[] {
   const wallNow = toWall(now, zone);
@@ -73,10 +79,7 @@ export function groupTasks(all: readonly Task[], { now, zone }: Viewpoint): { gr
       .get(group)
       ?.sort(
         (a, b) =>
-          compareText(b.task.completedAt ?? '', a.task.completedAt ?? '') ||
-          a.due - b.due ||
-          compareText(a.task.createdAt, b.task.createdAt) ||
-          compareText(a.task.id, b.task.id),
+          compareText(b.task.completedAt ?? '', a.task.completedAt ?? '') || a.due - b.due || byAge(a.task, b.task),
       );
     return sorted ? [{ group, tasks: sorted.map(({ task }) => task) }] : [];
   });

@@ -37,11 +37,15 @@ function useSave(
   occurrence?: Occurrence,
 ): (values: EventFields, changes: Partial<EventFields>, initial: EventFields) => Promise<unknown> {
   const submit = useSubmit();
-  const { zone } = useDates();
+  const dates = useDates();
+  const { zone } = dates;
   return async (values, changed, initial) => {
     const { allDay, startAt, endAt } = values;
     if (allDay && endAt <= startAt) throw invalid('endAt', 'The end can’t be before the start.');
-    if (!occurrence) return submit(eventActions.create, values);
+    if (!occurrence) {
+      await submit(eventActions.create, values);
+      return toast(`Event added · ${dates.dayAndTime(startAt)}`);
+    }
     if (Object.keys(changed).length === 0) return true;
     const { event, start } = occurrence;
     // The times travel together, since half of one person's and half of another's may make no sense.
@@ -79,7 +83,7 @@ function useDelete(): (occurrence: Occurrence) => Promise<unknown> {
     if (result === null)
       toast(`Deleted: ${shorten(event.title, 40)}`, {
         label: 'Undo',
-        onPress: () => act(eventActions.create, eventFields.parse(event)),
+        onPress: () => act(eventActions.create, { ...eventFields.parse(event), id: event.id }),
       });
     return result;
   };

@@ -36,11 +36,25 @@ export function EventTimeFields({ value, errors, onChange }: Props): ReactNode {
   const [setAside, putAside] = useState<[string, string]>(['09:00', '10:00']);
   // And the same while "Birthday" is on.
   const [usual, setUsual] = useState({ allDay, rrule });
+  const [hasRolledOver, setRolledOver] = useState(false);
   const [startTime, endTime] = [timeOf(startAt, zone), timeOf(endAt, zone)];
   const firstDay = dayOf(startAt, zone);
   const lastDay = allDay ? addDays(endAt, -1) : dayOf(endAt, zone);
 
   const moveStart = (day: Day, time: string | null): void => onChange(startingOn(day, time, value, zone));
+
+  /** A time before the start means the next day. It can move back, since a half-typed hour passes through early ones. */
+  function setEndTime(time: string): void {
+    const day = hasRolledOver ? firstDay : lastDay;
+    const rollsOver = day === firstDay && momentOn(day, time, zone) < startAt;
+    setRolledOver(rollsOver);
+    onChange({ endAt: momentOn(rollsOver ? addDays(day, 1) : day, time, zone) });
+  }
+
+  function setEndDay(day: Day): void {
+    setRolledOver(false);
+    onChange({ endAt: allDay ? addDays(day, 1) : momentOn(day, endTime, zone) });
+  }
 
   function setAllDay(isOn: boolean): void {
     if (startTime && endTime) putAside([startTime, endTime]);
@@ -70,14 +84,7 @@ export function EventTimeFields({ value, errors, onChange }: Props): ReactNode {
       onChange={(day) => moveStart(day, startTime)}
     />
   );
-  const ends = (
-    <DateField
-      label="Ends"
-      value={lastDay}
-      error={endError}
-      onChange={(day) => onChange({ endAt: allDay ? addDays(day, 1) : momentOn(day, endTime, zone) })}
-    />
-  );
+  const ends = <DateField label="Ends" value={lastDay} error={endError} onChange={setEndDay} />;
   return (
     <>
       {allDay ? (
@@ -93,11 +100,7 @@ export function EventTimeFields({ value, errors, onChange }: Props): ReactNode {
           </Columns>
           <Columns>
             {ends}
-            <TimeField
-              label="End time"
-              value={endTime}
-              onChange={(time) => onChange({ endAt: momentOn(lastDay, time, zone) })}
-            />
+            <TimeField label="End time" value={endTime} onChange={setEndTime} />
           </Columns>
         </>
       )}

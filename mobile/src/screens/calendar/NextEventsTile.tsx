@@ -1,6 +1,6 @@
 import { events } from '@porchlight/domain/calendar/event';
 import type { Occurrence } from '@porchlight/domain/calendar/occurrences';
-import { dayOf } from '@porchlight/domain/time/moments';
+import { addDays, dayOf } from '@porchlight/domain/time/moments';
 import type { ReactNode } from 'react';
 import { LinkButton } from '../../components/Button';
 import { Rows } from '../../components/Card';
@@ -23,7 +23,8 @@ function UpcomingRow({ occurrence }: { occurrence: Occurrence }): ReactNode {
   const [time] = timesOn(day, occurrence, dates);
   if (day < dates.today) return <EventRow occurrence={occurrence} when={timesOn(dates.today, occurrence, dates)} />;
   if (day === dates.today) return <EventRow occurrence={occurrence} when={[time, 'Today']} />;
-  return <EventRow occurrence={occurrence} when={[dates.weekday(day, 'short'), dates.date(day)]} note={time} />;
+  const note = day === addDays(dates.today, 1) ? `Tomorrow · ${time}` : time;
+  return <EventRow occurrence={occurrence} when={[dates.weekday(day, 'short'), dates.date(day)]} note={note} />;
 }
 
 export function NextEventsTile(): ReactNode {

@@ -1,8 +1,7 @@
-import { taskActions } from '@porchlight/domain/tasks/actions';
+import { listed } from '@porchlight/domain/core/text';
 import type { Task } from '@porchlight/domain/tasks/task';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { confirmFirst } from '../../components/ask';
 import { Avatar } from '../../components/Avatar';
 import { briefly } from '../../components/briefly';
 import { Button } from '../../components/Button';
@@ -10,21 +9,21 @@ import { Facts } from '../../components/Facts';
 import { Columns } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { go } from '../../navigation/go';
-import { useAct } from '../../state/actions';
 import { useHousehold } from '../../state/household';
+import { useSingleTap } from '../../state/useSingleTap';
 import { space } from '../../theme/scale';
 import { useTaskFacts } from './TaskRow';
+import { useVerdicts } from './useVerdicts';
 
 const styles = StyleSheet.create({ answers: { padding: space.lg - 2, paddingTop: space.xs } });
 
 export function ApprovalRow({ task }: { task: Task }): ReactNode {
-  const act = useAct();
-  const author = useHousehold().person(task.createdBy);
-  const facts = useTaskFacts(task);
-  async function reject(): Promise<void> {
-    if (await confirmFirst('Reject this task?', `“${task.title}” will be deleted.`, 'Reject'))
-      await act(taskActions.reject, task.id);
-  }
+  const { approve, reject } = useVerdicts();
+  const once = useSingleTap();
+  const { person } = useHousehold();
+  const author = person(task.createdBy);
+  const doers = task.assignees.flatMap((id) => person(id)?.displayName ?? []).map(briefly);
+  const facts = [doers.length > 0 && `For ${listed(doers)}`, ...useTaskFacts(task)];
   return (
     <View role="group" aria-label={task.title}>
       <Row
@@ -35,8 +34,8 @@ export function ApprovalRow({ task }: { task: Task }): ReactNode {
       />
       <View style={styles.answers}>
         <Columns>
-          <Button kind="quiet" label="Reject" onPress={reject} />
-          <Button label="Approve" onPress={() => act(taskActions.approve, task.id)} />
+          <Button kind="quiet" label="Reject" onPress={() => reject(task)} />
+          <Button label="Approve" onPress={() => once(() => approve(task))} />
         </Columns>
       </View>
     </View>

@@ -1,15 +1,14 @@
-import { shorten } from '@porchlight/domain/core/text';
-import { mayTick, taskActions } from '@porchlight/domain/tasks/actions';
-import { nextDue, placeInRepeat, remainingRepeat } from '@porchlight/domain/tasks/repeats';
-import { taskFields, type Task } from '@porchlight/domain/tasks/task';
+import { taskActions } from '@porchlight/domain/tasks/actions';
+import { placeInRepeat } from '@porchlight/domain/tasks/repeats';
+import type { Task } from '@porchlight/domain/tasks/task';
 import { dayOf, momentOn, timeOf, type Day } from '@porchlight/domain/time/moments';
 import { followStart } from '@porchlight/domain/time/repeatChanges';
 import type { ReactNode } from 'react';
-import { confirmFirst } from '../../components/ask';
+import { briefly } from '../../components/briefly';
 import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
 import { DateField, TimeField } from '../../components/DateField';
-import { EditorPage, type Exit } from '../../components/EditorPage';
+import { EditorPage } from '../../components/EditorPage';
 import { Field } from '../../components/Field';
 import { Columns } from '../../components/layout';
 import { PeoplePicker } from '../../components/PeoplePicker';
@@ -17,54 +16,57 @@ import { ReminderPicker } from '../../components/ReminderPicker';
 import { RepeatPicker } from '../../components/RepeatPicker';
 import { TitleField } from '../../components/TitleField';
 import { toast } from '../../components/toast';
-import { useAct, useSubmit } from '../../state/actions';
+import { useSubmit } from '../../state/actions';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
 import { useForm } from '../../state/useForm';
+import { useTaskExits } from './useTaskExits';
 
-function useExits(task: Task | undefined, isDirty: boolean): (Exit | false)[] {
-  const act = useAct();
+/** Says so if a task is done, or has to be approved. */
+function Standing({ task }: { task?: Task }): ReactNode {
   const dates = useDates();
-  const { me } = useHousehold();
-  if (!task) return [];
-
-  const skip = async (): Promise<unknown> => {
-    const moved = await act(taskActions.skip, task.id, { from: task.dueAt ?? undefined });
-    if (moved?.dueAt) toast(`Next due: ${dates.dayAndTime(moved.dueAt)}`);
-    return moved;
-  };
-  const remove = async (): Promise<unknown> => {
-    // Adding it again could not bring back who did it and when, or that it awaits approval.
-    const canUndo = task.status === 'active';
-    if (!canUndo && !(await confirmFirst('Delete this task?', `“${task.title}” will go for everyone.`, 'Delete')))
-      return false;
-    const result = await act(taskActions.delete, task.id);
-    const putBack = (): unknown => act(taskActions.create, { ...taskFields.parse(task), rrule: remainingRepeat(task) });
-    if (canUndo && result === null) toast(`Deleted: ${shorten(task.title, 40)}`, { label: 'Undo', onPress: putBack });
-    return result;
-  };
-  const canSkip = !isDirty && task.status === 'active' && mayTick(me, task) && nextDue(task) !== null;
-  return [
-    canSkip && { label: 'Skip this time', icon: 'play-skip-forward-outline', kind: 'quiet', run: skip },
-    { label: 'Delete task', run: remove },
-  ];
+  const { me, household, person } = useHousehold();
+  if (task?.status === 'pending_approval')
+    return (
+      <Callout
+        kind="warning"
+        icon="hourglass-outline"
+        text={`This task is waiting for ${me.role === 'admin' ? 'your approval' : 'an administrator'}.`}
+      />
+    );
+  if (me.role === 'child' && household.childTaskApproval)
+    return (
+      <Callout kind="warning" icon="hourglass-outline" text="An administrator will check this once you save it." />
+    );
+  if (!task?.completedAt) return null;
+  const doer = briefly(person(task.completedBy)?.displayName ?? 'someone');
+  return (
+    <Callout
+      kind="good"
+      icon="checkmark-circle-outline"
+      text={`Done by ${doer} · ${dates.dayAndTime(task.completedAt)}`}
+    />
+  );
 }
 
-export function TaskEditor({ task }: { task?: Task }): ReactNode {
+export function TaskEditor({ task, isForToday }: { task?: Task; isForToday?: boolean }): ReactNode {
   const submit = useSubmit();
   const { zone, today, region } = useDates();
-  const { me, household } = useHousehold();
   const form = useForm(
     {
       title: task?.title ?? '',
       notes: task?.notes ?? '',
       assignees: task?.assignees ?? [],
-      dueAt: task?.dueAt ?? null,
+      dueAt: task?.dueAt ?? (isForToday ? today : null),
       timeZone: task?.timeZone ?? region.timeZone,
       rrule: task?.rrule ?? null,
       reminderMinutes: task?.reminderMinutes ?? null,
     },
-    (values, changes) => (task ? submit(taskActions.edit, task.id, changes) : submit(taskActions.create, values)),
+    async (values, changes) => {
+      if (task) return submit(taskActions.edit, task.id, changes);
+      await submit(taskActions.create, values);
+      toast('Task added');
+    },
   );
   const { dueAt, rrule, reminderMinutes } = form.values;
   const day = dueAt && dayOf(dueAt, zone);
@@ -80,18 +82,8 @@ export function TaskEditor({ task }: { task?: Task }): ReactNode {
     });
 
   return (
-    <EditorPage title={task ? 'Edit task' : 'New task'} form={form} exits={useExits(task, form.isDirty)}>
-      {me.role === 'child' && household.childTaskApproval && (
-        <Callout
-          kind="warning"
-          icon="hourglass-outline"
-          text={
-            task?.status === 'pending_approval'
-              ? 'This task is waiting for an administrator.'
-              : 'An administrator will check this once you save it.'
-          }
-        />
-      )}
+    <EditorPage title={task ? 'Edit task' : 'New task'} form={form} exits={useTaskExits(task, form)}>
+      <Standing task={task} />
       <TitleField label="Title" placeholder="What needs doing?" autoFocus={!task} {...form.bind('title')} />
       <PeoplePicker label="Who" {...form.bind('assignees')} />
       <Columns>

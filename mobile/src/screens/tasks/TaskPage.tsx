@@ -42,8 +42,8 @@ function TaskDetails({ task }: { task: Task }): ReactNode {
   );
 }
 
-export function NewTaskPage(): ReactNode {
-  return <TaskEditor />;
+export function NewTaskPage({ due }: { due?: 'today' }): ReactNode {
+  return <TaskEditor isForToday={due === 'today'} />;
 }
 
 export function TaskPage({ id }: { id: string }): ReactNode {

@@ -18,6 +18,7 @@ import { useAct } from '../../state/actions';
 import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
+import { useSingleTap } from '../../state/useSingleTap';
 
 export function useTaskFacts(task: Task): Fact[] {
   const dates = useDates();
@@ -46,6 +47,7 @@ export function TaskTick({ task }: { task: Task }): ReactNode {
   const act = useAct();
   const { me } = useHousehold();
   const { clock } = useDevice();
+  const once = useSingleTap();
   const reopen = (): unknown => act(taskActions.reopen, task.id);
   async function complete(): Promise<void> {
     const done = await act(taskActions.complete, task.id, { at: isoInstant(clock.now()) });
@@ -57,7 +59,7 @@ export function TaskTick({ task }: { task: Task }): ReactNode {
       label={task.title}
       value={task.status === 'done'}
       isDisabled={isDisabled}
-      onChange={(isDone) => (isDone ? complete() : reopen())}
+      onChange={(isDone) => once(isDone ? complete : reopen)}
     />
   );
 }

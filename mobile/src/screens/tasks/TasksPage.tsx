@@ -1,4 +1,10 @@
-import { filterTasks, groupTasks, type TaskFilter, type TaskGroup } from '@porchlight/domain/tasks/listing';
+import {
+  filterTasks,
+  groupTasks,
+  inOrderOfAsking,
+  type TaskFilter,
+  type TaskGroup,
+} from '@porchlight/domain/tasks/listing';
 import { tasks, type Task } from '@porchlight/domain/tasks/task';
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -24,7 +30,7 @@ import { useTaskSummary } from './useTaskSummary';
 const GROUP_TITLES: Record<TaskGroup, string> = {
   overdue: 'Overdue',
   today: 'Today',
-  week: 'This week',
+  week: 'Next 7 days',
   later: 'Later',
   undated: 'No date',
   done: 'Completed',
@@ -72,7 +78,7 @@ export function TasksPage({ show }: { show?: 'pending' }): ReactNode {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const groups = useTaskGroups(filter, query, hidesCompleted && filter.status !== 'done');
 
-  const pending = useMemo(() => all.filter(isPending), [all]);
+  const pending = useMemo(() => inOrderOfAsking(all.filter(isPending)), [all]);
   const hasApprovals = me.role === 'admin' && (household.childTaskApproval || pending.length > 0);
   const showsApprovals = hasApprovals && show === 'pending';
   const isFiltered = Object.values(filter).some(Boolean);

@@ -39,7 +39,7 @@ export function TodaysTasksTile(): ReactNode {
               leading={<IconTile name="checkmark-done" hue={hues.tasks} />}
               title="Nothing due today"
               detail="Add a task"
-              onPress={() => go('NewTask')}
+              onPress={() => go('NewTask', { due: 'today' })}
             />
           )}
         </Rows>

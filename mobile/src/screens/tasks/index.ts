@@ -10,7 +10,7 @@ import { useTaskSummary } from './useTaskSummary';
 declare module '../../navigation/section' {
   interface RouteParams {
     Tasks: { show?: 'pending' } | undefined;
-    NewTask: undefined;
+    NewTask: { due?: 'today' } | undefined;
     Task: { id: string };
   }
 }
