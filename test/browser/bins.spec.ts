@@ -21,7 +21,9 @@ test('fortnightly collections are 14 days apart and alternate, also after one is
   for (const each of [page, other]) {
     await expect(words(each, 'Tomorrow, Friday 8 January')).toBeVisible();
     await expect(words(each, 'Ada puts it out tonight')).toBeVisible();
-    await expect(words(each, /^Fri \d+ .* turn$/).first()).toHaveText('Fri 22 Jan · Ben’s turn');
+    await expect(words(each, /^Fri \d+ .* turn$/).first()).toHaveText(
+      `Fri 22 Jan · ${each === other ? 'Your' : 'Ben’s'} turn`,
+    );
   }
   await expect(button(other, /Add bin|Edit bins|Move or cancel/)).toHaveCount(0);
 

@@ -1,7 +1,9 @@
 import { listed } from '@porchlight/domain/core/text';
 import type { Member } from '@porchlight/domain/households/household';
-import type { ReactNode } from 'react';
+import { initialsAmong } from '@porchlight/domain/households/initials';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { HouseholdContext } from '../state/household';
 import { useLook } from '../theme/look';
 import type { Hue } from '../theme/palette';
 import { layout } from './layout';
@@ -39,8 +41,8 @@ function Disc({ text, hue, size }: { text: string; hue: Hue; size: number }): Re
 }
 
 export function Avatar({ person, size = 30 }: { person: Person; size?: number }): ReactNode {
-  const [initial = ''] = person.displayName;
-  return <Disc text={initial.toUpperCase()} hue={useLook().hueOfPerson(person)} size={size} />;
+  const names = use(HouseholdContext)?.members.map(({ displayName }) => displayName) ?? [];
+  return <Disc text={initialsAmong(names, person.displayName)} hue={useLook().hueOfPerson(person)} size={size} />;
 }
 
 /** Several people, overlapping. Past `most`, the last disc counts the rest. */

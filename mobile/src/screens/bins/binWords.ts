@@ -1,5 +1,6 @@
+import { firstNameOf } from '@porchlight/domain/account/profile';
 import { binNames, peopleOnDuty, type Pickup } from '@porchlight/domain/bins/pickups';
-import { listed } from '@porchlight/domain/core/text';
+import { capitalised, listed } from '@porchlight/domain/core/text';
 import { daysBetween } from '@porchlight/domain/time/moments';
 import { briefly } from '../../components/briefly';
 import type { Dates } from '../../state/dates';
@@ -9,10 +10,11 @@ export function intervalInWords(weeks: number): string {
   return weeks === 1 ? 'Every week' : `Every ${weeks} weeks`;
 }
 
-/** "Dan’s turn". Null when nobody is on duty. */
-export function turnInWords(pickups: readonly Pickup[], { person }: OpenHousehold): string | null {
-  const names = peopleOnDuty(pickups).flatMap((id) => person(id)?.displayName ?? []);
-  return names.length === 0 ? null : `${listed(names.map(briefly))}’s turn`;
+/** "Your turn", or "Dan’s and Nell’s turn" in the order of the bins. Null when nobody is on duty. */
+export function turnInWords(pickups: readonly Pickup[], { me, person }: OpenHousehold): string | null {
+  const people = peopleOnDuty(pickups).flatMap((id) => person(id) ?? []);
+  const whose = people.map(({ id, displayName }) => (id === me.id ? 'your' : `${briefly(firstNameOf(displayName))}’s`));
+  return whose.length === 0 ? null : capitalised(`${listed(whose)} turn`);
 }
 
 /** "Moved from Mon", with the bins' names if only some of them were. Null when none was. */
