@@ -2,9 +2,9 @@ import { use, useMemo, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { themed } from '../theme/look';
 import { radius, space } from '../theme/scale';
-import { useHeaderRule } from './HeaderRule';
 import { Stack } from './layout';
 import { ContentStyleContext } from './Page';
+import { useListScrolling } from './useListScrolling';
 
 export interface Group<Item> {
   key: string;
@@ -69,11 +69,10 @@ export function GroupedList<Item extends { id: string }>({
       ListFooterComponent={footer ? <Stack style={styles.heading}>{footer}</Stack> : undefined}
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
       contentContainerStyle={{ ...use(ContentStyleContext), ...styles.content }}
-      onScroll={useHeaderRule()}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={10}
       maxToRenderPerBatch={8}
-      windowSize={5}
+      {...useListScrolling()}
     />
   );
 }

@@ -4,8 +4,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../theme/scale';
 import { useIsCramped } from '../theme/useIsCramped';
 import { useIsWide } from '../theme/useIsWide';
-import { useHeaderRule } from './HeaderRule';
 import { ContentStyleContext } from './Page';
+import { useListScrolling } from './useListScrolling';
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -space.md / 2 },
@@ -41,11 +41,10 @@ export function TileGrid<Item extends Row>({ items, renderItem, rowsInView, head
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={use(ContentStyleContext)}
-      onScroll={useHeaderRule()}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={rowsInView}
       maxToRenderPerBatch={rowsInView - 1}
-      windowSize={5}
+      {...useListScrolling()}
     />
   );
 }
