@@ -6,7 +6,7 @@ import { open, press, sample, startPhone } from './support/phone';
 async function openOnARecord(name: string) {
   for (const [{ id }] of Object.values<any>(sample)) {
     await open(name, { id });
-    if (!screen.queryByText(/has gone/)) return;
+    if (!screen.queryByText(/no longer here/)) return;
   }
 }
 
@@ -19,7 +19,7 @@ it.each(SECTIONS)('renders every page of $title', async ({ pages }) => {
   for (const { name, path } of pages) {
     await (path.includes(':id') ? openOnARecord(name) : open(name));
     expect((await screen.findAllByRole('heading')).length).toBeGreaterThan(0);
-    expect([name, screen.queryByText(/hit a snag|has gone|Not available/)]).toEqual([name, null]);
+    expect([name, screen.queryByText(/hit a snag|no longer here|Not available/)]).toEqual([name, null]);
   }
 });
 

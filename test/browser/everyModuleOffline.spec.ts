@@ -27,8 +27,10 @@ async function save(page: Page, values: Record<string, string>, label = 'Save') 
 }
 
 const inTab = (title: string) => (page: Page) => openTab(page, title);
-const underMore = (title: string) => (page: Page) =>
-  openTab(page, 'More').then(() => row(page, new RegExp(`^${title}`)).click());
+const underMore = (title: string) => async (page: Page) => {
+  await (page.url().endsWith('/chat') ? button(page, 'Back').click() : openTab(page, 'More'));
+  await row(page, new RegExp(`^${title}`)).click();
+};
 
 interface Editor {
   noun: string;

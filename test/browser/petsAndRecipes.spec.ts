@@ -143,5 +143,5 @@ test('a pasted recipe is found, scaled and shopped for by someone else, until it
   await radio(page, 'Only me').click();
   await button(page, 'Save').click();
   await expect(words(page, 'Only you can see this')).toBeVisible();
-  await expect(heading(other, 'This recipe has gone')).toBeVisible();
+  await expect(heading(other, 'This is no longer here')).toBeVisible();
 });

@@ -3,13 +3,13 @@ import { ScrollView, View, type ScrollViewProps, type StyleProp, type ViewStyle 
 
 const RevealContext = createContext<((view: View) => void) | undefined>(undefined);
 
-interface Props extends Pick<ScrollViewProps, 'onScroll'> {
+interface Props extends Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'> {
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The part of a page or sheet that scrolls. */
-export function Scroller({ style, onScroll, children }: Props): ReactNode {
+export function Scroller({ style, onScroll, children, ...measuring }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
   const reveal = useCallback((view: View) => {
@@ -25,6 +25,7 @@ export function Scroller({ style, onScroll, children }: Props): ReactNode {
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={style}
+      {...measuring}
       scrollEventThrottle={16}
       onScroll={(event) => {
         scrolled.current = event.nativeEvent.contentOffset.y;

@@ -25,6 +25,7 @@ const useStyles = themed(({ colours }) => ({
   floating: { borderRadius: radius.xl },
   head: { padding: space.lg, paddingBottom: space.sm },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  edge: { height: 1, backgroundColor: colours.line },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
 }));
 
@@ -50,6 +51,27 @@ export function SheetHead({ title, onClose }: Pick<SheetProps, 'title' | 'onClos
       </Text>
       <RoundButton icon="close" label="Close" onPress={onClose} />
     </Inline>
+  );
+}
+
+/** When it is too long for the sheet, edges show that it scrolls. */
+function SheetBody({ children }: Pick<SheetProps, 'children'>): ReactNode {
+  const styles = useStyles();
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+  const edge = needed > room + 1 && <View style={styles.edge} />;
+  return (
+    <>
+      {edge}
+      <Scroller
+        style={styles.body}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setNeeded(height)}
+      >
+        {children}
+      </Scroller>
+      {edge}
+    </>
   );
 }
 
@@ -82,7 +104,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
         >
           <SheetHead title={title} onClose={onClose} />
           <EnterContext value={undefined}>
-            <Scroller style={styles.body}>{children}</Scroller>
+            <SheetBody>{children}</SheetBody>
           </EnterContext>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>

@@ -7,6 +7,8 @@ import { catchBack } from '../device/closing';
 /** From the lowest. */
 const useLayers = create<string[]>(() => []);
 
+export const hasOpenSheet = (): boolean => useLayers.getState().length > 0;
+
 interface Props {
   title: string;
   onClose(): void;

@@ -2,7 +2,7 @@ import { boundedMemo } from '@porchlight/domain/core/lists';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { themed, useLook, type Tone } from '../theme/look';
-import type { TypeName } from '../theme/scale';
+import { MOST_SYSTEM_SCALE, type TypeName } from '../theme/scale';
 
 interface Props extends TextProps {
   type?: TypeName;
@@ -43,7 +43,7 @@ export function Text({
   return (
     <NativeText
       numberOfLines={lines}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MOST_SYSTEM_SCALE}
       style={[
         styles.base,
         styles[type],

@@ -26,11 +26,7 @@ export function WithRecord<R extends Row>({ collection, id, isHeld, children }: 
       {isLoading ? (
         <Skeleton />
       ) : (
-        <EmptyView
-          icon="trash-outline"
-          title={`This ${collection.noun} has gone`}
-          hint="Someone may have deleted it."
-        />
+        <EmptyView icon="search-outline" title="This is no longer here" hint="Someone may have deleted it." />
       )}
     </Page>
   );

@@ -6,9 +6,11 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Unreachable } from '../api/transport';
 import { themed } from '../theme/look';
 import { pageWidth, radius, reach, shadow, space } from '../theme/scale';
+import { useIsCramped } from '../theme/useIsCramped';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { layout } from './layout';
+import { hasOpenSheet } from './SheetLayer';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -25,9 +27,9 @@ export function toast(message: string, action?: ButtonAction): void {
   });
 }
 
-/** At the top, where an open sheet doesn't hide it. */
 export function warn(message: string, action?: ButtonAction): void {
-  Toast.show({ type: 'problem', text1: message, props: { action }, position: 'top', visibilityTime: 7000 });
+  const position = hasOpenSheet() ? 'top' : 'bottom';
+  Toast.show({ type: 'problem', text1: message, props: { action }, position, visibilityTime: 7000 });
 }
 
 export function wordsFor(error: unknown): string {
@@ -52,8 +54,15 @@ const useStyles = themed(({ colours }) => ({
     backgroundColor: colours.ink,
     boxShadow: shadow.floating,
   },
-  words: { flex: 1, paddingVertical: space.md },
-  action: { ...layout.centred, alignSelf: 'stretch', paddingHorizontal: space.lg },
+  words: { flexGrow: 1, flexBasis: 0, paddingVertical: space.md },
+  wholeLine: { flexBasis: '80%', paddingBottom: 0, paddingRight: space.lg },
+  action: {
+    ...layout.centred,
+    alignSelf: 'stretch',
+    minHeight: reach.least,
+    marginLeft: 'auto',
+    paddingHorizontal: space.lg,
+  },
 }));
 
 function ToastView({
@@ -64,15 +73,20 @@ function ToastView({
   props: { action },
 }: ToastConfigParams<{ action?: ButtonAction }>): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsCramped() && action !== undefined && type === 'problem';
   if (!isVisible) return null;
   const press = (): void => {
     hide();
     action?.onPress();
   };
   return (
-    <View role={type === 'problem' ? 'alert' : 'status'} aria-live="polite" style={styles.toast}>
+    <View
+      role={type === 'problem' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.toast, isStacked && layout.wrap]}
+    >
       <Icon name={type === 'problem' ? 'alert-circle' : 'checkmark-circle'} tone="page" />
-      <Text type="small" tone="page" style={styles.words}>
+      <Text type="small" tone="page" style={[styles.words, isStacked && styles.wholeLine]}>
         {text1}
       </Text>
       <Tap label={action?.label ?? 'Dismiss'} onPress={press} style={styles.action}>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '../components/Chip';
 import { Icon, type IconName } from '../components/Icon';
 import { layout } from '../components/layout';
@@ -8,7 +8,7 @@ import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
 import { useIsKeyboardUp } from '../state/useIsKeyboardUp';
 import { themed } from '../theme/look';
-import { radius, reach, space, TYPE_SCALE } from '../theme/scale';
+import { NARROW_UNDER, radius, reach, space, TYPE_SCALE } from '../theme/scale';
 import { useIsWide } from '../theme/useIsWide';
 import { go, tabOf } from './go';
 import { useMenu } from './menu';
@@ -29,6 +29,7 @@ const useStyles = themed(({ colours, fontScale }) => ({
   chosenOnRail: { backgroundColor: colours.accentTint },
   // Five labels have to fit across the narrowest phone.
   label: { fontSize: TYPE_SCALE.tag.size * Math.min(fontScale, 1.08) },
+  narrowLabel: { fontSize: TYPE_SCALE.tag.size * Math.min(fontScale, 1) },
   badge: { position: 'absolute', top: space.xs, left: '54%' },
 }));
 
@@ -41,6 +42,7 @@ function BadgeTotal({ sections: [first, ...rest], total = 0 }: { sections: Secti
 export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isNarrow = useWindowDimensions().width < NARROW_UNDER;
   const { tabs, underMore } = useMenu();
   const more = tabs.at(-1);
   const isOpen = (section: Section): boolean => tabOf(section) === state.routes[state.index]?.name;
@@ -62,7 +64,12 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
             style={[styles.tab, isWide ? isChosen && styles.chosenOnRail : layout.fill]}
           >
             <Icon name={isChosen ? section.icon : (`${section.icon}-outline` as IconName)} size={24} tone={tone} />
-            <Text type="tag" tone={tone} maxFontSizeMultiplier={1.1} style={styles.label}>
+            <Text
+              type="tag"
+              tone={tone}
+              maxFontSizeMultiplier={1.1}
+              style={isNarrow ? styles.narrowLabel : styles.label}
+            >
               {section.shortTitle ?? section.title}
             </Text>
             <View style={styles.badge}>

@@ -31,6 +31,8 @@ const useStyles = themed(({ colours }) => ({
   quote: { flex: 1, paddingLeft: space.xs },
   controls: { alignItems: 'flex-end' },
   button: { marginBottom: 2 },
+  // A margin, since scrolled text would run through padding and up to the rounded edge.
+  typing: { marginVertical: space.sm, paddingVertical: space.xs },
   send: { backgroundColor: colours.accent },
 }));
 
@@ -112,6 +114,7 @@ export function Composer({ input, replyTo, onEndReply, onSent }: Props): ReactNo
               ref={input}
               label="Message"
               shape="round"
+              style={styles.typing}
               value={text}
               onChange={change}
               onEnter={send}

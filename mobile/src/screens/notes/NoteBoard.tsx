@@ -2,6 +2,7 @@ import type { Note } from '@porchlight/domain/notes/note';
 import { FlashList } from '@shopify/flash-list';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { OrderedCell } from '../../components/OrderedCell';
 import { ContentStyleContext } from '../../components/Page';
 import { useLook } from '../../theme/look';
 import { pageWidth, space } from '../../theme/scale';
@@ -27,6 +28,7 @@ export function NoteBoard({ notes }: { notes: readonly Note[] }): ReactNode {
         numColumns={Math.max(1, Math.min(MOST_COLUMNS, fitting))}
         data={notes}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={OrderedCell}
         renderItem={({ item }) => <NotePreview note={item} />}
         maintainVisibleContentPosition={FROM_THE_TOP}
         contentContainerStyle={{ paddingHorizontal: space.lg - space.md / 2, paddingBottom }}
