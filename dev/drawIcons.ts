@@ -7,6 +7,8 @@ const MOBILE = path.join(__dirname, '../mobile');
 const ICONS: [file: string, size: number, radius: number | null, share: number][] = [
   ['assets/icon.png', 1024, 0, 1],
   ['assets/adaptive-icon.png', 1024, null, 0.625],
+  // Android uses only its outline.
+  ['assets/notification-icon.png', 96, null, 1],
   ['assets/logo.png', 384, 24, 1],
   ['web/icon-192.png', 192, 24, 1],
   ['web/icon-512.png', 512, 0, 0.875],
