@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** For codes that are read out or copied by hand. No 0 or O, 1, I or L, 2 or Z, 5 or S, 8 or B, U or V. */
-export const CODE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
+/** For copying by hand. No 0 or O, 1, I or L, 2 or Z, 5 or S, 8 or B, U or V, and no vowel to spell a word. */
+export const CODE_ALPHABET = 'CDFGHJKMNPQRTWXY34679';
 
 /** A code in any case, with any spaces or dashes. */
 export function typedCode(noun: string, length: number): z.ZodString {
