@@ -15,6 +15,7 @@ export const CORE_STOPS: Stop[] = [
   ['task-reminder', '/tasks/new', /^Reminder/],
   ['tasks-filter', '/tasks', 'Filter tasks'],
   ['tasks-pending', '/tasks?show=pending'],
+  ['task-to-approve', '/tasks?show=pending', 'Bake flapjacks'],
   ['task-reject', '/tasks?show=pending', 'Reject'],
   ['shopping-item', '/shopping', /^Apples/],
   ['shopping-favourites', '/shopping', 'Favourites'],

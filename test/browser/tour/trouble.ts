@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addItem, button, field, offlineBanner, openTab, row, words } from '../controls';
+import { addItem, button, field, offlineBanner, row, words } from '../controls';
 import type { Stop } from './stop';
 
 const MISSING_ID = '00000000-0000-4000-8000-000000000000';
@@ -43,19 +43,15 @@ async function haveItemRefused(page: Page) {
 export const TROUBLE_STOPS: Stop[] = [
   ['trouble-form', '/tasks/new', /^Save$/],
   ['trouble-discard', '/tasks', 'Add task', (page) => field(page, 'Title').fill('Sweep up'), /^Back$/],
+  ['trouble-discard-in-sheet', '/chat', 'New poll', (page) => field(page, 'Question').fill('Tea?'), /^Close$/],
+  ['trouble-half-date', '/tasks/new', (page) => field(page, 'Due').pressSequentially('0202'), /^Save$/],
   ['trouble-no-matches', '/tasks', (page) => field(page, 'Search tasks').fill('zebra')],
   ['trouble-gone', `/pets/${MISSING_ID}`],
   ['trouble-skipped', '/calendar/imports', 'Import a file', chooseFlawedCalendar, /^Import$/, 'See why'],
   ['trouble-imported', '/calendar/imports'],
   ['trouble-undo', '/shopping', /^Apples/, /^(Remove|Delete)/, (page) => button(page, 'Undo').waitFor()],
-  [
-    'trouble-refused',
-    '/shopping',
-    haveItemRefused,
-    (page) => openTab(page, 'More'),
-    'Unsent changes',
-    'Birthday candles',
-  ],
+  ['trouble-warning', '/shopping', haveItemRefused],
+  ['trouble-refused', '/more', 'Unsent changes', 'Birthday candles'],
   ['trouble-offline', '/shopping', shopOffline],
   ['trouble-unsent', '/shopping', shopOffline, /^Offline/, (page) => words(page, 'Waiting to send').waitFor()],
 ];

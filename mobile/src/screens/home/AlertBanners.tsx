@@ -27,8 +27,9 @@ const useStyles = themed(({ colours }) => ({
     padding: space.sm,
     zIndex: 2,
   },
-  above: { width: '100%', maxWidth: pageWidth.form, maxHeight: '40%', alignSelf: 'center', padding: space.sm },
-  panel: { flexShrink: 1, padding: 0, borderWidth: 2, borderColor: colours.accent, boxShadow: shadow.floating },
+  band: { maxHeight: '40%', alignItems: 'center', padding: space.sm, backgroundColor: colours.accentTint },
+  panel: { flexShrink: 1, width: '100%', maxWidth: pageWidth.form, padding: 0, borderColor: colours.accent },
+  floating: { borderWidth: 2, boxShadow: shadow.floating },
   banner: { borderColor: colours.line, borderTopWidth: 1, marginTop: -1 },
   answers: { padding: space.md, paddingTop: 0 },
 }));
@@ -84,10 +85,11 @@ export function AlertBanners(props: Props): ReactNode {
   const styles = useStyles();
   const dismissAll = (): unknown => Promise.all(all.map(({ key }) => notifier.dismiss(key)));
   if (all.length === 0) return null;
+  const stays = all.some((alert) => 'at' in alert);
   const dosesFirst = [...all].sort((a, b) => Number(b.kind === 'dose') - Number(a.kind === 'dose'));
   return (
-    <View style={all.some((alert) => 'at' in alert) ? styles.above : styles.corner}>
-      <Card style={styles.panel}>
+    <View style={stays ? styles.band : styles.corner}>
+      <Card style={[styles.panel, !stays && styles.floating]}>
         <ScrollView>
           {dosesFirst.slice(0, MOST_SHOWN).map((alert) => (
             <AlertBanner key={alert.key} alert={alert} {...props} />

@@ -23,13 +23,21 @@ export function ApprovalRow({ task }: { task: Task }): ReactNode {
   const { person } = useHousehold();
   const author = person(task.createdBy);
   const doers = task.assignees.flatMap((id) => person(id)?.displayName ?? []).map(briefly);
-  const facts = [doers.length > 0 && `For ${listed(doers)}`, ...useTaskFacts(task)];
+  const facts = useTaskFacts(task);
   return (
     <View role="group" aria-label={task.title}>
       <Row
         leading={author && <Avatar person={author} size={40} />}
         title={task.title}
-        detail={<Facts lines={3} facts={[author && `From ${briefly(author.displayName)}`, ...facts]} />}
+        detail={
+          <>
+            <Facts
+              lines={3}
+              facts={[author && `From ${briefly(author.displayName)}`, doers.length > 0 && `for ${listed(doers)}`]}
+            />
+            <Facts facts={facts} />
+          </>
+        }
         onPress={() => go('Task', { id: task.id })}
       />
       <View style={styles.answers}>
