@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactNode, type Ref } from 'react';
+import { createContext, use, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldBinding } from '../state/useForm';
 import { themed, useLook } from '../theme/look';
@@ -24,6 +24,9 @@ export interface FieldProps extends Omit<TextInputProps, 'value' | 'onChange'>, 
 
 /** Has a multiline field grow with its text in a browser, as it does by itself on a phone. */
 const GROWS_WITH_TEXT: object = Platform.select({ web: { fieldSizing: 'content' }, default: {} });
+
+/** Android raises no keyboard for a field whose window, such as a sheet's, has only just opened. */
+const WINDOW_READY_MS = 100;
 
 const useStyles = themed(({ colours, type }) => ({
   // iOS sets one line of text off centre when it has a line height.
@@ -63,17 +66,31 @@ export function Field({
   onFocus,
   onBlur,
   style,
+  autoFocus,
+  ref,
   ...input
 }: FieldProps): ReactNode {
   const [frame, styles] = [useFieldStyles(), useStyles()];
   const { colours, scheme } = useLook();
   const [isFocused, setFocused] = useState(false);
   const onEnter = use(EnterContext);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current as TextInput, []);
+  const [focusesLate] = useState(autoFocus && Platform.OS === 'android');
+  useEffect(() => {
+    if (!focusesLate) return;
+    const timer = setTimeout(() => field.current?.focus(), WINDOW_READY_MS);
+    return () => clearTimeout(timer);
+  }, [focusesLate]);
   return (
     <Labelled label={hidesLabel ? undefined : label} hint={hint} error={error}>
       <View style={[frame.box, isFocused && frame.focused, Boolean(error) && frame.wrong, shape && styles[shape]]}>
         {icon && <Icon name={icon} />}
         <TextInput
+          ref={field}
+          autoFocus={autoFocus && !focusesLate}
+          // iOS lifts a field clear of the keyboard only if the field doesn't scroll by itself.
+          scrollEnabled={input.multiline ? false : undefined}
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholder={hidesLabel ? label : undefined}

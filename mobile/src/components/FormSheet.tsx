@@ -2,12 +2,15 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { warnBeforeClosing } from '../device/closing';
 import { FieldChecksContext, type FormStatus } from '../state/useForm';
-import { DISCARD_QUESTION, QuestionSheet } from './ask';
+import { DISCARD_QUESTION } from './ask';
 import { Button } from './Button';
 import { Callout } from './Callout';
 import { EnterContext } from './Field';
+import { Columns } from './layout';
 import { Revealed } from './Scroller';
 import { Sheet, type SheetProps } from './Sheet';
+import { speak } from './speak';
+import { Text } from './Text';
 
 /** A short form in a sheet. It closes once saved, and asks before losing what was typed. */
 export function FormSheet({
@@ -30,17 +33,33 @@ export function FormSheet({
       }),
     [page, form],
   );
+  useEffect(() => {
+    if (isAsking) speak(DISCARD_QUESTION.title);
+  }, [isAsking]);
   const save = async (): Promise<unknown> => (await form.submit()) && onClose();
+  const buttons = (
+    <>
+      <Button label={saveLabel} isBusy={form.isSaving} onPress={save} />
+      {footer}
+    </>
+  );
+  // In this sheet and not a second, since iOS can't be relied on to dismiss two at once.
+  const question = (
+    <>
+      <Text role="alert" aria-live="assertive" type="strong" isCentred>
+        {DISCARD_QUESTION.title}
+      </Text>
+      <Columns>
+        <Button kind="destructive" label="Discard" onPress={onClose} />
+        <Button label="Keep editing" onPress={() => setAsking(false)} />
+      </Columns>
+    </>
+  );
   return (
     <Sheet
       title={title}
       onClose={() => (form.isDirty ? setAsking(true) : onClose())}
-      footer={
-        <>
-          <Button label={saveLabel} isBusy={form.isSaving} onPress={save} />
-          {footer}
-        </>
-      }
+      footer={isAsking ? question : buttons}
     >
       <FieldChecksContext value={form.checks}>
         <EnterContext value={save}>{children}</EnterContext>
@@ -49,10 +68,6 @@ export function FormSheet({
         <Revealed>
           <Callout kind="danger" text={form.problem} />
         </Revealed>
-      )}
-      {/* iOS shows a second sheet only from inside the first. */}
-      {isAsking && (
-        <QuestionSheet question={DISCARD_QUESTION} onAnswer={(discards) => (discards ? onClose() : setAsking(false))} />
       )}
     </Sheet>
   );

@@ -9,6 +9,8 @@ import { Text } from './Text';
 /** The box that every kind of field is drawn in. */
 export const useFieldStyles = themed(({ colours }) => ({
   group: { gap: 6 },
+  // As tall as a link, so that fields side by side stay level when only one has an aside.
+  caption: { minHeight: 20 },
   box: {
     ...layout.inline,
     gap: space.sm,
@@ -34,10 +36,11 @@ interface Props {
 
 /** A control with its label above, and its error or hint below. */
 export function Labelled({ label, hint, error, aside, children }: Props): ReactNode {
+  const styles = useFieldStyles();
   return (
-    <View style={useFieldStyles().group}>
+    <View style={styles.group}>
       {label !== undefined && (
-        <Inline>
+        <Inline style={styles.caption}>
           <Text type="label" tone="soft" style={layout.fill}>
             {label}
           </Text>
@@ -47,7 +50,7 @@ export function Labelled({ label, hint, error, aside, children }: Props): ReactN
       {children}
       {error ? (
         <Revealed>
-          <Text role="alert" type="small" tone="danger">
+          <Text role="alert" aria-live="assertive" type="small" tone="danger">
             {error}
           </Text>
         </Revealed>

@@ -32,6 +32,7 @@ export function SheetLayer({ title, onClose, children }: Props): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       aria-hidden={isCovered}
       onRequestClose={onClose}

@@ -1,9 +1,10 @@
 import { Refusal } from '@porchlight/domain/core/refusal';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Unreachable } from '../api/transport';
+import { useIsKeyboardUp } from '../state/useIsKeyboardUp';
 import { themed } from '../theme/look';
 import { pageWidth, radius, reach, shadow, space } from '../theme/scale';
 import { useIsCramped } from '../theme/useIsCramped';
@@ -11,6 +12,7 @@ import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { hasOpenSheet } from './SheetLayer';
+import { speak } from './speak';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -18,6 +20,7 @@ import { Text } from './Text';
 const ABOVE_CONTROLS = 148;
 
 export function toast(message: string, action?: ButtonAction): void {
+  speak(message);
   Toast.show({
     type: 'done',
     text1: message,
@@ -28,6 +31,7 @@ export function toast(message: string, action?: ButtonAction): void {
 }
 
 export function warn(message: string, action?: ButtonAction): void {
+  speak(message);
   const position = hasOpenSheet() ? 'top' : 'bottom';
   Toast.show({ type: 'problem', text1: message, props: { action }, position, visibilityTime: 7000 });
 }
@@ -107,5 +111,14 @@ const KINDS = { done: draw, problem: draw };
 
 export function ToastHost(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  return <Toast config={KINDS} type="done" topOffset={top + space.md} bottomOffset={bottom + ABOVE_CONTROLS} />;
+  // The library keeps clear of the keyboard only on iOS.
+  const keyboard = useIsKeyboardUp() && Keyboard.metrics()?.height;
+  return (
+    <Toast
+      config={KINDS}
+      type="done"
+      topOffset={top + space.md}
+      bottomOffset={bottom + (keyboard ? keyboard + space.md : ABOVE_CONTROLS)}
+    />
+  );
 }

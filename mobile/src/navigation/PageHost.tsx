@@ -8,6 +8,7 @@ import { NotAvailable } from '../components/NotAvailable';
 import { BackContext } from '../components/Page';
 import { PageBoundary } from '../components/PageBoundary';
 import { useHousehold } from '../state/household';
+import { useIsWide } from '../theme/useIsWide';
 import { go } from './go';
 import { useMenu } from './menu';
 import type { PageEntry, Section } from './section';
@@ -25,11 +26,12 @@ export const PageHost = memo(function PageHost({
   const navigation = useNavigation();
   const { me, household } = useHousehold();
   const { bottom } = useSafeAreaInsets();
+  const reachesBottom = useIsWide() || entry.coversTabs;
   const isOnATab = useMenu().tabs.includes(section) && entry === section.pages[0];
   const goBack = useCallback(() => (navigation.canGoBack() ? navigation.goBack() : go('More')), [navigation]);
   return (
     <BackContext value={isOnATab ? undefined : goBack}>
-      <View style={[layout.fill, entry.coversTabs && { paddingBottom: bottom }]}>
+      <View style={[layout.fill, reachesBottom && { paddingBottom: bottom }]}>
         <PageBoundary key={household.id + (entry.path.includes(':') ? JSON.stringify(params) : '')}>
           {entry.isOpenToAll || mayOpen(me, section.module) ? (
             createElement(entry.page() as ComponentType<object>, params)

@@ -1,6 +1,7 @@
 import { changedFields, sameValue } from '@porchlight/domain/core/lists';
 import { Refusal } from '@porchlight/domain/core/refusal';
 import { createContext, useRef, useState } from 'react';
+import { speak } from '../components/speak';
 import { wordsFor } from '../components/toast';
 import { useDevice } from './contexts';
 
@@ -79,7 +80,9 @@ export function useForm<Values extends object>(
         ([name]) => name in values,
       );
       setErrors(Object.fromEntries(complaints) as Form<Values>['errors']);
-      if (complaints.length === 0) setProblem(wordsFor(error));
+      const words = wordsFor(error);
+      speak(words);
+      if (complaints.length === 0) setProblem(words);
     }
     stage.current = isSaved ? 'saved' : 'editing';
     endWait();

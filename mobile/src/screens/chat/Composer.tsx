@@ -42,11 +42,11 @@ const ENTER_KEY = Platform.select({
   default: { enterKeyHint: 'enter', submitBehavior: 'newline' } as object,
 });
 
-/** Room for the phone's home bar, unless the keyboard or the tab bar lies between. */
+/** Room for the phone's home bar, where the chat has taken the tab bar's place. */
 function useHomeBarRoom(): number {
   const { bottom } = useSafeAreaInsets();
-  const isAboveTabs = !useIsWide() && !use(BackContext);
-  return useIsKeyboardUp() || isAboveTabs ? 0 : bottom;
+  const replacesTabs = !useIsWide() && use(BackContext) !== undefined;
+  return !useIsKeyboardUp() && replacesTabs ? bottom : 0;
 }
 
 interface Props {
@@ -111,6 +111,7 @@ export function Composer({ input, replyTo, onEndReply, onSent }: Props): ReactNo
           </View>
           <View style={layout.fill}>
             <QuickField
+              isCapped
               ref={input}
               label="Message"
               shape="round"

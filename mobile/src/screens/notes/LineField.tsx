@@ -5,7 +5,7 @@ import { reach } from '../../theme/scale';
 
 /** Its first line is level with a tick beside it, at any text size. */
 export const useLineStyles = themed(({ type }) => ({
-  line: { maxHeight: 2000, paddingVertical: (reach.least - type.body.lineHeight) / 2, paddingRight: 0 },
+  line: { paddingVertical: (reach.least - type.body.lineHeight) / 2, paddingRight: 0 },
 }));
 
 /** A title or an item, which wraps. It is saved trimmed in mid-sentence, so the space just typed is kept here. */
@@ -19,7 +19,6 @@ export function LineField({ value, onChange, style, ...field }: ComponentProps<t
     <QuickField
       shape="bare"
       enterKeyHint="next"
-      scrollEnabled={false}
       value={typed.trim() === value ? typed : value}
       onChange={change}
       style={[useLineStyles().line, style]}

@@ -53,7 +53,6 @@ export function NotePaper({ note, content, typing, isHeldByAnother }: Props): Re
       hidesLabel
       multiline
       shape="bare"
-      scrollEnabled={false}
       style={styles.body}
       {...bind('body')}
     />

@@ -59,6 +59,7 @@ export function AddItemField({ input }: { input: RefObject<TextInput | null> }):
   return (
     <>
       <QuickField
+        isCapped
         ref={input}
         label="Add an item"
         icon="add"
