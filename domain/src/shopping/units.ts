@@ -6,13 +6,13 @@ const COUNTED = [
   ...['box', 'bunch', 'pinch', 'dash', 'splash'].map((unit) => [unit, `${unit}es`]),
   ['loaf', 'loaves'],
 ];
-const SPELT_OUT = ['gram', 'kilo', 'litre', 'liter', 'pint', 'ounce', 'pound', 'cup', 'teaspoon', 'tablespoon'].map(
-  (unit) => [unit, `${unit}s`],
-);
+const SPELT_OUT = ['gram', 'kilo', 'litre', 'liter', 'pint', 'quart', 'gallon', 'ounce', 'pound']
+  .concat('cup', 'teaspoon', 'tablespoon')
+  .map((unit) => [unit, `${unit}s`]);
 
 // Sources of patterns.
 export const METRIC = '(?:mg|g|grams?|kgs?|kilos?|ml|cl|dl|l|litres?|liters?)';
-export const MEASURE = `(?:${METRIC}|pts?|(?:fl\\.? )?oz|lbs?|tsps?|tbsps?|${SPELT_OUT.flat().join('|')})`;
+export const MEASURE = `(?:${METRIC}|[pq]ts?|gal|(?:fl\\.? )?oz|lbs?|tsps?|tbsps?|${SPELT_OUT.flat().join('|')})`;
 export const PACKAGE = `(?:dozen|${COUNTED.flat().join('|')})`;
 
 const formsOf = (unit: string): string[] | undefined =>
