@@ -7,6 +7,7 @@ import type { PageName } from '../navigation/section';
 import { useHousehold } from '../state/household';
 import { useRecord } from '../state/records';
 import { NotAvailable } from './NotAvailable';
+import { OnceAllowed } from './OnceAllowed';
 import { BackContext } from './Page';
 import { WithRecord } from './WithRecord';
 
@@ -18,17 +19,23 @@ interface Props<R extends Row> {
 }
 
 /** For an editor that opens from its record's own page. Once the record has gone, closing it leads to the list. */
-export function OverRecordPage<R extends Row>({ list, ...editor }: Props<R>): ReactNode {
+export function OverRecordPage<R extends Row>({ collection, id, list, children }: Props<R>): ReactNode {
   const back = use(BackContext);
   const toList = useCallback(() => go(list), [list]);
   const { me } = useHousehold();
-  const { collection, id } = editor;
   const record = useRecord(collection, id);
-  if (record && !mayChange(me, collection, record))
-    return <NotAvailable title={capitalised(collection.noun)} hint="You can only change what you added yourself." />;
+  const refusal = (
+    <NotAvailable title={capitalised(collection.noun)} hint="You can only change what you added yourself." />
+  );
   return (
     <BackContext value={record ? back : toList}>
-      <WithRecord isHeld {...editor} />
+      <WithRecord isHeld collection={collection} id={id}>
+        {(held) => (
+          <OnceAllowed isAllowed={mayChange(me, collection, held)} otherwise={refusal}>
+            {children(held)}
+          </OnceAllowed>
+        )}
+      </WithRecord>
     </BackContext>
   );
 }

@@ -9,6 +9,7 @@ import { EditorPage } from '../../components/EditorPage';
 import { Field } from '../../components/Field';
 import { Labelled } from '../../components/Labelled';
 import { Inline } from '../../components/layout';
+import { OnceAllowed } from '../../components/OnceAllowed';
 import { Stepper } from '../../components/Stepper';
 import { WithRecord } from '../../components/WithRecord';
 import { useAct, useSubmit } from '../../state/actions';
@@ -87,7 +88,11 @@ function BinEditor({ bin }: { bin?: BinType }): ReactNode {
 
 /** Anyone but an administrator who opens an editor's address gets the list, which says why. */
 function ForAdministrators({ children }: { children: ReactNode }): ReactNode {
-  return useHousehold().me.role === 'admin' ? children : <BinListPage />;
+  return (
+    <OnceAllowed isAllowed={useHousehold().me.role === 'admin'} otherwise={<BinListPage />}>
+      {children}
+    </OnceAllowed>
+  );
 }
 
 export function NewBinPage(): ReactNode {

@@ -6,6 +6,7 @@ import * as field from '@porchlight/domain/core/fields';
 import { isoInstant, momentAt, momentOn, type Day, type Moment } from '@porchlight/domain/time/moments';
 import { HOUR, toWall } from '@porchlight/domain/time/zones';
 import type { ReactNode } from 'react';
+import { OnceAllowed } from '../../components/OnceAllowed';
 import { WithRecord } from '../../components/WithRecord';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
@@ -35,12 +36,16 @@ export function EventPage({ id, start }: { id: string; start?: Moment }): ReactN
   const { zone } = useDates();
   function show(event: CalendarEvent): ReactNode {
     const occurrence = occurrenceStarting(event, field.moment.safeParse(start).data, zone);
-    if (event.feedId !== null || !mayChange(me, events, event)) return <EventDetails occurrence={occurrence} />;
     return (
-      <EventEditor
-        occurrence={occurrence}
-        fields={editable({ ...event, startAt: occurrence.start, endAt: occurrence.end })}
-      />
+      <OnceAllowed
+        isAllowed={event.feedId === null && mayChange(me, events, event)}
+        otherwise={<EventDetails occurrence={occurrence} />}
+      >
+        <EventEditor
+          occurrence={occurrence}
+          fields={editable({ ...event, startAt: occurrence.start, endAt: occurrence.end })}
+        />
+      </OnceAllowed>
     );
   }
   return (

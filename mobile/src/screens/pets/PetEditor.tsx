@@ -8,6 +8,7 @@ import { DateField } from '../../components/DateField';
 import { EditorPage } from '../../components/EditorPage';
 import { Field } from '../../components/Field';
 import { Stack } from '../../components/layout';
+import { OnceAllowed } from '../../components/OnceAllowed';
 import { OverRecordPage } from '../../components/OverRecordPage';
 import { PhotoPicker } from '../../components/PhotoPicker';
 import { photoEdit, usePhotoEditing, type PhotoChoice } from '../../photos/usePhotoEditing';
@@ -78,14 +79,19 @@ function PetEditor({ pet }: { pet?: Pet }): ReactNode {
 }
 
 export function NewPetPage(): ReactNode {
-  return useHousehold().me.role === 'admin' ? <PetEditor /> : <PetsPage />;
+  return (
+    <OnceAllowed isAllowed={useHousehold().me.role === 'admin'} otherwise={<PetsPage />}>
+      <PetEditor />
+    </OnceAllowed>
+  );
 }
 
 export function EditPetPage({ id }: { id: string }): ReactNode {
-  if (useHousehold().me.role !== 'admin') return <PetPage id={id} />;
   return (
-    <OverRecordPage collection={pets} id={id} list="Pets">
-      {(pet) => <PetEditor pet={pet} />}
-    </OverRecordPage>
+    <OnceAllowed isAllowed={useHousehold().me.role === 'admin'} otherwise={<PetPage id={id} />}>
+      <OverRecordPage collection={pets} id={id} list="Pets">
+        {(pet) => <PetEditor pet={pet} />}
+      </OverRecordPage>
+    </OnceAllowed>
   );
 }

@@ -6,6 +6,7 @@ import { briefly } from '../../components/briefly';
 import { Callout } from '../../components/Callout';
 import { Card, Rows } from '../../components/Card';
 import { Facts } from '../../components/Facts';
+import { OnceAllowed } from '../../components/OnceAllowed';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -50,7 +51,11 @@ export function TaskPage({ id }: { id: string }): ReactNode {
   const { me } = useHousehold();
   return (
     <WithRecord collection={tasks} id={id} isHeld>
-      {(task) => (mayChange(me, tasks, task) ? <TaskEditor task={task} /> : <TaskDetails task={task} />)}
+      {(task) => (
+        <OnceAllowed isAllowed={mayChange(me, tasks, task)} otherwise={<TaskDetails task={task} />}>
+          <TaskEditor task={task} />
+        </OnceAllowed>
+      )}
     </WithRecord>
   );
 }
