@@ -80,6 +80,18 @@ test('signing out warns of unsent changes, and clears the device', async ({ devi
   expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain(family.admin.id);
 });
 
+test('someone who was removed while offline finds what they typed at the picker', async ({ device, family }) => {
+  const page = await device(family.member);
+  await goOffline(page);
+  await openTab(page, 'Shopping');
+  await addItem(page, 'Saffron');
+  await family.admin.ok('DELETE', `members/${family.member.id}`);
+  await page.context().setOffline(false);
+  await row(page, 'Unsent changes').click();
+  await row(page, 'Saffron').click();
+  await expect(button(sheet(page), 'Copy the text')).toBeVisible();
+});
+
 test('signing out warns of refused text that is being kept', async ({ device, family: { admin } }) => {
   const { id } = await admin.post('tasks', { title: 'Sweep' });
   const page = await device(admin);

@@ -1,3 +1,5 @@
+import { chatBookmarks } from '@porchlight/domain/chat/message';
+import { notAMember } from '@porchlight/domain/core/refusal';
 import { capitalised } from '@porchlight/domain/core/text';
 import { collectionNamed } from '@porchlight/domain/registry';
 import { warn } from '../../components/toast';
@@ -21,6 +23,7 @@ const VERBS: Record<string, string> = {
 
 /** "Add task “Book the vet”" */
 export function changeInWords({ action, collection, label }: OutboxEntry): string {
+  if (collection === chatBookmarks.name) return 'Mark the chat as read';
   const verb = VERBS[action] ?? action.replaceAll('-', ' ');
   return capitalised(`${verb} ${collectionNamed(collection)?.noun ?? 'record'}${label && ` “${label}”`}`);
 }
@@ -30,6 +33,8 @@ export function announceRefusal(entry: OutboxEntry, reason: string): void {
   if (entry.action === 'lock') return;
   // Notes offers to save refused text as a copy.
   const page = entry.collection === 'notes' ? 'Notes' : 'Changes';
-  const review = typedText(entry.input).length > 0 ? { label: 'Review', onPress: () => go(page) } : undefined;
+  // Someone who has been removed is about to be at the picker, which lists their text itself.
+  const canReview = typedText(entry.input).length > 0 && reason !== notAMember().message;
+  const review = canReview ? { label: 'Review', onPress: () => go(page) } : undefined;
   warn(`${entry.label ? `Your change to “${entry.label}”` : 'A change'} was undone. ${reason}`, review);
 }

@@ -2,6 +2,7 @@ import { firstNameOf } from '@porchlight/domain/account/profile';
 import { compareText, counted } from '@porchlight/domain/core/text';
 import { memberships } from '@porchlight/domain/households/household';
 import { use, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { createHousehold, joinHousehold } from '../../api/households';
 import { Button, RoundButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -21,6 +22,7 @@ import { HouseholdContext, useChosenHouseholdId, useHouseholdById } from '../../
 import { useIsWhole, useProfile, useRecordsIn } from '../../state/spaceRecords';
 import { useForm } from '../../state/useForm';
 import { useLook } from '../../theme/look';
+import { ChangesPage } from '../changes/ChangesPage';
 import { useSignOut } from '../entrance/useSignOut';
 import { ROLE_NAMES } from '../members/roleNames';
 import { AccountPage } from '../settings/AccountPage';
@@ -85,9 +87,12 @@ export function HouseholdsPage(): ReactNode {
   const signOut = useSignOut();
   const isNewcomer = isKnown && joined.length === 0;
   const hasLostOne = isKnown && chosenId !== '' && !joined.some(({ id }) => id === chosenId);
-  // With no household open there is no navigator and no Settings, yet the account must be within reach.
+  // With no household open there is no navigator and no Settings, yet these must be within reach.
   const isOnItsOwn = use(HouseholdContext) === null;
-  const [showsAccount, setShowsAccount] = useState(false);
+  const [shown, show] = useState<'account' | 'changes' | null>(null);
+  const hasKeptText = useStore(useEngine().outbox.entries, (entries) =>
+    entries.some(({ state }) => state === 'refused'),
+  );
 
   function open(id: string): void {
     choose(id);
@@ -95,12 +100,12 @@ export function HouseholdsPage(): ReactNode {
     if (chosenId !== '') startAfresh();
   }
 
-  if (showsAccount) {
-    const onBack = (): void => setShowsAccount(false);
+  if (shown) {
+    const onBack = (): void => show(null);
     return (
       <BackContext value={onBack}>
         <AndroidBack onBack={onBack} />
-        <AccountPage />
+        {shown === 'account' ? <AccountPage /> : <ChangesPage />}
       </BackContext>
     );
   }
@@ -109,9 +114,7 @@ export function HouseholdsPage(): ReactNode {
       title={isNewcomer ? `Welcome, ${firstNameOf(displayName)}` : 'Your households'}
       subtitle={email}
       width="form"
-      actions={
-        isOnItsOwn && <RoundButton icon="person-outline" label="Account" onPress={() => setShowsAccount(true)} />
-      }
+      actions={isOnItsOwn && <RoundButton icon="person-outline" label="Account" onPress={() => show('account')} />}
     >
       {!isKnown && <Skeleton />}
       {hasLostOne && (
@@ -147,6 +150,11 @@ export function HouseholdsPage(): ReactNode {
           onPress={() => setSheet('join')}
         />
       </Rows>
+      {isOnItsOwn && hasKeptText && (
+        <Rows>
+          <Row icon="cloud-upload-outline" title="Unsent changes" onPress={() => show('changes')} />
+        </Rows>
+      )}
       <Button kind="plain" label="Sign out" onPress={signOut} />
       {sheet === 'create' && <CreateSheet onGained={open} onClose={() => setSheet(null)} />}
       {sheet === 'join' && <JoinSheet onGained={open} onClose={() => setSheet(null)} />}
