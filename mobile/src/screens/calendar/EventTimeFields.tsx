@@ -36,23 +36,21 @@ export function EventTimeFields({ value, errors, onChange }: Props): ReactNode {
   const [setAside, putAside] = useState<[string, string]>(['09:00', '10:00']);
   // And the same while "Birthday" is on.
   const [usual, setUsual] = useState({ allDay, rrule });
-  const [hasRolledOver, setRolledOver] = useState(false);
   const [startTime, endTime] = [timeOf(startAt, zone), timeOf(endAt, zone)];
   const firstDay = dayOf(startAt, zone);
   const lastDay = allDay ? addDays(endAt, -1) : dayOf(endAt, zone);
+  const [isEndDayFixed, fixEndDay] = useState(lastDay > firstDay && lengthOf(value) >= DAY);
 
   const moveStart = (day: Day, time: string | null): void => onChange(startingOn(day, time, value, zone));
 
-  /** A time before the start means the next day. It can move back, since a half-typed hour passes through early ones. */
+  /** Unless a later day was chosen, an end time is the next such time after the start. */
   function setEndTime(time: string): void {
-    const day = hasRolledOver ? firstDay : lastDay;
-    const rollsOver = day === firstDay && momentOn(day, time, zone) < startAt;
-    setRolledOver(rollsOver);
-    onChange({ endAt: momentOn(rollsOver ? addDays(day, 1) : day, time, zone) });
+    const nearestDay = momentOn(firstDay, time, zone) < startAt ? addDays(firstDay, 1) : firstDay;
+    onChange({ endAt: momentOn(isEndDayFixed ? lastDay : nearestDay, time, zone) });
   }
 
   function setEndDay(day: Day): void {
-    setRolledOver(false);
+    fixEndDay(day !== firstDay);
     onChange({ endAt: allDay ? addDays(day, 1) : momentOn(day, endTime, zone) });
   }
 
