@@ -22,6 +22,8 @@
       body,
       #root {
         height: 100%;
+        /* A swipe turns the calendar's page, and must not also be the browser's Back. */
+        overscroll-behavior-x: none;
       }
       body {
         overflow: hidden;

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   header: { minHeight: reach.least + space.lg + space.sm + 4, paddingTop: space.lg + 4, paddingBottom: space.sm },
   titles: { flex: 1, paddingLeft: 2 },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.xs },
-  addLayer: { position: 'absolute', left: 0, right: 0, bottom: space.lg, pointerEvents: 'box-none' },
+  addLayer: { position: 'absolute', left: 0, right: 0, bottom: space.lg, zIndex: 1, pointerEvents: 'box-none' },
   add: { alignItems: 'flex-end', pointerEvents: 'box-none' },
 });
 
@@ -87,12 +87,7 @@ export function Page({
         </View>
         {actions}
       </Inline>
-      <HeaderRule opacity={ruleOpacity} />
-      <HeaderRuleContext value={ruleOpacity}>
-        <ContentStyleContext value={content}>
-          {isFixed ? children : <PageScroller>{children}</PageScroller>}
-        </ContentStyleContext>
-      </HeaderRuleContext>
+      {/* Before the content, so that a keyboard or screen reader needn't pass every row to reach it. */}
       {add && (
         <View style={styles.addLayer}>
           <View style={[column, styles.add]}>
@@ -100,6 +95,12 @@ export function Page({
           </View>
         </View>
       )}
+      <HeaderRule opacity={ruleOpacity} />
+      <HeaderRuleContext value={ruleOpacity}>
+        <ContentStyleContext value={content}>
+          {isFixed ? children : <PageScroller>{children}</PageScroller>}
+        </ContentStyleContext>
+      </HeaderRuleContext>
     </View>
   );
 }
