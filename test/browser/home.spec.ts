@@ -170,3 +170,15 @@ test('a dose’s banner goes once the dose counts as missed', async ({ family: {
   await passTime(10 * MINUTE);
   await expect(page.getByRole('alert')).toBeHidden();
 });
+
+test('a double tap on a banner’s Taken logs one of two doses', async ({ family: { admin }, device, passTime }) => {
+  for (const name of ['Iron', 'Zinc'])
+    await admin.post('/me/medications', { name, times: ['10:30'], timeZone: 'Europe/London' });
+  const page = await device(admin);
+  await passTime(30 * MINUTE);
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
+  await button(page.getByRole('alert'), 'Taken').first().dblclick({ delay: 20 });
+  await heading(page, 'Logged as taken').waitFor();
+  await expect(page.getByRole('alert')).toHaveCount(1);
+});

@@ -3,11 +3,13 @@ import { expect, test } from './fixtures';
 
 /** Two taps on one spot at the same moment, the second once another row has slid there. */
 async function doubleTap(page, control, afterFirst) {
-  await page.clock.setFixedTime(await page.evaluate(() => Date.now() + 1000));
+  await control.waitFor();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
   const { x, y, width, height } = await control.boundingBox();
   await page.mouse.click(x + width / 2, y + height / 2);
   await afterFirst.waitFor();
   await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.resume();
 }
 
 test('a double tap ticks or approves one thing, and not the one that takes its place', async ({ device, family }) => {
@@ -33,6 +35,53 @@ test('a double tap ticks or approves one thing, and not the one that takes its p
   await expect(words(page, '3 to do · 2 overdue')).toBeVisible();
 });
 
+test('quick ticks on different rows all count, and a second tap on Save presses nothing', async ({
+  device,
+  family,
+}) => {
+  for (const name of ['Apples', 'Bread', 'Cheese']) await family.admin.post('shopping-items', { name });
+  const page = await device(family.admin);
+  await openTab(page, 'Shopping');
+  await words(page, '3 to buy').waitFor();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  for (const name of ['Cheese', 'Bread']) await checkbox(page, name).click();
+  await expect(words(page, '1 to buy')).toBeVisible();
+  await page.clock.resume();
+
+  await page.goto('/calendar/events/new');
+  await field(page, 'Title').fill('Picnic');
+  await doubleTap(page, button(page, 'Save'), button(page, 'Calendar settings'));
+  await button(page, 'Add event').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+});
+
+test('a half-typed date holds a sheet open, until another control replaces it', async ({ device, family }) => {
+  await family.admin.post('tasks', { title: 'Sweep' });
+  const page = await device(family.admin);
+  await page.goto('/tasks');
+  await button(page, 'Filter tasks').click();
+  await field(page, 'Due from').pressSequentially('0202');
+  await button(page, 'Show tasks').click();
+  await expect(page.getByRole('alert')).toContainText('Enter a real date');
+  await radio(page, 'Today').click();
+  await expect(field(page, 'Due from')).toHaveValue('2027-01-07');
+  await button(page, 'Show tasks').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('an editor keeps its text when its user’s role changes, and Save says why not', async ({ device, family }) => {
+  const { id } = await family.admin.post('tasks', { title: 'Sweep' });
+  await family.admin.ok('PATCH', `/households/${family.admin.householdId}`, { childTaskApproval: true });
+  const page = await device(family.member);
+  await page.goto(`/tasks/${id}`);
+  await field(page, 'Notes').fill('Under the stairs too');
+  await family.admin.ok('PATCH', `members/${family.member.id}`, { role: 'child' });
+  await words(page, 'An administrator will check this').waitFor();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('only change what you added');
+  await expect(field(page, 'Notes')).toHaveValue('Under the stairs too');
+});
+
 test('a half-typed date or time stops the save, and says what is missing', async ({ device, family: { admin } }) => {
   const page = await device(admin);
   await page.goto('/tasks/new');
@@ -55,7 +104,9 @@ test('an event’s end time before its start means the next day, until it is cha
 }) => {
   const page = await device(family.admin);
   await page.goto('/calendar/events/new');
-  await field(page, 'Start time').fill('22:00');
+  await field(page, 'Start time').fill('23:00');
+  await field(page, 'End time').fill('23:15');
+  await expect(field(page, 'Ends')).toHaveValue('2027-01-07');
   await field(page, 'End time').fill('06:00');
   await expect(field(page, 'Ends')).toHaveValue('2027-01-08');
   await field(page, 'End time').fill('23:30');

@@ -5,13 +5,14 @@ import { useLook } from '../theme/look';
 import { QuestionHost } from './ask';
 import { layout } from './layout';
 import { PageBoundary } from './PageBoundary';
+import { NOTES_PRESSES, TapShield } from './TapShield';
 import { ToastHost } from './toast';
 
 /** Keeps every page clear of the status bar and the keyboard, and hosts what floats above them. */
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[layout.fill, { backgroundColor: useLook().colours.page, overflow: 'hidden' }]}>
+    <View style={[layout.fill, { backgroundColor: useLook().colours.page, overflow: 'hidden' }]} {...NOTES_PRESSES}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
@@ -20,6 +21,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
       </KeyboardAvoidingView>
       <QuestionHost />
       <ToastHost />
+      <TapShield />
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { use, useCallback, useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { FieldChecksContext } from '../state/useForm';
+import { FieldChecksContext } from '../state/fieldChecks';
 import { useLook } from '../theme/look';
 import type { DateInputProps } from './DateField';
+import { EnterContext } from './Field';
 import { Icon } from './Icon';
 import { useFieldStyles } from './Labelled';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function DateInput({
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
   const [isFocused, setFocused] = useState(false);
   const input = useRef<HTMLInputElement>(null);
+  const onEnter = use(EnterContext);
   const formChecks = use(FieldChecksContext);
 
   const check = useCallback(() => {
@@ -42,10 +44,17 @@ export function DateInput({
     onUnfinished(!isValid);
     return isValid;
   }, [onUnfinished]);
+  useEffect(() => formChecks?.add(check), [formChecks, check]);
+
+  // Another control may set the value, which then replaces what was half typed.
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== lastValue) {
+    setLastValue(value);
+    setHalfTyped(null);
+  }
   useEffect(() => {
-    formChecks?.add(check);
-    return () => void formChecks?.delete(check);
-  }, [formChecks, check]);
+    if (input.current?.validity.valid) onUnfinished(false);
+  }, [value, onUnfinished]);
 
   function take({ value: typed, validity }: HTMLInputElement): void {
     const isWhole = typed !== '' && validity.valid;
@@ -70,6 +79,7 @@ export function DateInput({
           {...(kind === 'date' && { min: '1000-01-01', max: '9998-12-30' })}
           value={halfTyped ?? value ?? ''}
           onChange={({ target }) => take(target)}
+          onKeyDown={({ key }) => key === 'Enter' && onEnter?.()}
           onFocus={() => setFocused(true)}
           onBlur={({ target }) => {
             setFocused(false);

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { warnBeforeClosing } from '../device/closing';
-import { FieldChecksContext, type FormStatus } from '../state/useForm';
+import { FieldChecksContext } from '../state/fieldChecks';
+import type { FormStatus } from '../state/useForm';
 import { ask, DISCARD_QUESTION } from './ask';
 import { Button } from './Button';
 import { Callout } from './Callout';
@@ -9,6 +10,7 @@ import { EnterContext } from './Field';
 import type { IconName } from './Icon';
 import { BackContext, Page } from './Page';
 import { Revealed } from './Scroller';
+import { ignoreSecondTap } from './TapShield';
 
 /** A button under the form that ends the editing, such as Delete. */
 export interface Exit {
@@ -45,7 +47,9 @@ export function EditorPage({ title, form, saveLabel = 'Save', exits = [], childr
 
   async function finishWith(run: Exit['run']): Promise<void> {
     const result = await run();
-    if (result !== undefined && result !== false) setFinished(true);
+    if (result === undefined || result === false) return;
+    ignoreSecondTap();
+    setFinished(true);
   }
   const save = (): Promise<void> => finishWith(form.submit);
 

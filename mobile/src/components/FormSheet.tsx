@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { warnBeforeClosing } from '../device/closing';
-import { FieldChecksContext, type FormStatus } from '../state/useForm';
+import type { FormStatus } from '../state/useForm';
 import { DISCARD_QUESTION } from './ask';
 import { Button } from './Button';
 import { Callout } from './Callout';
@@ -58,12 +58,12 @@ export function FormSheet({
   return (
     <Sheet
       title={title}
+      checks={form.checks}
       onClose={() => (form.isDirty ? setAsking(true) : onClose())}
       footer={isAsking ? question : buttons}
     >
-      <FieldChecksContext value={form.checks}>
-        <EnterContext value={save}>{children}</EnterContext>
-      </FieldChecksContext>
+      <EnterContext value={save}>{children}</EnterContext>
+
       {form.problem !== undefined && (
         <Revealed>
           <Callout kind="danger" text={form.problem} />

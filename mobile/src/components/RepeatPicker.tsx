@@ -15,6 +15,7 @@ import type { Zone } from '@porchlight/domain/time/zones';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDates } from '../state/dates';
+import { useFieldChecks } from '../state/fieldChecks';
 import type { FieldBinding } from '../state/useForm';
 import { useIsCramped } from '../theme/useIsCramped';
 import { Button } from './Button';
@@ -153,6 +154,7 @@ export function RepeatPicker({ value, onChange, error, start, onStartChange }: P
   const ending = rule?.COUNT ? counted(rule.COUNT, 'time') : lastDay && `until ${dates.date(lastDay)}`;
   const summary = value === null ? 'Never' : repeatInFull(value, start);
   const isBeside = !isCramped && !ending && summary.length <= LONGEST_BESIDE;
+  const checks = useFieldChecks();
   const HowOften = isCramped ? ChipPicker : Segments;
 
   function close(): void {
@@ -171,7 +173,12 @@ export function RepeatPicker({ value, onChange, error, start, onStartChange }: P
         onPress={() => setOpened({ value })}
       />
       {opened && (
-        <Sheet title="Repeat" onClose={close} footer={<Button label="Done" onPress={close} />}>
+        <Sheet
+          title="Repeat"
+          checks={checks}
+          onClose={close}
+          footer={<Button label="Done" onPress={() => checks.pass() && close()} />}
+        >
           <HowOften
             label="How often"
             options={FREQUENCIES}

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FieldChecksContext, type FieldChecks } from '../state/fieldChecks';
 import { themed } from '../theme/look';
 import { pageWidth, radius, shadow, space } from '../theme/scale';
 import { useIsWide } from '../theme/useIsWide';
@@ -35,6 +36,7 @@ export interface SheetProps {
   children?: ReactNode;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
+  checks?: FieldChecks;
 }
 
 /** Not a Pressable, which would be the first thing in the sheet to take the keyboard's focus. */
@@ -76,7 +78,7 @@ function SheetBody({ children }: Pick<SheetProps, 'children'>): ReactNode {
 }
 
 /** Open for as long as it is rendered. It rises from the bottom on a phone, and is centred on a wide screen. */
-export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, children, footer, checks }: SheetProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
@@ -104,7 +106,9 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactNo
         >
           <SheetHead title={title} onClose={onClose} />
           <EnterContext value={undefined}>
-            <SheetBody>{children}</SheetBody>
+            <FieldChecksContext value={checks}>
+              <SheetBody>{children}</SheetBody>
+            </FieldChecksContext>
           </EnterContext>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>

@@ -3,6 +3,7 @@ import { use, useEffect, useId, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { create } from 'zustand';
 import { catchBack } from '../device/closing';
+import { ignoreSecondTap, TapShield } from './TapShield';
 
 /** From the lowest. */
 const useLayers = create<string[]>(() => []);
@@ -23,6 +24,10 @@ export function SheetLayer({ title, onClose, children }: Props): ReactNode {
     useLayers.setState((layers) => [...layers, id], true);
     return () => useLayers.setState((layers) => layers.filter((other) => other !== id), true);
   }, [id]);
+  useEffect(() => {
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, []);
   useEffect(() => (isCovered ? undefined : catchBack(onClose)), [isCovered, onClose]);
   // A notification, or a Back that couldn't be caught, can take the page from under it.
   const page = use(NavigationContext);
@@ -38,6 +43,7 @@ export function SheetLayer({ title, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       {children}
+      <TapShield />
     </Modal>
   );
 }

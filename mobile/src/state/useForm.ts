@@ -1,9 +1,10 @@
 import { changedFields, sameValue } from '@porchlight/domain/core/lists';
 import { Refusal } from '@porchlight/domain/core/refusal';
-import { createContext, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { speak } from '../components/speak';
 import { wordsFor } from '../components/toast';
 import { useDevice } from './contexts';
+import { useFieldChecks, type FieldChecks } from './fieldChecks';
 
 /** A save on the device is over well within this, and a spinner would only flash. */
 const NOTICEABLE_WAIT_MS = 120;
@@ -13,10 +14,6 @@ export interface FieldBinding<Value> {
   onChange(value: Value): void;
   error?: string;
 }
-
-/** For what is typed in a field but isn't a value yet. Each shows its own complaint, and says whether all is well. */
-type FieldChecks = Set<() => boolean>;
-export const FieldChecksContext = createContext<FieldChecks | undefined>(undefined);
 
 export interface FormStatus {
   checks: FieldChecks;
@@ -52,7 +49,7 @@ export function useForm<Values extends object>(
   const [errors, setErrors] = useState<Form<Values>['errors']>({});
   const [problem, setProblem] = useState<string>();
   const [isSaving, setSaving] = useState(false);
-  const [checks] = useState<FieldChecks>(() => new Set());
+  const checks = useFieldChecks();
   const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
 
   function set(changes: Partial<Values>): void {
@@ -66,7 +63,7 @@ export function useForm<Values extends object>(
   }
 
   async function submit(): Promise<boolean> {
-    if (stage.current !== 'editing' || ![...checks].every((check) => check())) return false;
+    if (stage.current !== 'editing' || !checks.pass()) return false;
     stage.current = 'saving';
     const endWait = clock.after(NOTICEABLE_WAIT_MS, () => setSaving(true));
     if (Object.values(errors).some(Boolean)) setErrors({});

@@ -11,6 +11,7 @@ import { appNavigation } from '../../navigation/go';
 import { useDevice } from '../../state/contexts';
 import { themed } from '../../theme/look';
 import { pageWidth, shadow, space } from '../../theme/scale';
+import { useSingleTap } from '../medication/useSingleTap';
 import { KindMark } from './KindMark';
 
 const MOST_SHOWN = 3;
@@ -43,6 +44,7 @@ interface Props {
 function AlertBanner({ alert, banners, onOpen }: Props & { alert: DeviceAlert }): ReactNode {
   const styles = useStyles();
   const { notifier, clock } = useDevice();
+  const once = useSingleTap();
   const { key, kind, title, body, link } = alert;
   useEffect(() => {
     if ('at' in alert) return;
@@ -68,7 +70,7 @@ function AlertBanner({ alert, banners, onOpen }: Props & { alert: DeviceAlert })
                 key={answer}
                 kind={answer === 'taken' ? 'primary' : 'quiet'}
                 label={label}
-                onPress={() => onOpen({ key, link: withAnswer(link, answer) })}
+                onPress={() => once(() => onOpen({ key, link: withAnswer(link, answer) }))}
               />
             ))}
           </Columns>

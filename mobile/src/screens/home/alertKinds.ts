@@ -19,7 +19,7 @@ export const KIND_LOOKS: Record<AlertKind, KindLook> = {
   message: { title: 'Chat messages', detail: 'While you aren’t in the chat', icon: 'chatbubbles' },
   assigned: { title: 'Assigned tasks', detail: 'When someone gives you one', icon: 'person-add' },
   approval: { title: 'Tasks to approve', detail: 'When a child suggests one', icon: 'hourglass', role: 'admin' },
-  verdict: { title: 'Your suggestions', detail: 'When one is approved or rejected', icon: 'thumbs-up', role: 'child' },
+  verdict: { title: 'Your suggestions', detail: 'When one is approved or rejected', icon: 'clipboard', role: 'child' },
   parcel: { title: 'Parcels', detail: 'At each stage of a delivery', icon: 'cube' },
   refill: { title: 'Refills', detail: 'When a medicine runs low', icon: 'bag-add' },
 };

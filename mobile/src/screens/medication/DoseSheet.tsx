@@ -12,6 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/toast';
 import { useAct } from '../../state/actions';
 import { useDates } from '../../state/dates';
+import { useFieldChecks } from '../../state/fieldChecks';
 import { AnswerButtons } from './DoseCard';
 import { NEVER_CUT, outcomeOf } from './doseWords';
 import { useLogDose } from './useLogDose';
@@ -26,6 +27,7 @@ function likelyTakenAt({ log, scheduledAt }: Dose, now: number): string {
 export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): ReactNode {
   const dates = useDates();
   const act = useAct();
+  const checks = useFieldChecks();
   const logDose = useLogDose();
   const { medication, scheduledAt, log } = dose;
   const [time, setTime] = useState<string>();
@@ -34,7 +36,7 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
 
   function answer(action: DoseAnswer): unknown {
     const at = action === 'taken' ? takenAt : undefined;
-    if (at === null) return;
+    if (at === null || (action === 'taken' && !checks.pass())) return;
     onClose();
     if (log?.action !== action) return logDose(dose, action, at);
     return at !== undefined && act(doseLogActions.edit, log.id, { at });
@@ -59,7 +61,7 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
     </>
   );
   return (
-    <Sheet title={medication.name} onClose={onClose} footer={buttons}>
+    <Sheet title={medication.name} onClose={onClose} footer={buttons} checks={checks}>
       <Facts
         lines={NEVER_CUT}
         facts={[(log ?? medication).dose, dates.dayAndTime(scheduledAt), outcomeOf(dose, dates)]}

@@ -7,7 +7,7 @@ import { isoInstant } from '@porchlight/domain/time/moments';
 import { toast } from '../../components/toast';
 import { useAct } from '../../state/actions';
 import { useDevice } from '../../state/contexts';
-import { useSingleTap } from '../../state/useSingleTap';
+import { useSingleTap } from './useSingleTap';
 
 /** With no `scheduledAt`, it is a dose outside the schedule, at this moment. */
 type Answerable = Pick<Dose, 'medication'> & Partial<Dose>;

@@ -1,15 +1,17 @@
+import { mayChange } from '@porchlight/domain/core/action';
 import { favouriteActions, shoppingActions } from '@porchlight/domain/shopping/actions';
-import type { ShoppingItem } from '@porchlight/domain/shopping/item';
+import { shoppingItems, type ShoppingItem } from '@porchlight/domain/shopping/item';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Facts } from '../../components/Facts';
 import { Inline } from '../../components/layout';
 import { Row } from '../../components/Row';
+import { ignoreSecondTap } from '../../components/TapShield';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Tick';
 import { useAct } from '../../state/actions';
-import { useSingleTap } from '../../state/useSingleTap';
+import { useHousehold } from '../../state/household';
 import { CardButton } from './CardButton';
 
 const styles = StyleSheet.create({ title: { alignItems: 'baseline' } });
@@ -37,12 +39,14 @@ interface Props {
 export const ItemRow = memo(function ItemRow({ item, isStarred, showsStore, onOpen }: Props): ReactNode {
   const act = useAct();
   const { id, name, qty, bought, store } = item;
-  const once = useSingleTap();
-  const toggle = (): unknown =>
-    bought ? act(shoppingActions.edit, id, { bought: false }) : act(shoppingActions.buy, id, { seen: qty });
+  const { me } = useHousehold();
+  function toggle(): unknown {
+    ignoreSecondTap();
+    return bought ? act(shoppingActions.edit, id, { bought: false }) : act(shoppingActions.buy, id, { seen: qty });
+  }
   return (
     <Row
-      before={<Tick label={name} value={bought} onChange={() => once(toggle)} />}
+      before={<Tick label={name} value={bought} onChange={toggle} />}
       title={
         <Inline wraps style={styles.title}>
           <Text type={bought ? 'body' : 'strong'} tone={bought ? 'faint' : 'ink'} isStruck={bought} lines={3}>
@@ -65,7 +69,7 @@ export const ItemRow = memo(function ItemRow({ item, isStarred, showsStore, onOp
           </>
         )
       }
-      onPress={() => onOpen(item)}
+      onPress={mayChange(me, shoppingItems, item) ? () => onOpen(item) : undefined}
     />
   );
 });

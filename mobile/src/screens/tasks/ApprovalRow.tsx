@@ -10,7 +10,6 @@ import { Columns } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { go } from '../../navigation/go';
 import { useHousehold } from '../../state/household';
-import { useSingleTap } from '../../state/useSingleTap';
 import { space } from '../../theme/scale';
 import { useTaskFacts } from './TaskRow';
 import { useVerdicts } from './useVerdicts';
@@ -19,7 +18,6 @@ const styles = StyleSheet.create({ answers: { padding: space.lg - 2, paddingTop:
 
 export function ApprovalRow({ task }: { task: Task }): ReactNode {
   const { approve, reject } = useVerdicts();
-  const once = useSingleTap();
   const { person } = useHousehold();
   const author = person(task.createdBy);
   const doers = task.assignees.flatMap((id) => person(id)?.displayName ?? []).map(briefly);
@@ -43,7 +41,7 @@ export function ApprovalRow({ task }: { task: Task }): ReactNode {
       <View style={styles.answers}>
         <Columns>
           <Button kind="quiet" label="Reject" onPress={() => reject(task)} />
-          <Button label="Approve" onPress={() => once(() => approve(task))} />
+          <Button label="Approve" onPress={() => approve(task)} />
         </Columns>
       </View>
     </View>

@@ -8,6 +8,7 @@ import { Columns } from '../../components/layout';
 import type { Option } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { useDates } from '../../state/dates';
+import { useFieldChecks } from '../../state/fieldChecks';
 import { useHousehold } from '../../state/household';
 
 const STATUSES: Option<TaskFilter['status']>[] = [
@@ -26,6 +27,7 @@ interface Props {
 export function TaskFilterSheet({ filter, onChange, onClose }: Props): ReactNode {
   const { members } = useHousehold();
   const { today } = useDates();
+  const checks = useFieldChecks();
   const set = (changes: TaskFilter | undefined): void => onChange({ ...filter, ...changes });
   const { dueFrom, dueTo } = filter;
   const people: Option<string | undefined>[] = [
@@ -42,11 +44,11 @@ export function TaskFilterSheet({ filter, onChange, onClose }: Props): ReactNode
   const buttons = (
     <Columns>
       <Button kind="quiet" label="Reset" onPress={() => onChange({})} />
-      <Button label="Show tasks" onPress={onClose} />
+      <Button label="Show tasks" onPress={() => checks.pass() && onClose()} />
     </Columns>
   );
   return (
-    <Sheet title="Filter tasks" onClose={onClose} footer={buttons}>
+    <Sheet title="Filter tasks" onClose={onClose} footer={buttons} checks={checks}>
       <ChipPicker
         label="Assigned to"
         options={people}

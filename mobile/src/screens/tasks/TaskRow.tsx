@@ -10,6 +10,7 @@ import { briefly } from '../../components/briefly';
 import { Facts, type Fact } from '../../components/Facts';
 import { reminderInWords } from '../../components/ReminderPicker';
 import { Row } from '../../components/Row';
+import { ignoreSecondTap } from '../../components/TapShield';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Tick';
 import { toast } from '../../components/toast';
@@ -18,7 +19,6 @@ import { useAct } from '../../state/actions';
 import { useDevice } from '../../state/contexts';
 import { useDates } from '../../state/dates';
 import { useHousehold } from '../../state/household';
-import { useSingleTap } from '../../state/useSingleTap';
 
 export function useTaskFacts(task: Task): Fact[] {
   const dates = useDates();
@@ -47,21 +47,17 @@ export function TaskTick({ task }: { task: Task }): ReactNode {
   const act = useAct();
   const { me } = useHousehold();
   const { clock } = useDevice();
-  const once = useSingleTap();
   const reopen = (): unknown => act(taskActions.reopen, task.id);
   async function complete(): Promise<void> {
     const done = await act(taskActions.complete, task.id, { at: isoInstant(clock.now()) });
     if (done) toast(`Done: ${shorten(task.title, 40)}`, { label: 'Undo', onPress: reopen });
   }
+  function toggle(isDone: boolean): unknown {
+    ignoreSecondTap();
+    return isDone ? complete() : reopen();
+  }
   const isDisabled = task.status === 'pending_approval' || !mayTick(me, task);
-  return (
-    <Tick
-      label={task.title}
-      value={task.status === 'done'}
-      isDisabled={isDisabled}
-      onChange={(isDone) => once(isDone ? complete : reopen)}
-    />
-  );
+  return <Tick label={task.title} value={task.status === 'done'} isDisabled={isDisabled} onChange={toggle} />;
 }
 
 export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNode {

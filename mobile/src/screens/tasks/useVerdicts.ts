@@ -2,6 +2,7 @@ import { shorten } from '@porchlight/domain/core/text';
 import { taskActions } from '@porchlight/domain/tasks/actions';
 import type { Task } from '@porchlight/domain/tasks/task';
 import { confirmFirst } from '../../components/ask';
+import { ignoreSecondTap } from '../../components/TapShield';
 import { toast } from '../../components/toast';
 import { useAct } from '../../state/actions';
 
@@ -9,9 +10,10 @@ import { useAct } from '../../state/actions';
 export function useVerdicts(): Record<'approve' | 'reject', (task: Task) => Promise<unknown>> {
   const act = useAct();
   return {
-    async approve({ id, title }) {
+    async approve({ id }) {
+      ignoreSecondTap();
       const approved = await act(taskActions.approve, id);
-      if (approved) toast(`Approved: ${shorten(title, 40)}`);
+      if (approved) toast(`Approved: ${shorten(approved.title, 40)}`);
       return approved;
     },
     reject: async ({ id, title }) =>

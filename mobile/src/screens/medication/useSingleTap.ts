@@ -1,10 +1,10 @@
-import type { Clock } from '../offline/ports';
-import { useDevice } from './contexts';
+import type { Clock } from '../../offline/ports';
+import { useDevice } from '../../state/contexts';
 
 const DOUBLE_TAP_MS = 350;
 const lastTaps = new WeakMap<Clock, number>();
 
-/** For a control whose row makes way for the next, on which a double tap would then act too. */
+/** Nobody answers for two doses in one instant, wherever the second tap or key lands. */
 export function useSingleTap(): (run: () => unknown) => void {
   const { clock } = useDevice();
   return (run) => {
