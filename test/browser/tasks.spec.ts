@@ -1,3 +1,5 @@
+import { isoInstant } from '@porchlight/domain/time/moments';
+import { HOUR } from '@porchlight/domain/time/zones';
 import { button, checkbox, field, heading, openTab, radio, row, sheet } from './controls';
 import { expect, test } from './fixtures';
 
@@ -81,4 +83,25 @@ test('a repeating task can be skipped, and a deleted one put back', async ({ dev
   await expect(heading(page, 'No tasks yet')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(row(page, 'Bins Tomorrow')).toBeVisible();
+});
+
+test('a long list still draws only what is near the screen after its rows have moved', async ({
+  device,
+  family,
+  server,
+}) => {
+  const dues = Array.from({ length: 150 }, (_, index) => isoInstant(server.clock.now() + (index - 10) * 5 * HOUR));
+  await Promise.all(dues.map((dueAt, index) => family.admin.post('tasks', { title: `Chore ${index}`, dueAt })));
+  const page = await device(family.admin);
+  await page.goto('/tasks');
+  const ticks = page.getByRole('checkbox', { name: /^Chore/ });
+  const drawn: number[] = [];
+  async function watch() {
+    for (let batch = 0; batch < 15; batch += 1) drawn.push(await page.clock.runFor(60).then(() => ticks.count()));
+  }
+  await ticks.nth(10).waitFor();
+  await watch();
+  await ticks.first().click();
+  for (const height of [800, 760, 720]) await page.setViewportSize({ width: 390, height }).then(watch);
+  expect(Math.max(...drawn)).toBeLessThan(25);
 });
