@@ -11,6 +11,8 @@ import { erase, oneAtATime, readJson, within } from '../offline/stored';
 
 const PEOPLE_KEYS = 'people/';
 const SERVER_KEY = 'server';
+/** Home is drawn once, with its lists, unless they take longer than this to read. */
+const WAIT_FOR_HOME_MS = 60;
 
 const accountSchema = signedInReply.extend({ server: z.string(), hasLapsed: z.boolean().optional() });
 export type Account = z.output<typeof accountSchema>;
@@ -130,9 +132,11 @@ export class Gate {
       onRefused,
     });
     const [remembered] = await Promise.all([openRemembered(within(store, 'remembered/')), engine.open()]);
-    // Home's long lists are read while its frame is being drawn.
     const home = engine.spaces.get(String(remembered.getState()[LAST_HOUSEHOLD]));
-    void Promise.all([home?.read(tasks), home?.read(events)]);
+    await Promise.race([
+      Promise.all([home?.read(tasks), home?.read(events)]),
+      new Promise<void>((resolve) => device.clock.after(WAIT_FOR_HOME_MS, resolve)),
+    ]);
 
     this.endVisit?.();
     const stops = [
