@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 import { reach } from '../theme/scale';
 
-const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 350;
 const SIZE = reach.usual;
 
 interface Spot {

@@ -1,7 +1,7 @@
+import { DOUBLE_TAP_MS } from '../../components/TapShield';
 import type { Clock } from '../../offline/ports';
 import { useDevice } from '../../state/contexts';
 
-const DOUBLE_TAP_MS = 350;
 const lastTaps = new WeakMap<Clock, number>();
 
 /** Nobody answers for two doses in one instant, wherever the second tap or key lands. */
